@@ -1,0 +1,58 @@
+import { includeIgnoreFile } from '@eslint/compat';
+import expo from 'eslint-config-expo/flat.js';
+import prettier from 'eslint-config-prettier';
+import { defineConfig } from 'eslint/config';
+import path from 'node:path';
+import typescript from 'typescript-eslint';
+
+const MAY_IMPORT = {
+  'packages/edit': [],
+  'packages/paint': ['edit'],
+  'packages/api': ['edit'],
+  'packages/render': ['edit', 'paint'],
+  server: ['edit', 'paint', 'api', 'render'],
+  app: ['edit', 'paint', 'api'],
+};
+
+const importDirections = Object.entries(MAY_IMPORT).map(([workspace, allowed]) => ({
+  files: [`${workspace}/**`],
+  rules: {
+    'import/no-relative-packages': 'error',
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          {
+            regex: `^@svs/(?!(${allowed.join('|')})(/|$))`,
+            message: `${workspace} may import only: ${allowed.join(', ') || 'its own files'}.`,
+          },
+        ],
+      },
+    ],
+  },
+}));
+
+export default defineConfig([
+  includeIgnoreFile(path.join(import.meta.dirname, '.gitignore')),
+  expo,
+  typescript.configs.recommended.map(({ rules = {} }) => ({ files: ['**/*.{ts,tsx}'], rules })),
+  importDirections,
+  {
+    rules: {
+      // The type checker and the bundlers already prove these, and far faster.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    // Metro names an asset by `require`, and Jest's mock factories can load modules no other way.
+    files: ['app/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  prettier,
+]);

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+
+import { LONGEST_TRANSITION_MS, MOST_LANE_ITEMS, MOST_SEGMENTS } from '../limits';
+import { overlaySchema } from '../overlays/overlay-schema';
+import {
+  catalogueIdField,
+  fractionField,
+  idOrObject,
+  timeField,
+  timeRangeFields,
+  uriField,
+} from './fields';
+import { segmentSchema, type EditSegment } from './segment';
+
+const transitionSchema = z.strictObject({
+  id: catalogueIdField,
+  durationMs: z.number().min(0).max(LONGEST_TRANSITION_MS).optional(),
+});
+
+const effectSchema = z.strictObject({
+  id: catalogueIdField,
+  ...timeRangeFields,
+  strength: fractionField.optional(),
+});
+
+const soundEffectSchema = z.strictObject({
+  soundId: catalogueIdField,
+  atMs: timeField,
+  volume: fractionField.default(1),
+});
+
+/** Plays `startMs` to `endMs` of its file, beginning `atMs` into the video. */
+const voiceOverSchema = z.strictObject({
+  uri: uriField,
+  atMs: timeField,
+  startMs: timeField.default(0),
+  endMs: timeField,
+  volume: fractionField.default(1),
+});
+
+const lane = <Item extends z.ZodType>(item: Item) => z.array(item).max(MOST_LANE_ITEMS).default([]);
+
+/**
+ * An edit list at any stage of its making, so it may be empty or too long to post.
+ * Parsing fills in every default, and parsing the result again changes nothing.
+ */
+export const editSchema = z
+  .strictObject({
+    segments: z.array(segmentSchema).max(MOST_SEGMENTS),
+    transitions: z.array(idOrObject(transitionSchema)).max(MOST_SEGMENTS).default([]),
+    effects: lane(idOrObject(effectSchema)),
+    overlays: lane(overlaySchema),
+    soundId: catalogueIdField.nullable().default(null),
+    /** The creator's own audio file, used as the music in place of `soundId`. */
+    soundUri: uriField.nullable().default(null),
+    soundOffsetMs: timeField.default(0),
+    musicVol: fractionField.default(0.6),
+    origVol: fractionField.default(1),
+    soundEffects: lane(soundEffectSchema),
+    voiceOvers: lane(voiceOverSchema),
+    /** Lowers the music under a voice-over. */
+    duckMusic: z.boolean().default(true),
+  })
+  .transform((edit) => ({
+    ...edit,
+    segments: edit.segments.map((segment, index): EditSegment => ({
+      ...segment,
+      id: segment.id ?? `segment-${index}`,
+    })),
+    // Exactly one for each cut.
+    transitions: edit.segments
+      .slice(1)
+      .map((_, cut): EditTransition => edit.transitions[cut] ?? { id: 'none' }),
+  }));
+
+export type Edit = z.output<typeof editSchema>;
+export type EditInput = z.input<typeof editSchema>;
+export type EditTransition = z.output<typeof transitionSchema>;
+export type EditEffect = z.output<typeof effectSchema>;
+export type EditSoundEffect = z.output<typeof soundEffectSchema>;
+export type EditVoiceOver = z.output<typeof voiceOverSchema>;
+
+export const blankEdit = (): Edit => editSchema.parse({ segments: [] });

@@ -1,0 +1,25 @@
+import type { Edit } from './schema/edit';
+
+/** What is known of a file once it has been opened. Sizes are as displayed: upright, square pixels. */
+export interface SourceFacts {
+  kind: 'video' | 'photo' | 'audio';
+  /** Zero for a photo. */
+  durationMs: number;
+  width: number;
+  height: number;
+  hasAudio: boolean;
+}
+
+/** What a plan needs to know beyond the edit itself. */
+export interface PlanContext {
+  /** By `uri`. */
+  sources: Readonly<Record<string, SourceFacts>>;
+  /** The beats of the edit's music, counted from the start of the song. Empty without a grid. */
+  songBeatsMs: readonly number[];
+}
+
+/** Every file that an edit names, once each. */
+export function urisOf(edit: Edit): string[] {
+  const uris = [...edit.segments, ...edit.voiceOvers].map((item) => item.uri);
+  return [...new Set(edit.soundUri === null ? uris : [...uris, edit.soundUri])];
+}

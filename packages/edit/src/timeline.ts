@@ -1,0 +1,47 @@
+import { FRAME_MS } from './limits';
+import type { EditSegment } from './schema/segment';
+
+type Timed = Pick<EditSegment, 'startMs' | 'endMs' | 'speed'>;
+interface HasSegments {
+  segments: readonly Timed[];
+}
+
+/** Where a segment lies in the finished video. Ends are exclusive. */
+export interface SegmentSpan {
+  startMs: number;
+  endMs: number;
+  firstFrame: number;
+  endFrame: number;
+}
+
+export const nearestFrame = (ms: number): number => Math.round(ms / FRAME_MS);
+export const frameTimeMs = (frame: number): number => frame * FRAME_MS;
+
+export const playedLengthMs = (segment: Timed): number =>
+  (segment.endMs - segment.startMs) / segment.speed;
+
+/** Transitions straddle their cuts, so they never change the length. */
+export const editLengthMs = (edit: HasSegments): number =>
+  edit.segments.reduce((total, segment) => total + playedLengthMs(segment), 0);
+
+export const editFrameCount = (edit: HasSegments): number => nearestFrame(editLengthMs(edit));
+
+/** Cuts are rounded on the whole timeline, so that rounding never adds up from clip to clip. */
+export function segmentSpans(edit: HasSegments): SegmentSpan[] {
+  let endMs = 0;
+  return edit.segments.map((segment) => {
+    const startMs = endMs;
+    endMs += playedLengthMs(segment);
+    return { startMs, endMs, firstFrame: nearestFrame(startMs), endFrame: nearestFrame(endMs) };
+  });
+}
+
+/** The segment that shows at a frame: the last one for any frame past the end, or -1 with none. */
+export function segmentIndexAtFrame(spans: readonly SegmentSpan[], frame: number): number {
+  const index = spans.findIndex((span) => frame < span.endFrame);
+  return index === -1 ? spans.length - 1 : index;
+}
+
+/** The source time at a moment of the video. Outside the span it runs into trimmed-off footage. */
+export const sourceTimeMs = (segment: Timed, span: SegmentSpan, videoMs: number): number =>
+  segment.startMs + (videoMs - span.startMs) * segment.speed;
