@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+import { categorySchema } from './categories';
+import { ownUserSchema } from './users';
+
+export const SHORTEST_PASSWORD = 8;
+export const LONGEST_PASSWORD = 256;
+export const SHORTEST_HANDLE = 3;
+export const LONGEST_HANDLE = 24;
+export const MOST_INTERESTS = 5;
+
+const EMAIL_ERROR = 'Enter an email address, such as name@example.com.';
+const EMAIL = /^[^\s@\p{C}]+@[^\s@.\p{C}]+(\.[^\s@.\p{C}]+)+$/u;
+
+export const emailSchema = z
+  .string({ error: EMAIL_ERROR })
+  .trim()
+  .max(254, { error: EMAIL_ERROR, abort: true })
+  .normalize('NFC')
+  .toLowerCase()
+  .regex(EMAIL, EMAIL_ERROR);
+
+const typedPassword = z
+  .string({ error: 'Enter your password.' })
+  .max(LONGEST_PASSWORD, `A password can be at most ${LONGEST_PASSWORD} characters.`);
+
+export const passwordSchema = typedPassword.min(
+  SHORTEST_PASSWORD,
+  `A password needs at least ${SHORTEST_PASSWORD} characters.`,
+);
+
+/** "@River_Cam" is the handle "river_cam". */
+export const normalizeHandle = (typed: string): string =>
+  typed.trim().replace(/^@/, '').toLowerCase();
+
+const HANDLE_LENGTH_ERROR = `A handle has ${SHORTEST_HANDLE} to ${LONGEST_HANDLE} characters.`;
+
+export const handleSchema = z
+  .string({ error: 'Choose a handle.' })
+  .overwrite(normalizeHandle)
+  .min(SHORTEST_HANDLE, HANDLE_LENGTH_ERROR)
+  .max(LONGEST_HANDLE, HANDLE_LENGTH_ERROR)
+  .regex(/^[a-z0-9_.]*$/, 'A handle can hold only a–z, 0–9, _ and .');
+
+const INTERESTS_ERROR = `Choose 1 to ${MOST_INTERESTS} interests.`;
+
+export const interestsSchema = z
+  .array(categorySchema, { error: INTERESTS_ERROR })
+  .overwrite((interests) => [...new Set(interests)])
+  .min(1, INTERESTS_ERROR)
+  .max(MOST_INTERESTS, INTERESTS_ERROR);
+
+export const signUpSchema = z.object({ email: emailSchema, password: passwordSchema });
+export const logInSchema = z.object({
+  email: emailSchema,
+  password: typedPassword.min(1, 'Enter your password.'),
+});
+export const googleSignInSchema = z.object({ idToken: z.string().min(1).max(8192) });
+/** The body of both `POST /auth/refresh` and `POST /auth/logout`. */
+export const refreshTokenBodySchema = z.object({ refreshToken: z.string().min(1).max(512) });
+export const chooseHandleSchema = z.object({ handle: handleSchema, interests: interestsSchema });
+
+export const sessionSchema = z
+  .object({
+    accessToken: z.string(),
+    refreshToken: z.string(),
+    /** Opens media and nothing else, for as long as the sign-in lasts. Browsers get it as a cookie. */
+    mediaToken: z.string(),
+    user: ownUserSchema,
+  })
+  .meta({ id: 'Session' });
+
+/** What `GET /server` tells an app before anyone signs in. */
+export const serverInfoSchema = z.object({
+  product: z.literal('short-video-sharing'),
+  /** Where share links point. */
+  publicUrl: z.string(),
+  /** Null where Google sign-in is not set up. */
+  googleClientId: z.string().nullable(),
+});
+
+export type Credentials = z.output<typeof signUpSchema>;
+export type HandleChoice = z.output<typeof chooseHandleSchema>;
+export type Session = z.output<typeof sessionSchema>;
+export type ServerInfo = z.output<typeof serverInfoSchema>;
