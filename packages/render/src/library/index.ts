@@ -1,0 +1,1 @@
+export { builtInSound, builtInSounds, type BuiltInSound, type SoundFacts } from './built-in';
