@@ -1,1 +1,2 @@
-export {};
+export * from './sound-plan';
+export * from './sounds-at';

@@ -1,0 +1,37 @@
+import type { SoundCue, SoundPlan } from './sound-plan';
+
+/** The music's share of its volume under a voice-over: 12 dB down. */
+const DUCKED_GAIN = 0.25;
+/** The music is already down when the voice begins. */
+const DUCK_ATTACK_MS = 150;
+const DUCK_RELEASE_MS = 400;
+
+export interface PlayingSound {
+  cue: SoundCue;
+  /** The position in the cue's file. */
+  fileMs: number;
+  /** Linear, from 0 to 1, with ducking. */
+  gain: number;
+}
+
+/** A cue's linear gain at a moment of the video. */
+export function cueGain(plan: SoundPlan, cue: SoundCue, videoMs: number): number {
+  if (cue.role !== 'music') return cue.volume;
+  let depth = 0;
+  for (const { startMs, endMs } of plan.ducks) {
+    const attack = 1 - (startMs - videoMs) / DUCK_ATTACK_MS;
+    const release = 1 - (videoMs - endMs) / DUCK_RELEASE_MS;
+    depth = Math.max(depth, Math.min(1, attack, release));
+  }
+  return cue.volume * DUCKED_GAIN ** depth;
+}
+
+/** Which sounds play at a moment of the video, where in their files, and how loud. */
+export const soundsAt = (plan: SoundPlan, videoMs: number): PlayingSound[] =>
+  plan.cues
+    .filter((cue) => cue.startMs <= videoMs && videoMs < cue.endMs)
+    .map((cue) => ({
+      cue,
+      fileMs: cue.fileMs + (videoMs - cue.startMs) * cue.speed,
+      gain: cueGain(plan, cue, videoMs),
+    }));
