@@ -1,3 +1,4 @@
+export * from './edit-problem';
 export * from './length-notice';
 export * from './limits';
 export * from './operations';

@@ -88,7 +88,14 @@ export function soundPlan(edit: Edit, context: PlanContext, sounds: SoundLengths
   );
   const voices = edit.voiceOvers.map(({ uri, atMs, startMs, endMs, volume }, index) =>
     toFileEnd(
-      { key: `voice-${index}`, role: 'voice', source: { uri }, startMs: atMs, fileMs: startMs, volume },
+      {
+        key: `voice-${index}`,
+        role: 'voice',
+        source: { uri },
+        startMs: atMs,
+        fileMs: startMs,
+        volume,
+      },
       endMs,
     ),
   );

@@ -1,0 +1,3 @@
+export { renderEdit } from './render-edit';
+export * from './render-job';
+export { RenderRefusal } from './render-refusal';
