@@ -1,1 +1,9 @@
-export {};
+export * from './arrange';
+export * from './beat-cuts';
+export * from './history';
+export * from './lanes';
+export * from './lip-sync';
+export * from './looks';
+export * from './retime';
+export * from './snapping';
+export * from './song-time';

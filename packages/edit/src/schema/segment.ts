@@ -44,6 +44,8 @@ export const segmentSchema = z
     muted: z.boolean().default(false),
     /** For a take recorded to music: source time `t` heard the song at `songMs + t / speed`. */
     songMs: z.number().min(-LONGEST_SOURCE_MS).max(LONGEST_SOURCE_MS).optional(),
+    /** The music jumps by this much where the segment starts, to keep a take on the song. */
+    songSkipMs: z.number().min(-LONGEST_SOURCE_MS).max(LONGEST_SOURCE_MS).optional(),
   })
   .refine((segment) => segment.endMs > segment.startMs, {
     path: ['endMs'],

@@ -1,0 +1,108 @@
+import { MOST_SEGMENTS, SHORTEST_SEGMENT_MS } from '../limits';
+import type { Edit, EditTransition } from '../schema/edit';
+import { segmentSchema, type EditSegment, type SegmentInput } from '../schema/segment';
+import { frameTimeMs, nearestFrame, segmentSpans, sourceTimeMs } from '../timeline';
+import { carryLanes } from './carry-lanes';
+import { keepTakesOnSong } from './lip-sync';
+import { SLACK_MS, within } from './numbers';
+
+const PLAIN_CUT: EditTransition = { id: 'none' };
+
+export const segmentIndexOf = (edit: Edit, id: string): number =>
+  edit.segments.findIndex((segment) => segment.id === id);
+
+function unusedId(segments: readonly EditSegment[]): string {
+  const taken = new Set(segments.map((segment) => segment.id));
+  let number = segments.length;
+  while (taken.has(`segment-${number}`)) number += 1;
+  return `segment-${number}`;
+}
+
+function spliced<Item>(items: readonly Item[], index: number, count: number, ...added: Item[]) {
+  return [...items.slice(0, index), ...added, ...items.slice(index + count)];
+}
+
+/**
+ * Puts a new list of clips in an edit. A transition stays with the clip that it leads out of, and
+ * lane items stay with their footage.
+ */
+export function withSegments(edit: Edit, segments: EditSegment[]): Edit {
+  const outOf = new Map(edit.segments.map(({ id }, index) => [id, edit.transitions[index]]));
+  // The last clip leads nowhere, so it hands its transition to the clip that used to be last.
+  const oldLast = edit.segments.at(-1);
+  const newLast = segments.at(-1);
+  if (oldLast && newLast) outOf.set(oldLast.id, outOf.get(newLast.id));
+  const transitions = segments.slice(0, -1).map(({ id }) => outOf.get(id) ?? PLAIN_CUT);
+  return { ...edit, ...carryLanes(edit, segments), segments, transitions };
+}
+
+/** Clips past the limit of an edit are left out. */
+export function insertSegments(edit: Edit, index: number, inputs: readonly SegmentInput[]): Edit {
+  const added: EditSegment[] = [];
+  for (const input of inputs.slice(0, MOST_SEGMENTS - edit.segments.length)) {
+    const present = [...edit.segments, ...added];
+    const ownId = present.some(({ id }) => id === input.id) ? undefined : input.id;
+    added.push({ ...segmentSchema.parse(input), id: ownId ?? unusedId(present) });
+  }
+  return added.length === 0 ? edit : withSegments(edit, spliced(edit.segments, index, 0, ...added));
+}
+
+export const appendSegments = (edit: Edit, inputs: readonly SegmentInput[]): Edit =>
+  insertSegments(edit, edit.segments.length, inputs);
+
+/** Puts other footage in a clip's place. It keeps the clip's id, transitions and lane items. */
+export function replaceSegment(edit: Edit, id: string, input: SegmentInput): Edit {
+  const index = segmentIndexOf(edit, id);
+  if (index === -1) return edit;
+  const { songSkipMs } = edit.segments[index]!;
+  const segment = { ...(songSkipMs ? { songSkipMs } : {}), ...segmentSchema.parse(input), id };
+  return withSegments(edit, spliced(edit.segments, index, 1, segment));
+}
+
+export function moveSegment(edit: Edit, id: string, toIndex: number): Edit {
+  const index = segmentIndexOf(edit, id);
+  const place = within(toIndex, 0, edit.segments.length - 1);
+  if (index === -1 || index === place) return edit;
+  const others = spliced(edit.segments, index, 1);
+  return withSegments(edit, spliced(others, place, 0, edit.segments[index]!));
+}
+
+export function removeSegment(edit: Edit, id: string): Edit {
+  const index = segmentIndexOf(edit, id);
+  if (index === -1) return edit;
+  return keepTakesOnSong(edit, withSegments(edit, spliced(edit.segments, index, 1)));
+}
+
+/** The copy follows the original. It is a repeat, so it has no place in the song. */
+export function duplicateSegment(edit: Edit, id: string): Edit {
+  const index = segmentIndexOf(edit, id);
+  if (index === -1 || edit.segments.length >= MOST_SEGMENTS) return edit;
+  const copy = { ...edit.segments[index]!, id: unusedId(edit.segments) };
+  delete copy.songMs;
+  delete copy.songSkipMs;
+  return {
+    ...withSegments(edit, spliced(edit.segments, index + 1, 0, copy)),
+    transitions: spliced(edit.transitions, index, 0, edit.transitions[index] ?? PLAIN_CUT),
+  };
+}
+
+/** Cuts the clip at the frame nearest a moment in two, unless a half would be too short. */
+export function splitSegmentAt(edit: Edit, videoMs: number): Edit {
+  const cutMs = frameTimeMs(nearestFrame(videoMs));
+  const marginMs = SHORTEST_SEGMENT_MS - SLACK_MS / 2;
+  const spans = segmentSpans(edit);
+  const index = spans.findIndex(
+    ({ startMs, endMs }) => cutMs >= startMs + marginMs && cutMs <= endMs - marginMs,
+  );
+  if (index === -1 || edit.segments.length >= MOST_SEGMENTS) return edit;
+  const whole = edit.segments[index]!;
+  const sourceMs = sourceTimeMs(whole, spans[index]!, cutMs);
+  const tail = { ...whole, id: unusedId(edit.segments), startMs: sourceMs };
+  delete tail.songSkipMs;
+  // Nothing moves in time, so the lanes need no carrying.
+  return {
+    ...edit,
+    segments: spliced(edit.segments, index, 1, { ...whole, endMs: sourceMs }, tail),
+    transitions: spliced(edit.transitions, index, 0, PLAIN_CUT),
+  };
+}

@@ -1,0 +1,114 @@
+import { MOST_LANE_ITEMS } from '../limits';
+import type { Edit } from '../schema/edit';
+import type { EditSegment } from '../schema/segment';
+import { editLengthMs, segmentSpans, type SegmentSpan } from '../timeline';
+import {
+  laneItemStretch,
+  SHORTEST_LANE_ITEM_MS,
+  withStretch,
+  type Ranged,
+  type Stretch,
+} from './lanes';
+import { SLACK_MS, within } from './numbers';
+
+/** Where a clip lay before a change and, unless it was deleted, where it lies after. */
+interface ClipMove {
+  from: SegmentSpan;
+  to?: SegmentSpan;
+  /** Follows the footage shown at a moment of the old video. The clip's edges stay its edges. */
+  follow(videoMs: number): number;
+}
+
+function clipMoves(before: Edit, segments: readonly EditSegment[]): ClipMove[] {
+  const spans = segmentSpans({ segments });
+  const places = new Map(segments.map((segment, index) => [segment.id, index]));
+  let gapMs = 0;
+  return segmentSpans(before).map((from, index) => {
+    const old = before.segments[index]!;
+    const place = places.get(old.id);
+    if (place === undefined) {
+      const closedAtMs = gapMs;
+      return { from, follow: () => closedAtMs };
+    }
+    const [now, to] = [segments[place]!, spans[place]!];
+    gapMs = to.endMs;
+    const follow = (videoMs: number) => {
+      if (videoMs <= from.startMs + SLACK_MS) return to.startMs;
+      if (videoMs >= from.endMs - SLACK_MS) return to.endMs;
+      const intoMs = videoMs - from.startMs;
+      const movedMs =
+        now.uri === old.uri ? (old.startMs + intoMs * old.speed - now.startMs) / now.speed : intoMs;
+      return within(to.startMs + movedMs, to.startMs, to.endMs);
+    };
+    return { from, to, follow };
+  });
+}
+
+/** The runs of the new video that show what a stretch of the old one showed. */
+function followStretch(stretch: Stretch, moves: ClipMove[], reordered: boolean): Stretch[] {
+  const pieces = moves
+    .filter(({ from }) => from.endMs > stretch.startMs + SLACK_MS)
+    .filter(({ from, to }) => to && from.startMs < stretch.endMs - SLACK_MS)
+    .map(({ follow }) => ({ startMs: follow(stretch.startMs), endMs: follow(stretch.endMs) }))
+    .sort((a, b) => a.startMs - b.startMs);
+  const runs: Stretch[] = [];
+  for (const piece of pieces) {
+    const last = runs.at(-1);
+    if (last && (!reordered || piece.startMs <= last.endMs + SLACK_MS)) last.endMs = piece.endMs;
+    else runs.push(piece);
+  }
+  return runs;
+}
+
+/** Trimming away the footage under a text must not lose the text, so it stays beside the cut. */
+function keptInSight(run: Stretch, wantedMs: number, moves: ClipMove[]): Stretch {
+  if (run.endMs - run.startMs >= Math.min(wantedMs, SHORTEST_LANE_ITEM_MS) - SLACK_MS) return run;
+  const clip = moves.find(({ to }) => to && to.startMs <= run.startMs && run.startMs <= to.endMs);
+  const { startMs: firstMs, endMs: lastMs } = clip?.to ?? run;
+  const startMs = within(run.startMs, firstMs, lastMs - wantedMs);
+  return { startMs, endMs: Math.min(startMs + wantedMs, lastMs) };
+}
+
+/** The lanes of an edit, moved so that each item stays with its footage in a new list of clips. */
+export function carryLanes(before: Edit, segments: readonly EditSegment[]) {
+  const moves = clipMoves(before, segments);
+  const [oldMs, newMs] = [editLengthMs(before), editLengthMs({ segments })];
+  const starts = moves.flatMap(({ to }) => (to ? [to.startMs] : []));
+  const reordered = starts.some((startMs, index) => startMs < (starts[index - 1] ?? 0));
+  const moveAt = (ms: number) =>
+    moves.find(({ from }) => ms < from.endMs - SLACK_MS) ?? moves.at(-1);
+
+  const carryRanged = <Item extends Edit['effects' | 'overlays'][number] & Ranged>(
+    items: Item[],
+  ) => {
+    let room = MOST_LANE_ITEMS - items.length;
+    return items.flatMap((item) => {
+      if (item.startMs === 0 && item.endMs === undefined) return [item];
+      const stretch = laneItemStretch(item, oldMs);
+      const runs = followStretch(stretch, moves, reordered).slice(0, room + 1);
+      room -= runs.length - 1;
+      const own = moves.filter(({ from }) => from.endMs > stretch.startMs + SLACK_MS);
+      return runs.map((run) => {
+        const kept = reordered ? run : keptInSight(run, stretch.endMs - stretch.startMs, own);
+        const staysOpen = item.endMs === undefined && !reordered;
+        return withStretch(item, staysOpen ? { ...kept, endMs: newMs } : kept, newMs);
+      });
+    });
+  };
+  const carryPoint = <Item extends { atMs: number }>(item: Item): Item => {
+    const move = moveAt(item.atMs);
+    if (!move) return item;
+    const atMs = move.follow(item.atMs);
+    const limitMs = move.to?.endMs ?? newMs;
+    const lost = atMs >= limitMs - SLACK_MS;
+    return { ...item, atMs: lost ? Math.max(0, limitMs - SHORTEST_LANE_ITEM_MS) : atMs };
+  };
+
+  return {
+    effects: carryRanged(before.effects),
+    overlays: carryRanged(before.overlays),
+    soundEffects: before.soundEffects.filter(({ atMs }) => moveAt(atMs)?.to).map(carryPoint),
+    // A voice-over is a take, so it outlives the clip that it began on.
+    voiceOvers: before.voiceOvers.map(carryPoint),
+  };
+}

@@ -1,0 +1,116 @@
+import { MOST_LANE_ITEMS, SHORTEST_SEGMENT_MS } from '../limits';
+import type { Edit } from '../schema/edit';
+import { editLengthMs } from '../timeline';
+import { SLACK_MS, within } from './numbers';
+
+export const LANES = ['effects', 'overlays', 'soundEffects', 'voiceOvers'] as const;
+export type Lane = (typeof LANES)[number];
+export type LaneItem<Name extends Lane = Lane> = Edit[Name][number];
+export type Edge = 'start' | 'end';
+
+export interface Stretch {
+  startMs: number;
+  endMs: number;
+}
+
+/** An effect or overlay. Without `endMs` it lasts to the end of the video. */
+export interface Ranged {
+  startMs: number;
+  endMs?: number;
+}
+
+export const SHORTEST_LANE_ITEM_MS = SHORTEST_SEGMENT_MS;
+
+export const laneIsFull = (edit: Edit, lane: Lane): boolean => edit[lane].length >= MOST_LANE_ITEMS;
+
+export function addLaneItem<Name extends Lane>(edit: Edit, lane: Name, item: LaneItem<Name>): Edit {
+  return laneIsFull(edit, lane) ? edit : { ...edit, [lane]: [...edit[lane], item] };
+}
+
+export function patchLaneItem<Name extends Lane>(
+  edit: Edit,
+  lane: Name,
+  index: number,
+  patch: Partial<LaneItem<Name>>,
+): Edit {
+  return replaceLaneItem(edit, lane, index, (item) => ({ ...item, ...patch }));
+}
+
+export function removeLaneItem(edit: Edit, lane: Lane, index: number): Edit {
+  return { ...edit, [lane]: edit[lane].filter((_, at) => at !== index) };
+}
+
+function replaceLaneItem<Name extends Lane>(
+  edit: Edit,
+  lane: Name,
+  index: number,
+  change: (item: LaneItem<Name>) => LaneItem<Name>,
+): Edit {
+  const items: LaneItem<Name>[] = edit[lane];
+  return { ...edit, [lane]: items.map((item, at) => (at === index ? change(item) : item)) };
+}
+
+/** Where an item lies in the video. A sound effect's length is not in the edit, so it has none. */
+export function laneItemStretch(item: LaneItem, videoMs: number): Stretch {
+  if ('soundId' in item) return { startMs: item.atMs, endMs: item.atMs };
+  if ('atMs' in item) return { startMs: item.atMs, endMs: item.atMs + item.endMs - item.startMs };
+  return { startMs: item.startMs, endMs: Math.min(item.endMs ?? videoMs, videoMs) };
+}
+
+/** An item that reaches the end of the video is left open, so that it covers clips added later. */
+export function withStretch<Item extends Ranged>(
+  item: Item,
+  { startMs, endMs }: Stretch,
+  videoMs: number,
+): Item {
+  const placed = { ...item, startMs, endMs: endMs as number | undefined };
+  if (endMs >= videoMs - SLACK_MS) delete placed.endMs;
+  return placed;
+}
+
+/** Slides an item, at its present length, as near to `startMs` as the video allows. */
+export function moveLaneItem(edit: Edit, lane: Lane, index: number, startMs: number): Edit {
+  const videoMs = editLengthMs(edit);
+  return replaceLaneItem(edit, lane, index, (item) => {
+    if ('atMs' in item) {
+      return { ...item, atMs: within(startMs, 0, videoMs - SHORTEST_LANE_ITEM_MS) };
+    }
+    const before = laneItemStretch(item, videoMs);
+    const lengthMs = Math.max(before.endMs - before.startMs, SHORTEST_LANE_ITEM_MS);
+    const fromMs = within(startMs, 0, videoMs - lengthMs);
+    return withStretch(item, { startMs: fromMs, endMs: fromMs + lengthMs }, videoMs);
+  });
+}
+
+/** Drags one end of an item to a moment of the video. `fileMs` is a voice-over's full length. */
+export function resizeLaneItem(
+  edit: Edit,
+  lane: Lane,
+  index: number,
+  edge: Edge,
+  toMs: number,
+  fileMs = 0,
+): Edit {
+  const videoMs = editLengthMs(edit);
+  return replaceLaneItem(edit, lane, index, (item) => {
+    if ('soundId' in item) return item;
+    const { startMs, endMs } = laneItemStretch(item, videoMs);
+    const latestStartMs = Math.min(endMs, videoMs) - SHORTEST_LANE_ITEM_MS;
+    const earliestEndMs = startMs + SHORTEST_LANE_ITEM_MS;
+    if (!('atMs' in item)) {
+      const stretch =
+        edge === 'start'
+          ? { startMs: within(toMs, 0, latestStartMs), endMs }
+          : { startMs, endMs: within(toMs, earliestEndMs, videoMs) };
+      return withStretch(item, stretch, videoMs);
+    }
+    const fileStartsAtMs = item.atMs - item.startMs;
+    if (edge === 'end') {
+      const latestEndMs = fileStartsAtMs + Math.max(fileMs, item.endMs);
+      const atEndMs = Math.min(Math.max(toMs, earliestEndMs), latestEndMs);
+      return { ...item, endMs: atEndMs - fileStartsAtMs };
+    }
+    const atMs = within(toMs, Math.max(0, fileStartsAtMs), latestStartMs);
+    return { ...item, atMs, startMs: atMs - fileStartsAtMs };
+  });
+}

@@ -1,0 +1,84 @@
+import { FRAME_MS } from '../limits';
+import type { Edit } from '../schema/edit';
+import type { EditSegment } from '../schema/segment';
+import { segmentSpans } from '../timeline';
+import { SLACK_MS } from './numbers';
+
+/** Lips a frame off the song still look right. */
+const SYNC_TOLERANCE_MS = FRAME_MS;
+
+const musicOf = (edit: Edit) => edit.soundUri ?? edit.soundId;
+
+/** How far ahead of the music each take sings, by id. Clips not recorded to music are left out. */
+function takeLeadsMs(edit: Edit): Map<string, number> {
+  const leads = new Map<string, number>();
+  if (musicOf(edit) === null) return leads;
+  let songAheadMs = edit.soundOffsetMs;
+  segmentSpans(edit).forEach((span, index) => {
+    const { id, songMs, songSkipMs = 0, startMs, speed } = edit.segments[index]!;
+    songAheadMs += songSkipMs;
+    if (songMs !== undefined) leads.set(id, songMs + startMs / speed - songAheadMs - span.startMs);
+  });
+  return leads;
+}
+
+/** The ids of the takes whose lips match the music. */
+export const takesOnSong = (edit: Edit): string[] =>
+  [...takeLeadsMs(edit)].filter(([, ms]) => Math.abs(ms) <= SYNC_TOLERANCE_MS).map(([id]) => id);
+
+/** The takes that a change keeps in the video but moves off the song that they were recorded to. */
+export function takesThrownOffSong(before: Edit, after: Edit): string[] {
+  const kept = new Set(after.segments.map(({ id }) => id));
+  const stillOn = new Set(musicOf(before) === musicOf(after) ? takesOnSong(after) : []);
+  return takesOnSong(before).filter((id) => kept.has(id) && !stillOn.has(id));
+}
+
+function withSkip(segment: EditSegment, songSkipMs: number): EditSegment {
+  const changed: EditSegment = { ...segment, songSkipMs };
+  if (Math.abs(songSkipMs) <= SLACK_MS) delete changed.songSkipMs;
+  return changed;
+}
+
+/**
+ * Moves the music so that the takes that were on the song before a change still are. Ahead of the
+ * first of them the song starts elsewhere; between two of them it skips with the picture.
+ */
+export function keepTakesOnSong(before: Edit, after: Edit): Edit {
+  const oldLeads = takeLeadsMs(before);
+  const newLeads = takeLeadsMs(after);
+  const onSong = new Set(takesOnSong(before));
+  let { soundOffsetMs } = after;
+  let movedMs = 0;
+  let anchored = false;
+  const segments = after.segments.map((segment) => {
+    const leadMs = newLeads.get(segment.id);
+    if (leadMs === undefined || !onSong.has(segment.id)) return segment;
+    let neededMs = leadMs - (oldLeads.get(segment.id) ?? 0) - movedMs;
+    movedMs += neededMs;
+    neededMs += segment.songSkipMs ?? 0;
+    if (!anchored) {
+      const offsetMs = Math.max(0, soundOffsetMs + neededMs);
+      neededMs -= offsetMs - soundOffsetMs;
+      soundOffsetMs = offsetMs;
+      anchored = true;
+    }
+    return withSkip(segment, neededMs);
+  });
+  return anchored ? { ...after, segments, soundOffsetMs } : after;
+}
+
+/** Sets or removes the music. Takes recorded to another song forget their places in it. */
+export function chooseMusic(
+  edit: Edit,
+  music: { soundId: string } | { soundUri: string } | null,
+  soundOffsetMs = 0,
+): Edit {
+  const scored = { ...edit, soundId: null, soundUri: null, ...music, soundOffsetMs };
+  if (musicOf(scored) === musicOf(edit)) return scored;
+  const segments = edit.segments.map((segment) => {
+    const free = withSkip(segment, 0);
+    delete free.songMs;
+    return free;
+  });
+  return { ...scored, segments };
+}

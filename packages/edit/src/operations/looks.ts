@@ -1,0 +1,60 @@
+import { GREATEST_CROP_ZOOM } from '../limits';
+import type { Edit, EditTransition } from '../schema/edit';
+import type { Crop, EditSegment } from '../schema/segment';
+import { within } from './numbers';
+
+/** The fields of a clip that leave the timeline as it is. */
+export type SegmentPatch = Partial<
+  Omit<EditSegment, 'id' | 'uri' | 'startMs' | 'endMs' | 'speed' | 'songMs' | 'songSkipMs'>
+>;
+
+function changeSegment(
+  edit: Edit,
+  id: string,
+  patchFor: (clip: EditSegment) => SegmentPatch,
+): Edit {
+  return {
+    ...edit,
+    segments: edit.segments.map((clip) => (clip.id === id ? { ...clip, ...patchFor(clip) } : clip)),
+  };
+}
+
+export const patchSegment = (edit: Edit, id: string, patch: SegmentPatch): Edit =>
+  changeSegment(edit, id, () => patch);
+
+export const patchAllSegments = (edit: Edit, patch: SegmentPatch): Edit => ({
+  ...edit,
+  segments: edit.segments.map((segment) => ({ ...segment, ...patch })),
+});
+
+export const setTransition = (edit: Edit, cut: number, transition: EditTransition): Edit => ({
+  ...edit,
+  transitions: edit.transitions.map((old, index) => (index === cut ? transition : old)),
+});
+
+export const setAllTransitions = (edit: Edit, transition: EditTransition): Edit => ({
+  ...edit,
+  transitions: edit.transitions.map(() => transition),
+});
+
+const CLOCKWISE = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
+const ANTICLOCKWISE = { 0: 270, 90: 0, 180: 90, 270: 180 } as const;
+
+/** Turns what is seen a quarter clockwise. The crop turns with it, so it stays on its subject. */
+export const rotateSegment = (edit: Edit, id: string): Edit =>
+  changeSegment(edit, id, ({ rotation, mirror, crop }) => ({
+    // The mirror comes after the rotation, and so reverses its direction.
+    rotation: (mirror ? ANTICLOCKWISE : CLOCKWISE)[rotation],
+    crop: { zoom: crop.zoom, x: 0 - crop.y, y: crop.x },
+  }));
+
+export const mirrorSegment = (edit: Edit, id: string): Edit =>
+  changeSegment(edit, id, ({ mirror, crop }) => ({
+    mirror: !mirror,
+    crop: { ...crop, x: 0 - crop.x },
+  }));
+
+export const cropSegment = (edit: Edit, id: string, { zoom, x, y }: Crop): Edit =>
+  patchSegment(edit, id, {
+    crop: { zoom: within(zoom, 1, GREATEST_CROP_ZOOM), x: within(x, -1, 1), y: within(y, -1, 1) },
+  });
