@@ -1,0 +1,41 @@
+import { FRAMES_PER_SECOND } from '../limits';
+import type { Edit } from '../schema/edit';
+import { nearestFrame } from '../timeline';
+import { findEffect } from './catalogue';
+import { EFFECT_STAGES, type EffectLook, type EffectMoment } from './catalogue/look';
+import { gently, within } from './easing';
+
+const EASE_FRAMES = 6;
+
+export interface ActiveEffect {
+  look: EffectLook;
+  firstFrame: number;
+  moment: Omit<EffectMoment, 'beat'>;
+}
+
+/** The effects that show at a frame, in the order that they are drawn. */
+export function activeEffects(edit: Edit, frame: number, frameCount: number): ActiveEffect[] {
+  const active: ActiveEffect[] = [];
+  for (const effect of edit.effects) {
+    const look = findEffect(effect.id);
+    const firstFrame = nearestFrame(effect.startMs);
+    const endFrame = Math.min(frameCount, nearestFrame(effect.endMs ?? Infinity));
+    if (!look || frame < firstFrame || frame >= endFrame) continue;
+    const strength = effect.strength ?? look.strength;
+    if (strength === 0 && !look.freezes) continue;
+    const age = frame - firstFrame;
+    const ease = Math.min(EASE_FRAMES, (endFrame - firstFrame) / 3);
+    const entering = firstFrame === 0 ? 1 : (age + 1) / ease;
+    const leaving = endFrame === frameCount ? 1 : (endFrame - frame) / ease;
+    const moment = {
+      strength,
+      frame: age,
+      seconds: age / FRAMES_PER_SECOND,
+      progress: age / Math.max(1, endFrame - firstFrame - 1),
+      presence: gently(within(Math.min(entering, leaving))),
+    };
+    active.push({ look, firstFrame, moment });
+  }
+  const order = ({ look }: ActiveEffect) => EFFECT_STAGES.indexOf(look.stage);
+  return active.sort((one, other) => order(one) - order(other));
+}

@@ -1,0 +1,149 @@
+import { rgbOf } from '../bitmaps';
+import { between, gently, within } from '../easing';
+import { HUE_CENTRES, type Grade } from './grade';
+
+// These loops run in an interpreter on phones, so each control is first reduced to a table.
+
+const [RED_SHARE, GREEN_SHARE, BLUE_SHARE] = [0.2126, 0.7152, 0.0722];
+const TABLE_STEPS = 64;
+const HUE_STEPS = 72;
+
+const tableOf = (valueAt: (level: number) => number): Float32Array =>
+  Float32Array.from({ length: TABLE_STEPS + 2 }, (_, step) => valueAt(within(step / TABLE_STEPS)));
+
+function lookUp(table: Float32Array, level: number): number {
+  const position = (level < 0 ? 0 : level > 1 ? 1 : level) * TABLE_STEPS;
+  const step = position | 0;
+  const low = table[step]!;
+  return low + (table[step + 1]! - low) * (position - step);
+}
+
+/** Like multiplying, but brightening rolls off towards white and never clips. */
+const amplified = (level: number, gain: number): number =>
+  gain < 1 ? level * gain : (level * gain) / (1 + (gain - 1) * level ** 2);
+
+function toneCurve(grade: Grade, balance: number): Float32Array {
+  const { exposure = 0, contrast = 0, shadows = 0, highlights = 0 } = grade;
+  return tableOf((input) => {
+    let level = within(amplified(input, (1 + balance) * 2 ** (exposure * 0.7)));
+    level = between(level, gently(level), contrast * 0.9);
+    level += shadows * 0.9 * level * (1 - level) ** 3;
+    return level + highlights * 0.9 * level ** 3 * (1 - level);
+  });
+}
+
+function applyTone(colours: Float32Array, grade: Grade): void {
+  const { warmth = 0, tint = 0 } = grade;
+  const red = toneCurve(grade, warmth * 0.16 + tint * 0.07);
+  const green = toneCurve(grade, -warmth * 0.025 - tint * 0.04);
+  const blue = toneCurve(grade, -warmth * 0.22 + tint * 0.09);
+  for (let at = 0; at < colours.length; at += 3) {
+    colours[at] = lookUp(red, colours[at]!);
+    colours[at + 1] = lookUp(green, colours[at + 1]!);
+    colours[at + 2] = lookUp(blue, colours[at + 2]!);
+  }
+}
+
+/** For each step of hue: the turn's cosine and sine, saturation, lightness and vibrance. */
+function hueTable({ hues = {}, saturation = 0, vibrance = 0 }: Grade): Float32Array {
+  const names = Object.keys(HUE_CENTRES) as (keyof typeof HUE_CENTRES)[];
+  const bands = [...names, 'red' as const].map((name, index) => ({
+    centre: index < names.length ? HUE_CENTRES[name] : 360,
+    change: hues[name] ?? [0],
+    vibrance: name === 'orange' ? vibrance * 0.25 : name === 'red' ? vibrance * 0.6 : vibrance,
+  }));
+  const table = new Float32Array((HUE_STEPS + 1) * 5);
+  for (let step = 0; step <= HUE_STEPS; step++) {
+    const hue = ((step % HUE_STEPS) * 360) / HUE_STEPS;
+    const next = bands.findIndex((band) => band.centre > hue);
+    const [from, to] = [bands[next - 1]!, bands[next]!];
+    const part = gently((hue - from.centre) / (to.centre - from.centre));
+    const blend = (index: number) => between(from.change[index] ?? 0, to.change[index] ?? 0, part);
+    const turn = (blend(0) * Math.PI) / 180;
+    const richness = (1 + blend(1)) * (1 + saturation);
+    const lift = between(from.vibrance, to.vibrance, part);
+    table.set([Math.cos(turn), Math.sin(turn) / Math.sqrt(3), richness, blend(2), lift], step * 5);
+  }
+  return table;
+}
+
+function applyHues(colours: Float32Array, grade: Grade): void {
+  const table = hueTable(grade);
+  const { max, min } = Math;
+  for (let at = 0; at < colours.length; at += 3) {
+    const r = colours[at]!;
+    const g = colours[at + 1]!;
+    const b = colours[at + 2]!;
+    const most = max(r, g, b);
+    const chroma = most - min(r, g, b);
+    if (chroma < 1e-4) continue;
+    const sixths =
+      most === r ? (g - b) / chroma + 6 : most === g ? (b - r) / chroma + 2 : (r - g) / chroma + 4;
+    const row = ((((sixths % 6) * HUE_STEPS) / 6 + 0.5) | 0) * 5;
+    const cos = table[row]!;
+    const sin = table[row + 1]!;
+    // Turned about the grey axis, then measured from its own brightness, which stays as it was.
+    let dr = r * cos + (b - g) * sin;
+    let dg = g * cos + (r - b) * sin;
+    let db = b * cos + (g - r) * sin;
+    const drift = RED_SHARE * dr + GREEN_SHARE * dg + BLUE_SHARE * db;
+    dr -= drift;
+    dg -= drift;
+    db -= drift;
+    let luma = RED_SHARE * r + GREEN_SHARE * g + BLUE_SHARE * b;
+    luma += table[row + 3]! * chroma * luma * (1 - luma) * 2;
+    const wanted = table[row + 2]! * (1 + table[row + 4]! * (1 - chroma) * (1 - chroma));
+    // Saturation stops at the edge of the gamut, so that bright colours keep their hue and detail.
+    const room = min((1 - luma) / max(dr, dg, db), luma / -min(dr, dg, db));
+    const scale = wanted <= room ? wanted : room + (wanted - room) * 0.3;
+    colours[at] = luma + dr * scale;
+    colours[at + 1] = luma + dg * scale;
+    colours[at + 2] = luma + db * scale;
+  }
+}
+
+function paletteLevel(palette: NonNullable<Grade['palette']>, channel: number, luma: number) {
+  const position = luma * (palette.length - 1);
+  const stop = Math.min(Math.floor(position), palette.length - 2);
+  const [dark, light] = [rgbOf(palette[stop]!), rgbOf(palette[stop + 1]!)];
+  return between(dark[channel]!, light[channel]!, position - stop);
+}
+
+/** What toning adds to a channel at each brightness. Pure black and white take little of it. */
+function toningCurve(grade: Grade, channel: 0 | 1 | 2): Float32Array {
+  const { shadowTone, midTone, highlightTone, palette } = grade;
+  return tableOf((luma) => {
+    if (palette) return paletteLevel(palette, channel, luma) - luma;
+    const dark = (1 - luma) ** 2 * Math.min(1, 0.5 + luma * 6) * 1.3;
+    const light = luma ** 2 * Math.min(1, 0.5 + (1 - luma) * 4) * 1.3;
+    const shift =
+      (shadowTone?.[channel] ?? 0) * dark +
+      (midTone?.[channel] ?? 0) * 4 * luma * (1 - luma) +
+      (highlightTone?.[channel] ?? 0) * light;
+    return shift / 255;
+  });
+}
+
+function applyToning(colours: Float32Array, grade: Grade): void {
+  const { fade = 0, dim = 0 } = grade;
+  const greyed = Boolean(grade.grey ?? grade.palette);
+  const [redShare, greenShare, blueShare] = grade.grey ?? [RED_SHARE, GREEN_SHARE, BLUE_SHARE];
+  const curves = [toningCurve(grade, 0), toningCurve(grade, 1), toningCurve(grade, 2)];
+  // Fading lifts the deepest shadows and leaves the mid-tones, where faces are, as they were.
+  const ends = tableOf((level) => level + fade * (1 - level) ** 4 - dim * level ** 3);
+  for (let at = 0; at < colours.length; at += 3) {
+    const luma =
+      redShare * colours[at]! + greenShare * colours[at + 1]! + blueShare * colours[at + 2]!;
+    for (let channel = 0; channel < 3; channel++) {
+      const level = greyed ? luma : colours[at + channel]!;
+      colours[at + channel] = lookUp(ends, level + lookUp(curves[channel]!, luma));
+    }
+  }
+}
+
+/** Grades a list of red, green and blue levels in place. */
+export function applyGrade(colours: Float32Array, grade: Grade): void {
+  applyTone(colours, grade);
+  if (grade.hues || grade.saturation || grade.vibrance) applyHues(colours, grade);
+  applyToning(colours, grade);
+}

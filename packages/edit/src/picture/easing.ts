@@ -1,0 +1,19 @@
+export const within = (value: number, least = 0, most = 1): number =>
+  value < least ? least : value > most ? most : value;
+
+export const between = (from: number, to: number, part: number): number =>
+  from + (to - from) * part;
+
+/** How far a value has come from `start` to `end`, held to 0–1. */
+export const progressOf = (value: number, start: number, end: number): number =>
+  within((value - start) / (end - start));
+
+export const gently = (part: number): number => part * part * (3 - 2 * part);
+
+export const briskly = (part: number): number =>
+  part < 0.5 ? 4 * part ** 3 : 1 - 4 * (1 - part) ** 3;
+
+export const settling = (part: number): number => 1 - (1 - part) ** 3;
+
+/** Rises from 0 to 1 at the middle, and falls back. */
+export const peak = (part: number): number => 1 - Math.abs(2 * part - 1);

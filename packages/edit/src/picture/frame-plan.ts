@@ -1,0 +1,87 @@
+import { FRAME_HEIGHT, FRAME_MS, FRAME_WIDTH } from '../limits';
+import type { Edit } from '../schema/edit';
+import type { PlanContext } from '../sources';
+import { editFrameCount, segmentIndexAtFrame, segmentSpans } from '../timeline';
+import { activeEffects } from './active-effects';
+import { beatAt } from './beat';
+import { BLACK, colourBitmap, whenNeeded } from './bitmaps';
+import { clipPicture } from './clip-picture';
+import { wash } from './compose';
+import { progressOf, within } from './easing';
+import type { Picture } from './primitives';
+import { segmentWindow, type SegmentWindow } from './segment-window';
+import { transitionSpans } from './transition-spans';
+
+/** One frame of footage that a plan needs. */
+export interface PlanSource {
+  segmentIndex: number;
+  uri: string;
+  /** Within a segment this never goes back as the frames go on, though it may hold or skip. */
+  sourceMs: number;
+  window: SegmentWindow;
+}
+
+/** All that a renderer needs to draw one frame, with every number worked out. */
+export interface FramePlan {
+  /** One, or two during a transition, the outgoing clip first. None for an empty edit. */
+  sources: PlanSource[];
+  picture: Picture;
+}
+
+/** Stands in for a file that has not been opened, so that a draft with a lost clip still plans. */
+const UNKNOWN_SOURCE = { width: FRAME_WIDTH, height: FRAME_HEIGHT, durationMs: Infinity };
+
+const blank = whenNeeded(() => colourBitmap(1, 1, () => BLACK));
+
+function sceneAt(edit: Edit, context: PlanContext, askedFrame: number) {
+  const frameCount = editFrameCount(edit);
+  const frame = within(askedFrame, 0, Math.max(0, frameCount - 1));
+  const effects = activeEffects(edit, frame, frameCount);
+  const frozenAt = effects.filter(({ look }) => look.freezes).map(({ firstFrame }) => firstFrame);
+  const footageFrame = Math.min(frame, ...frozenAt);
+
+  const spans = segmentSpans(edit);
+  const transition = transitionSpans(edit, spans).find(
+    ({ firstFrame, endFrame }) => footageFrame >= firstFrame && footageFrame < endFrame,
+  );
+  const shown = transition
+    ? [transition.cut, transition.cut + 1]
+    : [segmentIndexAtFrame(spans, footageFrame)].filter((index) => index >= 0);
+
+  const sources = shown.map((segmentIndex): PlanSource => {
+    const segment = edit.segments[segmentIndex]!;
+    const facts = context.sources[segment.uri] ?? UNKNOWN_SOURCE;
+    // Counted from the segment's first frame, so that a plain cut never shows trimmed footage.
+    const playedMs = (footageFrame - spans[segmentIndex]!.firstFrame) * FRAME_MS;
+    const sourceMs = within(segment.startMs + playedMs * segment.speed, 0, facts.durationMs);
+    return { segmentIndex, uri: segment.uri, sourceMs, window: segmentWindow(segment, facts) };
+  });
+  return { frame, footageFrame, effects, spans, transition, sources };
+}
+
+/** The `sources` of a frame's plan, without the cost of the rest. */
+export const planSources = (edit: Edit, context: PlanContext, frame: number): PlanSource[] =>
+  sceneAt(edit, context, frame).sources;
+
+/** A frame outside the video gives the nearest one in it. Looks with unknown ids are left out. */
+export function framePlan(edit: Edit, context: PlanContext, askedFrame: number): FramePlan {
+  const scene = sceneAt(edit, context, askedFrame);
+  const { frame, footageFrame, transition, sources } = scene;
+
+  const [from = wash(blank()), to] = sources.map(({ segmentIndex, window }, index) => {
+    const { firstFrame, endFrame } = scene.spans[segmentIndex]!;
+    const progress = progressOf(footageFrame, firstFrame, Math.max(endFrame, firstFrame + 1));
+    return clipPicture(edit.segments[segmentIndex]!, window, index, progress);
+  });
+
+  let picture = from;
+  if (transition && to) {
+    const progress = progressOf(footageFrame + 0.5, transition.firstFrame, transition.endFrame);
+    picture = transition.look.draw({ from, to, progress, seed: transition.cut });
+  }
+  if (scene.effects.length > 0) {
+    const beat = beatAt(context.songBeatsMs, edit.soundOffsetMs, frame);
+    for (const { look, moment } of scene.effects) picture = look.draw(picture, { ...moment, beat });
+  }
+  return { sources, picture };
+}

@@ -1,0 +1,73 @@
+import type { FramePlan } from './frame-plan';
+import { boxOnto, inTurn, undone, UNMOVED, type Affine } from './geometry';
+import { inputsOf, type Mask, type Picture, type PictureOp } from './primitives';
+
+/** A source as a plain video player can show it. */
+export interface PlainSource {
+  /** Into the plan's `sources`. */
+  index: number;
+  /** Applies to the source once it lies at its window's `place`, in the frame's pixels. */
+  move: Affine;
+  opacity: number;
+}
+
+/** The nearest that plain players come to a plan: the sources, bottom to top, then the sprites. */
+export interface PlainView {
+  sources: PlainSource[];
+  sprites: PictureOp<'sprites'>[];
+}
+
+function averageCover(cover: number | Mask): number {
+  if (typeof cover === 'number') return cover;
+  const { level, threshold, gain } = cover;
+  if (level === 'brightness') return Math.min(1, Math.max(0, gain > 0 ? 1 - threshold : threshold));
+  return level.bytes.filter((byte) => byte / 255 > threshold).length / level.bytes.length;
+}
+
+export function plainView(plan: FramePlan): PlainView {
+  const known = new Map<Picture, PlainView>();
+
+  /** A source that is already there keeps its place: one player cannot show twice. */
+  const stack = (under: PlainView, over: PlainView, cover: number): PlainView => {
+    const added = over.sources.filter(({ index }) => under.sources.every((s) => s.index !== index));
+    return {
+      sources: [...under.sources, ...added.map((s) => ({ ...s, opacity: s.opacity * cover }))],
+      sprites: under.sprites,
+    };
+  };
+
+  const simplify = (picture: Picture): PlainView => {
+    switch (picture.op) {
+      case 'source': {
+        const { index, width, height } = picture;
+        const laid = boxOnto({ x: 0, y: 0, width, height }, plan.sources[index]!.window.place);
+        return { sources: [{ index, move: undone(laid), opacity: 1 }], sprites: [] };
+      }
+      case 'wash':
+        return { sources: [], sprites: [] };
+      case 'mix':
+        return stack(viewOf(picture.under), viewOf(picture.over), averageCover(picture.cover));
+      case 'sprites': {
+        const { sources, sprites } = viewOf(picture.input);
+        return { sources, sprites: [...sprites, picture] };
+      }
+      case 'warp': {
+        const input = viewOf(picture.input);
+        const move = picture.pieces.length === 1 ? picture.pieces[0]!.move : UNMOVED;
+        const sources = input.sources.map((s) => ({ ...s, move: inTurn(s.move, move) }));
+        const under = picture.under ? viewOf(picture.under).sources : [];
+        const others = under.filter(({ index }) => sources.every((s) => s.index !== index));
+        return { sources: [...others, ...sources], sprites: input.sprites };
+      }
+      default:
+        return viewOf(inputsOf(picture)[0]!);
+    }
+  };
+
+  const viewOf = (picture: Picture): PlainView => {
+    const view = known.get(picture) ?? simplify(picture);
+    known.set(picture, view);
+    return view;
+  };
+  return viewOf(plan.picture);
+}

@@ -1,0 +1,168 @@
+import type { Affine, Point } from './geometry';
+
+/** Red, green and blue, each from 0 to 1. */
+export type Rgb = readonly [red: number, green: number, blue: number];
+
+/** A small image made in code. Renderers cache by identity, so its bytes never change. */
+export interface Bitmap {
+  format: 'alpha' | 'rgba';
+  width: number;
+  height: number;
+  bytes: Uint8Array;
+}
+
+/** Shows the input, moved, inside a convex area of the frame. */
+export interface WarpPiece {
+  area: readonly Point[];
+  move: Affine;
+}
+
+/** A copy of an alpha bitmap in one colour. `move` takes the unit square to its place. */
+export interface Sprite {
+  move: Affine;
+  colour: Rgb;
+  opacity: number;
+}
+
+/** Covers by `0.5 + (level - threshold) · gain`, where the level runs from 0 to 1. */
+export interface Mask {
+  /** An alpha bitmap stretched over the frame, or the brightness of the picture underneath. */
+  level: Bitmap | 'brightness';
+  threshold: number;
+  gain: number;
+}
+
+/** One of the plan's sources, at the size of its window. Only `cube`, `warp` and `blur` take any size. */
+interface SourceOp {
+  op: 'source';
+  index: number;
+  width: number;
+  height: number;
+}
+
+/** An opaque RGBA bitmap stretched over the frame. */
+interface WashOp {
+  op: 'wash';
+  bitmap: Bitmap;
+}
+
+/** Looks each colour up in a cube: square slices of red by green, side by side in order of blue. */
+interface CubeOp {
+  op: 'cube';
+  input: Picture;
+  cube: Bitmap;
+}
+
+/** Past its edges the input is mirrored. Without `under`, the pieces must cover the frame. */
+interface WarpOp {
+  op: 'warp';
+  input: Picture;
+  pieces: readonly WarpPiece[];
+  under?: Picture;
+}
+
+/**
+ * Bends the input. `samples` holds, row by row, the x and y in the input that each corner of a
+ * grid of square cells shows. Each cell is two triangles, split from top left to bottom right.
+ */
+interface GridOp {
+  op: 'grid';
+  input: Picture;
+  cell: number;
+  samples: Float32Array;
+}
+
+/** A Gaussian blur of the moved input, done on a copy `shrink` times smaller. */
+interface BlurOp {
+  op: 'blur';
+  input: Picture;
+  move: Affine;
+  shrink: number;
+  sigmaX: number;
+  sigmaY: number;
+}
+
+/** Square blocks of an even size, laid out from the frame's centre. */
+interface MosaicOp {
+  op: 'mosaic';
+  input: Picture;
+  cell: number;
+}
+
+/** Moves red right and blue left by an even number of pixels. */
+interface FringeOp {
+  op: 'fringe';
+  input: Picture;
+  shift: number;
+}
+
+interface MixOp {
+  op: 'mix';
+  under: Picture;
+  over: Picture;
+  cover: number | Mask;
+}
+
+/** Screens `(light - floor) · gain` onto the input, channel by channel. */
+interface ScreenOp {
+  op: 'screen';
+  input: Picture;
+  light: Picture;
+  floor: number;
+  gain: number;
+}
+
+interface SpritesOp {
+  op: 'sprites';
+  input: Picture;
+  shape: Bitmap;
+  sprites: readonly Sprite[];
+}
+
+/**
+ * How to make an opaque picture, in the frame's pixels. Every look is built from these operations,
+ * and each exists twice: in Skia for the preview, and as a SIMD kernel for the posted video.
+ * An operation that feeds several others is worked out once.
+ */
+export type Picture =
+  | SourceOp
+  | WashOp
+  | CubeOp
+  | WarpOp
+  | GridOp
+  | BlurOp
+  | MosaicOp
+  | FringeOp
+  | MixOp
+  | ScreenOp
+  | SpritesOp;
+
+export type PictureOp<Op extends Picture['op']> = Extract<Picture, { op: Op }>;
+
+export function inputsOf(picture: Picture): Picture[] {
+  switch (picture.op) {
+    case 'source':
+    case 'wash':
+      return [];
+    case 'mix':
+      return [picture.under, picture.over];
+    case 'screen':
+      return [picture.input, picture.light];
+    case 'warp':
+      return picture.under ? [picture.under, picture.input] : [picture.input];
+    default:
+      return [picture.input];
+  }
+}
+
+/** How many times each operation's result is read. The root's counts as one. */
+export function readCounts(root: Picture): Map<Picture, number> {
+  const counts = new Map<Picture, number>();
+  const visit = (picture: Picture) => {
+    const before = counts.get(picture) ?? 0;
+    counts.set(picture, before + 1);
+    if (before === 0) inputsOf(picture).forEach(visit);
+  };
+  visit(root);
+  return counts;
+}
