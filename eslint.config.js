@@ -5,6 +5,8 @@ import { defineConfig } from 'eslint/config';
 import path from 'node:path';
 import typescript from 'typescript-eslint';
 
+import { workletRule } from './scripts/lint/worklet-rule.js';
+
 const MAY_IMPORT = {
   'packages/edit': [],
   'packages/paint': ['edit'],
@@ -53,6 +55,11 @@ export default defineConfig([
     // Metro names an asset by `require`, and Jest's mock factories can load modules no other way.
     files: ['app/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    plugins: { svs: { rules: { worklets: workletRule } } },
+    rules: { 'svs/worklets': 'error' },
   },
   prettier,
 ]);
