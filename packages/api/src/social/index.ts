@@ -1,1 +1,6 @@
-export {};
+export * from './comments';
+export * from './feed';
+export * from './inbox';
+export * from './moderation';
+export * from './profiles';
+export * from './search';

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+import { idSchema, listOf } from '../lists';
+import { typedText } from '../text';
+import { userSchema } from '../users';
+import { videoSchema } from '../videos';
+import { commentSchema } from './comments';
+
+export const REPORT_REASONS = [
+  'spam',
+  'nudity',
+  'violence',
+  'hate',
+  'harassment',
+  'self-harm',
+  'other',
+] as const;
+export const REPORT_TARGETS = ['video', 'comment', 'user'] as const;
+export const REPORT_STATUSES = ['open', 'actioned', 'dismissed'] as const;
+export const LONGEST_REPORT_NOTE = 500;
+/** Open reports from this many people send a live video to review. */
+export const REPORTS_TO_REVIEW = 3;
+
+export type ReportReason = (typeof REPORT_REASONS)[number];
+export type ReportTarget = (typeof REPORT_TARGETS)[number];
+
+export const reportReasonSchema = z.enum(REPORT_REASONS, { error: 'Choose a reason.' });
+
+/** What the report sheet collects. */
+export const reportDetailsSchema = z.object({
+  reason: reportReasonSchema,
+  note: typedText('A note', LONGEST_REPORT_NOTE).nullish(),
+});
+
+export const newReportSchema = reportDetailsSchema.extend({
+  targetType: z.enum(REPORT_TARGETS),
+  targetId: idSchema,
+});
+
+export const reportSchema = z
+  .object({
+    id: z.string(),
+    reporterId: z.string(),
+    targetType: z.enum(REPORT_TARGETS),
+    targetId: z.string(),
+    reason: reportReasonSchema,
+    note: z.string().nullable(),
+    status: z.enum(REPORT_STATUSES),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({ id: 'Report' });
+
+export const queueItemSchema = z
+  .object({
+    /** The id of the video, comment or user, which is also what a decision is posted to. */
+    id: z.string(),
+    targetType: z.enum(REPORT_TARGETS),
+    /** Of the open reports. */
+    reasonCounts: z.partialRecord(reportReasonSchema, z.int()),
+    /** The latest few that reporters wrote. */
+    notes: z.array(z.string()),
+    /** Null for a comment or a user, and for a video that could not be scored. */
+    moderationScore: z.number().nullable(),
+    /** Whoever made the video or comment, or the reported user. */
+    user: userSchema,
+    video: videoSchema.nullable(),
+    comment: commentSchema.nullable(),
+  })
+  .meta({ id: 'QueueItem' });
+
+export const queueSchema = listOf(queueItemSchema);
+
+export const decisionSchema = z.discriminatedUnion(
+  'decision',
+  [
+    z.object({ decision: z.literal('approve') }),
+    z.object({ decision: z.literal('remove'), reason: reportReasonSchema }),
+  ],
+  { error: 'The decision is "approve" or "remove".' },
+);
+
+export type NewReport = z.output<typeof newReportSchema>;
+export type Report = z.output<typeof reportSchema>;
+export type QueueItem = z.output<typeof queueItemSchema>;
+export type Decision = z.output<typeof decisionSchema>;
