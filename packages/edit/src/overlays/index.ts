@@ -1,1 +1,3 @@
+export * from './overlay-label';
+export * from './overlay-layers';
 export * from './overlay-schema';

@@ -1,0 +1,80 @@
+import { FRAME_HEIGHT, FRAME_WIDTH } from '../limits';
+import { nearestFrame } from '../timeline';
+import { ENTRANCE_MOTIONS, RESTING_POSE, type EntrancePose } from './entrances';
+import type { Overlay } from './overlay-schema';
+
+/** A text or sticker as it stands in one frame. */
+export interface OverlayLayer {
+  /** Layers with the same key have the same pixels in the same place. */
+  key: string;
+  overlay: Overlay;
+  /** The centre, in frame pixels. */
+  x: number;
+  y: number;
+  scale: number;
+  /** Degrees clockwise. */
+  rotation: number;
+  opacity: number;
+  /** The share of a text's characters that shows. */
+  reveal: number;
+}
+
+const TYPED_FRAMES_PER_CHARACTER = 2;
+
+/** Everything that decides how an overlay looks before it is placed. */
+export function overlayLookKey(overlay: Overlay): string {
+  if (overlay.kind === 'emoji') return `emoji ${overlay.emoji}`;
+  if (overlay.kind === 'shape') return `shape ${overlay.shape} ${overlay.color}`;
+  const { font, style, color, align, fontSize, wrapWidth, text } = overlay;
+  return ['text', font, style, color, align, fontSize, wrapWidth, text].join(' ');
+}
+
+const firstFrameOf = (overlay: Overlay) => nearestFrame(overlay.startMs);
+const endFrameOf = (overlay: Overlay) => nearestFrame(overlay.endMs ?? Infinity);
+
+export const overlayShowsAt = (overlay: Overlay, frame: number): boolean =>
+  frame >= firstFrameOf(overlay) && frame < endFrameOf(overlay);
+
+/** A sticker has no letters to type, so it fades. */
+const motionOf = ({ kind, entrance }: Overlay) =>
+  ENTRANCE_MOTIONS[entrance === 'type' && kind !== 'text' ? 'fade' : entrance];
+
+/** An entrance never takes more than half of its overlay's time, so there is time to read it. */
+export function entranceFrameCount(overlay: Overlay): number {
+  const typing =
+    overlay.kind === 'text' && overlay.entrance === 'type'
+      ? overlay.text.length * TYPED_FRAMES_PER_CHARACTER
+      : Infinity;
+  const half = Math.floor((endFrameOf(overlay) - firstFrameOf(overlay)) / 2);
+  return Math.max(0, Math.min(motionOf(overlay).frames, typing, half));
+}
+
+function layerIn(overlay: Overlay, pose: EntrancePose): OverlayLayer {
+  const placement = {
+    x: overlay.x * FRAME_WIDTH + pose.dx,
+    y: overlay.y * FRAME_HEIGHT + pose.dy,
+    scale: overlay.scale * pose.scale,
+    rotation: overlay.rotation + pose.rotation,
+    opacity: pose.opacity,
+    reveal: pose.reveal,
+  };
+  const key = `${Object.values(placement).join(' ')} ${overlayLookKey(overlay)}`;
+  return { key, overlay, ...placement };
+}
+
+export const restingLayer = (overlay: Overlay): OverlayLayer => layerIn(overlay, RESTING_POSE);
+
+/** The texts and stickers of a frame, from bottom to top. */
+export function overlayLayers(
+  edit: { overlays: readonly Overlay[] },
+  frame: number,
+): OverlayLayer[] {
+  return edit.overlays
+    .filter((overlay) => overlayShowsAt(overlay, frame))
+    .map((overlay) => {
+      const progress = (frame - firstFrameOf(overlay) + 1) / (entranceFrameCount(overlay) + 1);
+      return progress >= 1
+        ? restingLayer(overlay)
+        : layerIn(overlay, { ...RESTING_POSE, ...motionOf(overlay).pose(progress) });
+    });
+}

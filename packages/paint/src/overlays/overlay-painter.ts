@@ -1,0 +1,134 @@
+import type { SkCanvas, SkRect } from '@shopify/react-native-skia';
+import {
+  FRAME_HEIGHT,
+  FRAME_WIDTH,
+  MOST_LANE_ITEMS,
+  overlayLookKey,
+  type Overlay,
+  type OverlayLayer,
+  type TextFont,
+} from '@svs/edit';
+
+import { createFontShelf, type FontedText, type ReadFont } from './font-shelf';
+import { shapeSprite } from './shapes';
+import type { OverlaySkia, Sprite } from './sprite';
+import { textSprite } from './text-sprite';
+
+export interface OverlayPainter {
+  /** Loads the fonts that these overlays need and lays them out. The rest needs this first. */
+  prepare(overlays: readonly Overlay[]): Promise<void>;
+  isPrepared(overlay: Overlay): boolean;
+  /** In frame pixels, before the overlay's own scale and rotation. */
+  measure(overlay: Overlay): { width: number; height: number };
+  /** Draws on a canvas whose units are frame pixels. */
+  draw(canvas: SkCanvas, layer: OverlayLayer): void;
+  /** Encloses all that `draw` touches. Its edges are even and inside the frame; it may be empty. */
+  bounds(layer: OverlayLayer): SkRect;
+  /** Which font draws each part of a text, and what none can. */
+  assignFonts(text: string, font: TextFont): Promise<FontedText>;
+  dispose(): void;
+}
+
+const MOST_SPRITES = 3 * MOST_LANE_ITEMS;
+const EMOJI_STICKER = {
+  style: 'plain',
+  color: '#FFFFFF',
+  align: 'center',
+  fontSize: 180,
+  wrapWidth: 1,
+} as const;
+
+const evenWithin = (limit: number, halves: number) => Math.min(limit, Math.max(0, 2 * halves));
+
+export function createOverlayPainter(Skia: OverlaySkia, readFont: ReadFont): OverlayPainter {
+  const fonts = createFontShelf(Skia, readFont);
+  /** Least recently used first. */
+  const sprites = new Map<string, Sprite>();
+
+  function recall(overlay: Overlay): Sprite | undefined {
+    const key = overlayLookKey(overlay);
+    const sprite = sprites.get(key);
+    if (sprite && sprites.delete(key)) sprites.set(key, sprite);
+    return sprite;
+  }
+
+  function spriteOf(overlay: Overlay): Sprite {
+    const sprite = recall(overlay);
+    if (!sprite) throw new Error('An overlay was drawn before it was prepared.');
+    return sprite;
+  }
+
+  async function makeSprite(overlay: Overlay): Promise<Sprite> {
+    if (overlay.kind === 'shape') return shapeSprite(Skia, overlay);
+    const isText = overlay.kind === 'text';
+    const { runs } = await (isText
+      ? fonts.assignFonts(overlay.text, overlay.font)
+      : fonts.assignFonts(overlay.emoji, 'classic'));
+    const sprite = textSprite(Skia, fonts.provider, runs, isText ? overlay : EMOJI_STICKER);
+    // An emoji is a square, with none of a line's leading or a letter's overhang.
+    const leading = isText ? 0 : 0.3 * EMOJI_STICKER.fontSize;
+    return { ...sprite, height: sprite.height - leading, bleed: leading || sprite.bleed };
+  }
+
+  async function prepareOne(overlay: Overlay) {
+    if (recall(overlay)) return;
+    const sprite = await makeSprite(overlay);
+    if (recall(overlay)) return sprite.dispose();
+    sprites.set(overlayLookKey(overlay), sprite);
+    for (const [key, oldest] of sprites) {
+      if (sprites.size <= MOST_SPRITES) break;
+      sprites.delete(key);
+      oldest.dispose();
+    }
+  }
+
+  function bounds({ overlay, x, y, scale, rotation }: OverlayLayer): SkRect {
+    const { width, height, bleed } = spriteOf(overlay);
+    const [halfWidth, halfHeight] = [width / 2 + bleed, height / 2 + bleed];
+    const cos = Math.abs(Math.cos((rotation * Math.PI) / 180));
+    const sin = Math.abs(Math.sin((rotation * Math.PI) / 180));
+    const reachX = scale * (halfWidth * cos + halfHeight * sin);
+    const reachY = scale * (halfWidth * sin + halfHeight * cos);
+    const left = evenWithin(FRAME_WIDTH, Math.floor((x - reachX) / 2));
+    const top = evenWithin(FRAME_HEIGHT, Math.floor((y - reachY) / 2));
+    return {
+      x: left,
+      y: top,
+      width: evenWithin(FRAME_WIDTH, Math.ceil((x + reachX) / 2)) - left,
+      height: evenWithin(FRAME_HEIGHT, Math.ceil((y + reachY) / 2)) - top,
+    };
+  }
+
+  function draw(canvas: SkCanvas, layer: OverlayLayer) {
+    if (layer.opacity < 1) {
+      // The passes of a text overlap, so they fade as one.
+      const fade = Skia.Paint();
+      fade.setAlphaf(layer.opacity);
+      canvas.saveLayer(fade, bounds(layer));
+      fade.dispose();
+    } else {
+      canvas.save();
+    }
+    canvas.translate(layer.x, layer.y);
+    canvas.rotate(layer.rotation, 0, 0);
+    canvas.scale(layer.scale, layer.scale);
+    spriteOf(layer.overlay).draw(canvas, layer.reveal);
+    canvas.restore();
+  }
+
+  return {
+    prepare: async (overlays) => void (await Promise.all(overlays.map(prepareOne))),
+    isPrepared: (overlay) => sprites.has(overlayLookKey(overlay)),
+    measure(overlay) {
+      const { width, height } = spriteOf(overlay);
+      return { width, height };
+    },
+    draw,
+    bounds,
+    assignFonts: fonts.assignFonts,
+    dispose() {
+      for (const sprite of sprites.values()) sprite.dispose();
+      sprites.clear();
+    },
+  };
+}
