@@ -66,7 +66,7 @@ export function typeset(
     paragraph.layout(wrapWidth * FRAME_WIDTH);
     clear.dispose();
     // Only the web's builder has this, and there nothing else would free it.
-    (builder as Partial<SkParagraph>).dispose?.();
+    (builder as { dispose?: () => void }).dispose?.();
     return paragraph;
   }
 
