@@ -7,3 +7,4 @@ export * from './looks';
 export * from './retime';
 export * from './snapping';
 export * from './song-time';
+export * from './styles';

@@ -1,0 +1,149 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  appendSegments,
+  blankEdit,
+  duplicateSegment,
+  editLengthMs,
+  mirrorSegment,
+  MOST_SEGMENTS,
+  moveLaneItem,
+  moveSegment,
+  patchSegment,
+  removeSegment,
+  replaceSegment,
+  resizeLaneItem,
+  rotateSegment,
+  setSegmentSpeed,
+  slipSegment,
+  splitSegmentAt,
+  trimSegment,
+} from '../index';
+import { sources, threeClips } from './testing/sample-edits';
+
+const ids = (items) => items.map(({ id }) => id);
+const times = (items) => items.map(({ startMs, endMs }) => [startMs, endMs]);
+const text = (startMs, endMs?) => ({ kind: 'text', text: 'Hello', startMs, endMs });
+
+describe('clips', () => {
+  it('gives appended clips ids of their own, and stops at the limit', () => {
+    const clips = Array(MOST_SEGMENTS + 5).fill({ id: 'same', uri: 'a', startMs: 0, endMs: 500 });
+    const edit = appendSegments(blankEdit(), clips);
+    expect(new Set(ids(edit.segments)).size).toBe(MOST_SEGMENTS);
+    expect(edit.transitions).toHaveLength(MOST_SEGMENTS - 1);
+  });
+
+  it('splits a sped-up clip at the footage under the playhead', () => {
+    const edit = splitSegmentAt(setSegmentSpeed(threeClips(), 'b', 2), 2500);
+    expect(times(edit.segments.slice(1, 3))).toEqual([
+      [1000, 2000],
+      [2000, 3000],
+    ]);
+  });
+
+  it('does not split off a sliver', () => {
+    const edit = threeClips();
+    expect(splitSegmentAt(edit, 2040)).toBe(edit);
+  });
+
+  it('trims no further than the footage, and never to nothing', () => {
+    const trimmed = (edge, ms) => times(trimSegment(threeClips(), 'a', edge, ms, sources).segments);
+    expect(trimmed('end', 99_000)[0]).toEqual([1000, 10_000]);
+    expect(trimmed('start', -500)[0]).toEqual([0, 3000]);
+    expect(trimmed('start', 9000)[0]).toEqual([2900, 3000]);
+  });
+
+  it('lengthens a photo from either end', () => {
+    const edit = threeClips({ segments: [{ id: 'p', uri: 'photo', startMs: 0, endMs: 3000 }] });
+    expect(editLengthMs(trimSegment(edit, 'p', 'start', -1000, sources))).toBe(4000);
+    expect(editLengthMs(trimSegment(edit, 'p', 'end', 8000, sources))).toBe(8000);
+  });
+
+  it('slips to another part of the file at the same length', () => {
+    const edit = slipSegment(threeClips(), 'b', 9500, sources);
+    expect(times(edit.segments)[1]).toEqual([8000, 10_000]);
+  });
+
+  it('turns a mirrored clip clockwise as seen, and keeps the crop on its subject', () => {
+    const topLeft = patchSegment(threeClips(), 'a', { crop: { zoom: 2, x: -1, y: -1 } });
+    const mirrored = mirrorSegment(topLeft, 'a');
+    expect(mirrored.segments[0].crop).toEqual({ zoom: 2, x: 1, y: -1 });
+    expect(rotateSegment(mirrored, 'a').segments[0]).toMatchObject({
+      rotation: 270,
+      crop: { x: 1, y: 1 },
+    });
+  });
+});
+
+describe('transitions', () => {
+  const edit = threeClips({ transitions: ['fade', 'zoom'] });
+
+  it.each([
+    ['a move', moveSegment(edit, 'b', 0), ['zoom', 'fade']],
+    ['a move to the end', moveSegment(edit, 'a', 2), ['zoom', 'fade']],
+    ['a split', splitSegmentAt(edit, 1000), ['none', 'fade', 'zoom']],
+    ['a delete', removeSegment(edit, 'a'), ['zoom']],
+    ['a copy', duplicateSegment(edit, 'b'), ['fade', 'zoom', 'zoom']],
+    ['a retake', replaceSegment(edit, 'b', { uri: 'c', startMs: 0, endMs: 900 }), ['fade', 'zoom']],
+  ])('stay with the clips that they lead out of through %s', (_, changed, expected) => {
+    expect(ids(changed.transitions)).toEqual(expected);
+  });
+});
+
+describe('lane items', () => {
+  const edit = threeClips({
+    effects: ['vignette', { id: 'blur', startMs: 2000, endMs: 4000 }],
+    overlays: [text(2500, 3500)],
+    soundEffects: [{ soundId: 'pop', atMs: 3000 }],
+    voiceOvers: [{ uri: 'voice', atMs: 2200, endMs: 1000 }],
+  });
+
+  it('move with their clip', () => {
+    const moved = moveSegment(edit, 'b', 0);
+    expect(times([...moved.effects, ...moved.overlays])).toEqual([
+      [0, undefined],
+      [0, 2000],
+      [500, 1500],
+    ]);
+    expect([moved.soundEffects[0].atMs, moved.voiceOvers[0].atMs]).toEqual([1000, 200]);
+  });
+
+  it('part when the clips under them do', () => {
+    const moved = moveSegment(threeClips({ overlays: [text(1000, 3000)] }), 'c', 1);
+    expect(times(moved.overlays)).toEqual([
+      [1000, 2000],
+      [4000, 5000],
+    ]);
+  });
+
+  it('go with a deleted clip, except for a voice-over', () => {
+    const cut = removeSegment(edit, 'b');
+    expect([ids(cut.effects), cut.overlays, cut.soundEffects]).toEqual([['vignette'], [], []]);
+    expect(cut.voiceOvers[0].atMs).toBe(2000);
+  });
+
+  it('follow the footage through a change of speed', () => {
+    expect(times(setSegmentSpeed(edit, 'b', 2).overlays)).toEqual([[2250, 2750]]);
+  });
+
+  it('keep covering a clip that grows', () => {
+    expect(times(trimSegment(edit, 'b', 'end', 4000, sources).effects)[1]).toEqual([2000, 5000]);
+  });
+
+  it('survive having their footage trimmed away', () => {
+    const trimmed = trimSegment(edit, 'b', 'end', 1400, sources);
+    expect(times(trimmed.overlays)).toEqual([[2000, 2400]]);
+    expect(trimmed.soundEffects[0].atMs).toBe(2300);
+  });
+
+  it('are moved and resized within the video', () => {
+    expect(times(moveLaneItem(edit, 'overlays', 0, 9000).overlays)).toEqual([[5000, undefined]]);
+    expect(times(resizeLaneItem(edit, 'overlays', 0, 'end', 0).overlays)).toEqual([[2500, 2600]]);
+  });
+
+  it('trim a voice-over without moving its words', () => {
+    const later = resizeLaneItem(edit, 'voiceOvers', 0, 'start', 2500, 3000);
+    const longer = resizeLaneItem(later, 'voiceOvers', 0, 'end', 6000, 3000);
+    expect(longer.voiceOvers[0]).toMatchObject({ atMs: 2500, startMs: 300, endMs: 3000 });
+  });
+});

@@ -1,0 +1,107 @@
+import { describe, expect, it } from 'vitest';
+
+import {
+  chooseMusic,
+  cutToBeats,
+  duplicateSegment,
+  editLengthMs,
+  moveSegment,
+  removeSegment,
+  segmentSpans,
+  setSegmentSpeed,
+  snapPointsMs,
+  snapShiftMs,
+  songPassages,
+  songTimeMs,
+  splitSegmentAt,
+  takesThrownOffSong,
+  trimSegment,
+  videoBeatsMs,
+} from '../index';
+import { beatsEvery, sources, threeClips, threeTakes } from './testing/sample-edits';
+
+const cutsOf = (edit) => segmentSpans(edit).map(({ endMs }) => Math.round(endMs));
+
+/** For each take, the place in the song that plays less the one that its first frame sang. */
+const driftsOf = (edit) =>
+  segmentSpans(edit).map((span, index) => {
+    const { songMs, startMs, speed } = edit.segments[index];
+    return Math.abs(Math.round(songTimeMs(edit, span.startMs) - songMs - startMs / speed));
+  });
+
+describe('lip-sync', () => {
+  const takes = threeTakes();
+
+  it.each(['a', 'b', 'c'])('survives trimming either end of take %s', (id) => {
+    expect(driftsOf(trimSegment(takes, id, 'start', 400, sources))).toEqual([0, 0, 0]);
+    expect(driftsOf(trimSegment(takes, id, 'end', 1500, sources))).toEqual([0, 0, 0]);
+  });
+
+  it('starts the song later, with no skip, when the opening is trimmed', () => {
+    expect(songPassages(trimSegment(takes, 'a', 'start', 400, sources))).toEqual([
+      { atMs: 0, songMs: 5400, lengthMs: 5600 },
+    ]);
+  });
+
+  it('skips the song with a middle trim, and heals when the footage is put back', () => {
+    const trimmed = trimSegment(takes, 'a', 'end', 1500, sources);
+    expect(songPassages(trimmed)).toEqual([
+      { atMs: 0, songMs: 5000, lengthMs: 1500 },
+      { atMs: 1500, songMs: 7000, lengthMs: 4000 },
+    ]);
+    expect(videoBeatsMs(trimmed, [5000, 6000, 6800, 7000, 8000])).toEqual([0, 1000, 1500, 2500]);
+    expect(trimSegment(trimmed, 'a', 'end', 2000, sources)).toEqual(takes);
+  });
+
+  it('survives a split and a delete', () => {
+    const split = splitSegmentAt(takes, 3000);
+    expect(driftsOf(removeSegment(split, split.segments[2].id))).toEqual([0, 0, 0]);
+  });
+
+  it.each([
+    ['a reorder', moveSegment(takes, 'c', 1), ['b', 'c']],
+    ['a change of speed', setSegmentSpeed(takes, 'b', 2), ['b', 'c']],
+    ['a copy', duplicateSegment(takes, 'b'), ['c']],
+    ['another song', chooseMusic(takes, { soundId: 'other' }, 5000), ['a', 'b', 'c']],
+    ['another start in the song', { ...takes, soundOffsetMs: 0 }, ['a', 'b', 'c']],
+    ['a trim', trimSegment(takes, 'b', 'end', 900, sources), []],
+  ])('names the takes that %s throws off', (_, changed, thrown) => {
+    expect(takesThrownOffSong(takes, changed)).toEqual(thrown);
+  });
+});
+
+describe('cut to the beat', () => {
+  const context = { sources, songBeatsMs: beatsEvery(600) };
+
+  it('moves every cut onto a beat, counted from the start offset', () => {
+    const edit = cutToBeats(threeClips({ soundId: 'song', soundOffsetMs: 100 }), context);
+    expect(cutsOf(edit)).toEqual([1700, 3500, 5300]);
+    expect(cutToBeats(edit, context)).toBe(edit);
+  });
+
+  it('takes the earlier beat when a clip has no spare footage', () => {
+    const edit = threeClips({
+      segments: [0, 1].map(() => ({ uri: 'a', startMs: 7700, endMs: 10_000 })),
+    });
+    expect(cutsOf(cutToBeats(edit, context))).toEqual([1800, 3600]);
+  });
+
+  it('never makes the video too short to post', () => {
+    const edit = threeClips({ segments: [{ uri: 'a', startMs: 0, endMs: 3000 }] });
+    expect(editLengthMs(cutToBeats(edit, { sources, songBeatsMs: beatsEvery(700) }))).toBe(3500);
+  });
+
+  it('keeps sung takes on an unbroken song', () => {
+    const edit = cutToBeats(threeTakes(1000), context);
+    expect(cutsOf(edit)).toEqual([2200, 4000, 5800]);
+    expect(driftsOf(edit)).toEqual([0, 0, 0]);
+    expect(songPassages(edit)).toHaveLength(1);
+  });
+});
+
+it('snaps the nearer edge to a cut or a beat within reach', () => {
+  const points = snapPointsMs(threeClips(), [2700, 9000]);
+  expect(snapShiftMs([1950, 2680], points, 100)).toBe(20);
+  expect(snapShiftMs([1950], points, 100)).toBe(50);
+  expect(snapShiftMs([1800, 8990], points, 100)).toBeNull();
+});

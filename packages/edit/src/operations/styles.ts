@@ -1,0 +1,102 @@
+import { MOST_LANE_ITEMS } from '../limits';
+import type { Edit, EditTransition } from '../schema/edit';
+import { patchAllSegments } from './looks';
+
+/** A filter, transitions and effects that suit one another. */
+export interface EditStyle {
+  id: string;
+  name: string;
+  filterId: string;
+  /** Used in turn from cut to cut. */
+  transitions: readonly [EditTransition, ...EditTransition[]];
+  /** Strengths by effect id. Each lasts the whole video. */
+  effects: Readonly<Record<string, number>>;
+}
+
+export const EDIT_STYLES: readonly EditStyle[] = [
+  {
+    id: 'cinema',
+    name: 'Cinema',
+    filterId: 'blockbuster',
+    transitions: [{ id: 'fade', durationMs: 600 }],
+    effects: { letterbox: 0.6, vignette: 0.4 },
+  },
+  {
+    id: 'festival',
+    name: 'Festival',
+    filterId: 'diya',
+    transitions: [{ id: 'flare' }, { id: 'zoom' }],
+    effects: { sparkles: 0.6, glow: 0.3 },
+  },
+  {
+    id: 'retro',
+    name: 'Retro',
+    filterId: 'seventies',
+    transitions: [{ id: 'flare' }, { id: 'dip-white', durationMs: 300 }],
+    effects: { 'old-film': 0.5, 'light-leak': 0.4 },
+  },
+  {
+    id: 'party',
+    name: 'Party',
+    filterId: 'neon',
+    transitions: [{ id: 'signal-loss' }, { id: 'zoom', durationMs: 300 }, { id: 'spin' }],
+    effects: { 'zoom-pulse': 0.6, 'rgb-split': 0.3 },
+  },
+  {
+    id: 'travel',
+    name: 'Travel',
+    filterId: 'vivid',
+    transitions: [{ id: 'whip' }, { id: 'push-up' }],
+    effects: { 'push-in': 0.4 },
+  },
+  {
+    id: 'dreamy',
+    name: 'Dreamy',
+    filterId: 'rose-tint',
+    transitions: [{ id: 'defocus', durationMs: 700 }],
+    effects: { glow: 0.6 },
+  },
+  {
+    id: 'rainy-day',
+    name: 'Rainy day',
+    filterId: 'monsoon',
+    transitions: [{ id: 'ripple' }, { id: 'fade' }],
+    effects: { rain: 0.5, vignette: 0.3 },
+  },
+  {
+    id: 'classic',
+    name: 'Classic',
+    filterId: 'noir',
+    transitions: [{ id: 'dip-black' }, { id: 'iris' }],
+    effects: { grain: 0.4, vignette: 0.6 },
+  },
+];
+
+/**
+ * Replaces the filters, the transitions and the effects that last the whole video; null takes them
+ * off. Effects placed on a part of the video are the creator's own, and stay.
+ */
+export function applyStyle(edit: Edit, style: EditStyle | null): Edit {
+  const placed = edit.effects.filter(({ startMs, endMs }) => startMs > 0 || endMs !== undefined);
+  const styled = Object.entries(style?.effects ?? {})
+    .slice(0, MOST_LANE_ITEMS - placed.length)
+    .map(([id, strength]) => ({ id, startMs: 0, strength }));
+  return {
+    ...patchAllSegments(edit, { filterId: style?.filterId ?? null, filterStrength: 1 }),
+    transitions: edit.transitions.map(
+      (_, cut) => style?.transitions[cut % style.transitions.length] ?? { id: 'none' },
+    ),
+    effects: [...styled, ...placed],
+  };
+}
+
+/** Whether the edit still looks as the style left it. */
+export function wearsStyle(edit: Edit, style: EditStyle | null): boolean {
+  const looks = ({ segments, transitions, effects }: Edit) =>
+    [
+      ...segments.map(({ filterId }) => filterId),
+      ...transitions.map(({ id }) => id),
+      ...effects.map(({ id }) => id).sort(),
+    ].join();
+  return looks(applyStyle(edit, style)) === looks(edit);
+}
