@@ -1,0 +1,12 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import { users, type UserRow } from './tables';
+
+/** Neither leaving nor removed. Only such a user can sign in, and only their content shows. */
+export const isInGoodStanding = (user: UserRow): boolean =>
+  user.status === 'active' && user.removedAt === null;
+
+export const inGoodStanding = (userId: SQLWrapper): SQL => sql`exists (
+  select from ${users} person
+  where person.id = ${userId} and person.status = 'active' and person.removed_at is null
+)`;

@@ -1,0 +1,51 @@
+import { USER_ROLES, USER_STATUSES, type Category } from '@svs/api';
+import { index, pgTable, text } from 'drizzle-orm/pg-core';
+
+import { countColumn, createdAtColumn, idColumn, timeColumn, wordsColumn } from '../../db/columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    email: text().notNull().unique(),
+    /** Null for an account that signs in only with Google. */
+    passwordHash: text(),
+    googleSubject: text().unique('users_google_subject_unique'),
+    handle: text().unique(),
+    displayName: text().notNull().default(''),
+    bio: text().notNull().default(''),
+    avatarKey: text(),
+    interests: wordsColumn().$type<Category[]>(),
+    role: text({ enum: USER_ROLES }).notNull().default('user'),
+    followerCount: countColumn(),
+    followingCount: countColumn(),
+    likeCount: countColumn(),
+    status: text({ enum: USER_STATUSES }).notNull().default('active'),
+    deletionRequestedAt: timeColumn(),
+    /** When a moderator removed the account, which hides its content and blocks sign-in. */
+    removedAt: timeColumn(),
+    mutedNotifications: wordsColumn(),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [index('users_handle_prefix').on(table.handle.op('text_pattern_ops'))],
+);
+
+export type UserRow = typeof users.$inferSelect;
+
+/** A column that names a user. Its row goes when they do. */
+export const userColumn = () =>
+  text()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: idColumn(),
+    userId: userColumn(),
+    /** How many times the refresh token has been exchanged. */
+    generation: countColumn(),
+    refreshedAt: createdAtColumn(),
+  },
+  (table) => [index('sessions_user').on(table.userId)],
+);

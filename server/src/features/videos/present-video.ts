@@ -1,0 +1,96 @@
+import type { UserSummary, Video } from '@svs/api';
+import { eq, inArray, sql } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import type { Audience } from '../../http/api';
+import { notFound } from '../../http/api-error';
+import { presentUserSummary, userSummaryColumns } from '../accounts/present-user';
+import { users } from '../accounts/tables';
+import { renders } from '../rendering/tables';
+import { likes } from '../social/tables';
+import { mediaFileKey, type MediaFile } from './media-files';
+import { videos, type VideoRow } from './tables';
+import { isFollowedBy } from './visibility';
+
+interface Surroundings {
+  creator: UserSummary;
+  liked: boolean;
+  followingCreator: boolean;
+  progress: number | null;
+}
+
+function toVideo(audience: Audience, row: VideoRow, { progress, ...around }: Surroundings): Video {
+  const { viewer, origin, publicOrigin } = audience;
+  const own = viewer?.id === row.ownerId;
+  const urlOf = (file: MediaFile) => `${origin}/media/videos/${row.id}/${file}`;
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    ...around,
+    caption: row.caption,
+    hashtags: row.hashtags,
+    category: row.category,
+    soundId: row.soundId,
+    sound: row.soundId
+      ? { id: row.soundId, title: row.soundTitle ?? '', artist: row.soundArtist ?? '' }
+      : null,
+    durationMs: row.durationMs,
+    visibility: row.visibility,
+    commentsEnabled: row.commentsEnabled,
+    status: row.status,
+    renditions: row.mediaKey
+      ? { p360: urlOf('p360.mp4'), p540: urlOf('p540.mp4'), p720: urlOf('p720.mp4') }
+      : null,
+    coverKey: row.mediaKey && mediaFileKey(row.mediaKey, 'cover.jpg'),
+    coverUrl: row.mediaKey && urlOf('cover.jpg'),
+    shareUrl: `${publicOrigin}/watch/${row.id}`,
+    viewCount: row.viewCount,
+    likeCount: row.likeCount,
+    commentCount: row.commentCount,
+    shareCount: row.shareCount,
+    moderationScore: own || viewer?.role === 'moderator' ? row.moderationScore : null,
+    renderProgress: own && row.status === 'processing' ? progress : null,
+    failureReason: own ? row.failureReason : null,
+    clientId: own ? row.clientId : null,
+    createdAt: row.createdAt.toISOString(),
+  };
+}
+
+/** Keeps the order, in one query. The rows must already have passed the visibility rule. */
+export async function presentVideos(db: Db, audience: Audience, rows: VideoRow[]) {
+  if (rows.length === 0) return [];
+  const { viewer } = audience;
+  const found = await db
+    .select({
+      id: videos.id,
+      creator: userSummaryColumns,
+      liked: sql<boolean>`exists (
+        select from ${likes}
+        where ${likes.videoId} = ${videos.id} and ${likes.userId} = ${viewer?.id ?? null}
+      )`,
+      followingCreator: isFollowedBy(viewer, videos.ownerId),
+      progress: renders.progress,
+    })
+    .from(videos)
+    .innerJoin(users, eq(users.id, videos.ownerId))
+    .leftJoin(renders, eq(renders.videoId, videos.id))
+    .where(
+      inArray(
+        videos.id,
+        rows.map((row) => row.id),
+      ),
+    );
+  const byId = new Map(found.map(({ id, ...around }) => [id, around]));
+  return rows.flatMap((row) => {
+    const around = byId.get(row.id);
+    if (!around) return [];
+    const creator = presentUserSummary(audience, around.creator);
+    return toVideo(audience, row, { ...around, creator });
+  });
+}
+
+export async function presentVideo(db: Db, audience: Audience, row: VideoRow): Promise<Video> {
+  const [video] = await presentVideos(db, audience, [row]);
+  if (!video) throw notFound('video');
+  return video;
+}

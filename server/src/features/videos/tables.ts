@@ -1,0 +1,65 @@
+import { VIDEO_CATEGORIES, VIDEO_STATUSES, VISIBILITIES } from '@svs/api';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/pg-core';
+
+import { countColumn, createdAtColumn, idColumn, timeColumn, wordsColumn } from '../../db/columns';
+import { userColumn } from '../accounts/tables';
+
+export const videos = pgTable(
+  'videos',
+  {
+    id: idColumn(),
+    ownerId: userColumn(),
+    clientId: text(),
+    caption: text().notNull().default(''),
+    hashtags: wordsColumn(),
+    searchWords: wordsColumn(),
+    category: text({ enum: VIDEO_CATEGORIES }).notNull(),
+    /** Built-in sounds have no row, so the names are copied here when the video is posted. */
+    soundId: text(),
+    soundTitle: text(),
+    soundArtist: text(),
+    durationMs: integer().notNull(),
+    visibility: text({ enum: VISIBILITIES }).notNull(),
+    commentsEnabled: boolean().notNull().default(true),
+    status: text({ enum: VIDEO_STATUSES }).notNull(),
+    /** The storage folder with the renditions and the cover, once they exist. */
+    mediaKey: text(),
+    viewCount: countColumn(),
+    likeCount: countColumn(),
+    commentCount: countColumn(),
+    shareCount: countColumn(),
+    playCount: countColumn(),
+    completionCount: countColumn(),
+    /** Null before scoring, and where scoring failed. */
+    moderationScore: doublePrecision(),
+    /** When a moderator set the status. Null while it is the automatic one. */
+    decidedAt: timeColumn(),
+    removalReason: text(),
+    failureReason: text(),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [
+    index('videos_by_owner').on(table.ownerId, table.createdAt, table.id),
+    uniqueIndex('videos_client_id').on(table.ownerId, table.clientId),
+    index('videos_not_live')
+      .on(table.status)
+      .where(sql`${table.status} <> 'live'`),
+  ],
+);
+
+export type VideoRow = typeof videos.$inferSelect;
+
+/** A column that names a video. Its row goes when the video does. */
+export const videoColumn = () =>
+  text()
+    .notNull()
+    .references(() => videos.id, { onDelete: 'cascade' });
