@@ -25,6 +25,11 @@ const importDirections = Object.entries(MAY_IMPORT).map(([workspace, allowed]) =
       {
         patterns: [
           {
+            regex: '^lucide-react-native$',
+            allowTypeImports: true,
+            message: 'Import each icon from lucide-react-native/icons/, or all 1,600 are bundled.',
+          },
+          {
             regex: `^@svs/(?!(${allowed.join('|')})(/|$))`,
             message: `${workspace} may import only: ${allowed.join(', ') || 'its own files'}.`,
           },
@@ -60,6 +65,10 @@ export default defineConfig([
     files: ['app/src/**/*.{ts,tsx}'],
     plugins: { svs: { rules: { worklets: workletRule } } },
     rules: { 'svs/worklets': 'error' },
+  },
+  {
+    files: ['app/src/testing/**', '**/*.test.{ts,tsx}'],
+    rules: { 'react/display-name': 'off' },
   },
   prettier,
 ]);

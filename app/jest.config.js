@@ -1,0 +1,25 @@
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  roots: ['<rootDir>/src'],
+  cacheDirectory: '<rootDir>/../.cache/jest',
+  testEnvironment: '<rootDir>/src/testing/phone-environment.js',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/set-up.tsx'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|@shopify/react-native-skia))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  moduleNameMapper: {
+    '^@/assets/(.*)$': '<rootDir>/assets/$1',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // The phone builds of these are ES modules, or need the phone's XMLHttpRequest.
+    '^axios$': require.resolve('axios'),
+    '^mediabunny$': require.resolve('mediabunny'),
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

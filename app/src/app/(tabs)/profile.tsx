@@ -1,0 +1,5 @@
+import { Page } from '@/components/page';
+
+export default function ProfileTab() {
+  return <Page tab title="Profile" />;
+}

@@ -1,0 +1,94 @@
+import { categorySchema, soundSchema, visibilitySchema } from '@svs/api';
+import { editSchema, soundIdsOf, urisOf, type SourceFacts } from '@svs/edit';
+import { z } from 'zod';
+
+const DRAFT_FORMAT_VERSION = 1;
+
+export const sourceFactsSchema: z.ZodType<SourceFacts> = z.object({
+  kind: z.enum(['video', 'photo', 'audio']),
+  durationMs: z.number(),
+  width: z.number(),
+  height: z.number(),
+  hasAudio: z.boolean(),
+});
+
+/** A library sound, with the copy of its file that lets the draft play offline. */
+const keptSoundSchema = soundSchema
+  .pick({
+    id: true,
+    title: true,
+    artist: true,
+    kind: true,
+    durationMs: true,
+    bpm: true,
+    beatsMs: true,
+    waveform: true,
+  })
+  .extend({ uri: z.string() });
+
+const draftSchema = z.object({
+  version: z.literal(DRAFT_FORMAT_VERSION),
+  id: z.string(),
+  ownerId: z.string(),
+  /** Null until its creator names it. */
+  name: z.string().nullable().default(null),
+  updatedAt: z.iso.datetime(),
+  edit: editSchema,
+  /** By uri. */
+  sources: z.record(z.string(), sourceFactsSchema).default({}),
+  /** By sound id. */
+  sounds: z.record(z.string(), keptSoundSchema).default({}),
+  /** What to show of the creator's own audio files, by uri. */
+  ownSounds: z
+    .record(z.string(), z.object({ title: z.string(), waveform: z.array(z.number()) }))
+    .default({}),
+  /** The Publish form, as it was left. */
+  details: z
+    .object({
+      caption: z.string().default(''),
+      category: categorySchema.optional(),
+      visibility: visibilitySchema.default('public'),
+      commentsEnabled: z.boolean().default(true),
+      coverMs: z.number().default(0),
+    })
+    .prefault({}),
+  postedVideoId: z.string().nullable().default(null),
+});
+
+export type Draft = z.output<typeof draftSchema>;
+export type KeptSound = z.output<typeof keptSoundSchema>;
+
+export const draftFrom = (fields: Omit<z.input<typeof draftSchema>, 'version'>): Draft =>
+  draftSchema.parse({ version: DRAFT_FORMAT_VERSION, ...fields });
+
+const only = <Value>(record: Record<string, Value>, keys: string[]) =>
+  Object.fromEntries(Object.entries(record).filter(([key]) => keys.includes(key)));
+
+/** An open draft also knows files that undo could bring back. A stored one names only those in use. */
+export function withoutLeftovers(draft: Draft): Draft {
+  const uris = urisOf(draft.edit);
+  return {
+    ...draft,
+    sources: only(draft.sources, uris),
+    ownSounds: only(draft.ownSounds, uris),
+    sounds: only(draft.sounds, soundIdsOf(draft.edit)),
+  };
+}
+
+export function filesOfDraft(draft: Draft): string[] {
+  const sounds = Object.values(withoutLeftovers(draft).sounds);
+  return [...urisOf(draft.edit), ...sounds.map((sound) => sound.uri)];
+}
+
+/** Throws rather than give a text that would not open again. */
+export const draftToText = (draft: Draft): string =>
+  JSON.stringify(draftSchema.parse(withoutLeftovers(draft)));
+
+/** Null for a damaged draft, or one from a later release. */
+export function draftFromText(text: string): Draft | null {
+  try {
+    return draftSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}

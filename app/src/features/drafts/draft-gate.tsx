@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import type { ReactNode } from 'react';
+
+import { Page } from '@/components/page';
+import { EmptyState } from '@/components/screen-states';
+import { AccountGate } from '@/features/session';
+
+import type { Draft } from './draft-format';
+import { useDraft } from './draft-store';
+
+interface DraftGateProps {
+  draftId: string;
+  children: (draft: Draft) => ReactNode;
+}
+
+/** Shows a screen of one draft, or says why it cannot. */
+export function DraftGate({ draftId, children }: DraftGateProps) {
+  const draft = useDraft(draftId);
+  return (
+    <AccountGate title="Draft" purpose="open your drafts">
+      {draft ? (
+        children(draft)
+      ) : (
+        <Page title="Draft">
+          <EmptyState
+            icon={FileQuestionMark}
+            title="This draft isn't here"
+            message="Drafts stay on the device that made them."
+            action={{ label: 'See your drafts', onPress: () => router.replace('/drafts') }}
+          />
+        </Page>
+      )}
+    </AccountGate>
+  );
+}

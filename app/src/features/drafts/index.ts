@@ -1,0 +1,3 @@
+export type { Draft, KeptSound } from './draft-format';
+export { DraftGate } from './draft-gate';
+export { beginDraft, changeDraft, discardDraft, findDraft, useDraft } from './draft-store';

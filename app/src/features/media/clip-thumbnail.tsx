@@ -1,0 +1,44 @@
+import type { SourceFacts } from '@svs/edit';
+import { Image, type ImageProps } from 'expo-image';
+import { useEffect, useState } from 'react';
+
+import { DARK } from '@/constants/design-tokens';
+
+import type { GrabbedFrame } from './frame-grabber';
+import { rememberedThumbnail, wishForThumbnail } from './thumbnail-queue';
+import { useFileUrl } from './use-file-url';
+
+interface ClipThumbnailProps extends Pick<ImageProps, 'style' | 'contentFit'> {
+  uri: string;
+  kind?: SourceFacts['kind'];
+  /** Source time. Round it, so that neighbours share a frame. */
+  atMs?: number;
+  longestSidePx?: number;
+}
+
+/** One unedited frame of a kept clip or photo. It keeps the last one until the next is ready. */
+export function ClipThumbnail({
+  uri,
+  kind = 'video',
+  atMs = 0,
+  longestSidePx = 192,
+  style,
+  contentFit,
+}: ClipThumbnailProps) {
+  const photoUrl = useFileUrl(kind === 'photo' ? uri : null);
+  const [lastFrame, setLastFrame] = useState<GrabbedFrame>();
+  const frame = rememberedThumbnail({ uri, atMs, longestSidePx });
+  useEffect(() => {
+    const wish = { uri, atMs, longestSidePx };
+    if (kind === 'video' && !rememberedThumbnail(wish)) return wishForThumbnail(wish, setLastFrame);
+  }, [uri, kind, atMs, longestSidePx]);
+  return (
+    <Image
+      alt=""
+      source={kind === 'photo' ? photoUrl : (frame ?? lastFrame)}
+      contentFit={contentFit}
+      draggable={false}
+      style={[{ backgroundColor: DARK.raised }, style]}
+    />
+  );
+}

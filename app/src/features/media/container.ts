@@ -1,0 +1,51 @@
+import {
+  ADTS,
+  CustomSource,
+  FLAC,
+  Input,
+  MATROSKA,
+  MP3,
+  MP4,
+  MPEG_TS,
+  OGG,
+  QTFF,
+  WAVE,
+  WEBM,
+  type InputVideoTrack,
+} from 'mediabunny';
+
+import { fileStore } from './file-store';
+
+/** No playlists, which would name other files. */
+const FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS, MPEG_TS];
+
+/** Reads a kept file's container, without decoding and without holding the file in memory. */
+export async function withContainer<Result>(
+  uri: string,
+  work: (input: Input) => Promise<Result>,
+): Promise<Result> {
+  const file = await fileStore.open(uri);
+  const source = new CustomSource({
+    getSize: () => file.size,
+    read: file.read,
+    prefetchProfile: 'fileSystem',
+  });
+  const input = new Input({ source, formats: FORMATS });
+  try {
+    return await work(input);
+  } finally {
+    input.dispose();
+    file.close();
+  }
+}
+
+/** The longest video track, since a second one is a still or cover art. */
+export async function movingPicture(
+  input: Input,
+): Promise<{ track: InputVideoTrack; seconds: number } | undefined> {
+  const tracks = await input.getVideoTracks();
+  const measured = await Promise.all(
+    tracks.map(async (track) => ({ track, seconds: await track.computeDuration() })),
+  );
+  return measured.filter(({ seconds }) => seconds > 0).sort((a, b) => b.seconds - a.seconds)[0];
+}

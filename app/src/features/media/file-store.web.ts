@@ -1,0 +1,71 @@
+import axios from 'axios';
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
+import { MissingFileError, newFileUri, type FileStore } from './file-store-type';
+
+const files = createStore('media', 'files');
+const objectUrls = new Map<string, Promise<string>>();
+
+async function blobAt(uri: string): Promise<Blob> {
+  const blob = await get<Blob>(uri, files);
+  if (blob === undefined) throw new MissingFileError();
+  return blob;
+}
+
+async function keepBlob(blob: Blob, extension: string): Promise<string> {
+  const uri = newFileUri(extension);
+  await set(uri, blob, files);
+  // Asks the browser not to evict drafts when its disk runs low.
+  void navigator.storage.persist();
+  return uri;
+}
+
+export const fileStore: FileStore = {
+  keep: async (source, extension) =>
+    keepBlob(typeof source === 'string' ? await (await fetch(source)).blob() : source, extension),
+
+  async download(url, extension, { onProgress, signal } = {}) {
+    const { data } = await axios.get<Blob>(url, {
+      responseType: 'blob',
+      signal,
+      onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
+    });
+    return keepBlob(data, extension);
+  },
+
+  create(extension) {
+    let blob = new Blob();
+    return {
+      write(position, bytes) {
+        const gap = new Uint8Array(Math.max(0, position - blob.size));
+        blob = new Blob([blob.slice(0, position), gap, bytes, blob.slice(position + bytes.length)]);
+      },
+      finish: () => keepBlob(blob, extension),
+    };
+  },
+
+  urlOf(uri) {
+    const url = objectUrls.get(uri) ?? blobAt(uri).then((blob) => URL.createObjectURL(blob));
+    objectUrls.set(uri, url);
+    return url;
+  },
+
+  async open(uri) {
+    const blob = await blobAt(uri);
+    return {
+      size: blob.size,
+      read: async (start, end) => new Uint8Array(await blob.slice(start, end).arrayBuffer()),
+      close: () => undefined,
+    };
+  },
+
+  sizeOf: async (uri) => (await get<Blob>(uri, files))?.size ?? null,
+
+  list: () => keys<string>(files),
+
+  async remove(uri) {
+    void objectUrls.get(uri)?.then(URL.revokeObjectURL, () => undefined);
+    objectUrls.delete(uri);
+    await del(uri, files);
+  },
+};

@@ -1,0 +1,56 @@
+import type { SourceFacts } from '@svs/edit';
+import { Image } from 'expo-image';
+
+import { fileStore } from './file-store';
+
+/** A file that cannot be used. The message finishes a sentence that starts with the file's name. */
+export class UnusableFileError extends Error {}
+
+async function photoFacts(uri: string): Promise<SourceFacts> {
+  const image = await Image.loadAsync(await fileStore.urlOf(uri));
+  const { width, height, scale } = image;
+  image.release?.();
+  return {
+    kind: 'photo',
+    durationMs: 0,
+    width: width * scale,
+    height: height * scale,
+    hasAudio: false,
+  };
+}
+
+async function timedFacts(uri: string, kind: 'video' | 'audio'): Promise<SourceFacts> {
+  // The container reader is large, and watching the feed never needs it.
+  const { movingPicture, withContainer } = await import('./container');
+  return withContainer(uri, async (input) => {
+    const audio = await input.getPrimaryAudioTrack();
+    if (kind === 'audio') {
+      if (audio === null) throw new UnusableFileError('has no sound.');
+      const durationMs = Math.floor((await audio.computeDuration()) * 1000);
+      return { kind, durationMs, width: 0, height: 0, hasAudio: true };
+    }
+    const picture = await movingPicture(input);
+    if (picture === undefined) {
+      throw new UnusableFileError(audio ? 'has sound but no picture.' : 'is damaged or cut short.');
+    }
+    return {
+      kind,
+      durationMs: Math.round(picture.seconds * 1000),
+      width: await picture.track.getDisplayWidth(),
+      height: await picture.track.getDisplayHeight(),
+      hasAudio: audio !== null,
+    };
+  });
+}
+
+/** Measures a kept file that should be of this kind. It works where this device cannot decode it. */
+export async function readFacts(uri: string, kind: SourceFacts['kind']): Promise<SourceFacts> {
+  if (!(await fileStore.sizeOf(uri))) throw new UnusableFileError('is empty.');
+  try {
+    return await (kind === 'photo' ? photoFacts(uri) : timedFacts(uri, kind));
+  } catch (cause) {
+    if (cause instanceof UnusableFileError) throw cause;
+    const noun = { video: 'a video', photo: 'a photo', audio: 'a sound file' }[kind];
+    throw new UnusableFileError(`is not ${noun} that can be read.`, { cause });
+  }
+}

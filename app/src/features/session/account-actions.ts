@@ -1,0 +1,30 @@
+import type { Session } from '@svs/api';
+import { router } from 'expo-router';
+
+import { leaveScreen } from '@/utils/leave-screen';
+
+import { api } from './api-client';
+import { currentSession, forgetSession, storeSession } from './session-store';
+
+/** Takes a new sign-in, and leads on from the sign-in screen. */
+export async function enterSession(session: Session): Promise<void> {
+  await storeSession(session);
+  if (session.user.handle === null) router.replace('/welcome');
+  else leaveScreen();
+}
+
+export async function signOut(): Promise<void> {
+  const session = currentSession();
+  if (session === null) return;
+  // The server ends the sign-in and clears its media cookie. Offline, the tokens go all the same.
+  await api.post('/auth/logout', { refreshToken: session.refreshToken }).catch(() => undefined);
+  await forgetSession();
+}
+
+/** Whether there is a finished account to act as. If not, this opens the screen that makes one. */
+export function ensureAccount(): boolean {
+  const user = currentSession()?.user;
+  if (user?.handle) return true;
+  router.push(user ? '/welcome' : '/sign-in');
+  return false;
+}

@@ -1,0 +1,31 @@
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import { Fragment, type PropsWithChildren } from 'react';
+
+import { Page } from '@/components/page';
+import { EmptyState } from '@/components/screen-states';
+
+import { ensureAccount } from './account-actions';
+import { useOwnUser } from './session-store';
+
+interface AccountGateProps extends PropsWithChildren {
+  title: string;
+  /** Finishes the sentence "Sign in to …". */
+  purpose: string;
+  tab?: boolean;
+}
+
+/** Shows a screen to its signed-in user, and a way to sign in to anyone else. */
+export function AccountGate({ title, purpose, tab, children }: AccountGateProps) {
+  const user = useOwnUser();
+  if (user?.handle) return <Fragment key={user.id}>{children}</Fragment>;
+  const step = user ? 'Choose a handle' : 'Sign in';
+  return (
+    <Page title={title} tab={tab}>
+      <EmptyState
+        icon={CircleUserRound}
+        title={`${step} to ${purpose}`}
+        action={{ label: step, onPress: ensureAccount }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,92 @@
+import { errorReplySchema, type Session } from '@svs/api';
+import { create, isAxiosError, isCancel, type AxiosError } from 'axios';
+
+import { CallFailure, offlineFailure } from '@/utils/call-failure';
+
+import { serverOrigin } from './server-address';
+import { currentSession, forgetSession, readStoredSession, storeSession } from './session-store';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** The call has had its one refresh. */
+    refreshed?: boolean;
+  }
+}
+
+const TIMEOUT_MS = 15_000;
+
+/** The app's one HTTP client. It rejects only with a `CallFailure`. */
+export const api = create({
+  timeout: TIMEOUT_MS,
+  // A token must never go to another server, even if a reply names one.
+  allowAbsoluteUrls: false,
+  transitional: { clarifyTimeoutError: true },
+});
+
+export const apiGet = async <Reply>(
+  path: string,
+  params?: object,
+  signal?: AbortSignal,
+): Promise<Reply> => (await api.get<Reply>(path, { params, signal })).data;
+
+/** The statuses with which a proxy says that nothing answers behind it. */
+const UNREACHABLE_STATUSES = [502, 504];
+
+export function failureOfReply(status: number, body: unknown): CallFailure {
+  const { data } = errorReplySchema.safeParse(body);
+  if (data) return new CallFailure(data.error.code, data.error.message, status);
+  if (UNREACHABLE_STATUSES.includes(status)) return offlineFailure();
+  return new CallFailure('unexpected', 'The server had a problem. Try again.', status);
+}
+
+function failureOf(error: AxiosError): CallFailure {
+  if (error.response) return failureOfReply(error.response.status, error.response.data);
+  if (error.code === 'ETIMEDOUT')
+    return new CallFailure('timeout', 'The server is taking too long to answer.');
+  return isCancel(error) ? new CallFailure('cancelled', 'Cancelled.') : offlineFailure();
+}
+
+let refreshUnderWay: Promise<void> | null = null;
+
+async function rotateTokens(session: Session): Promise<void> {
+  // Another browser tab may have rotated them since this one read them.
+  const stored = await readStoredSession();
+  const { refreshToken } = stored?.user.id === session.user.id ? stored : session;
+  const { data } = await api.post<Session>('/auth/refresh', { refreshToken }, { refreshed: true });
+  if (currentSession()?.user.id === data.user.id) await storeSession(data);
+}
+
+/** Gets past a refused access token. Calls that were refused together share one refresh. */
+export async function refreshAfter(refusedAuthorization: unknown): Promise<void> {
+  const session = currentSession();
+  if (session === null || refusedAuthorization !== authorization()) return;
+  refreshUnderWay ??= rotateTokens(session).finally(() => (refreshUnderWay = null));
+  await refreshUnderWay;
+}
+
+export function authorization(): string | undefined {
+  const session = currentSession();
+  return session ? `Bearer ${session.accessToken}` : undefined;
+}
+
+api.interceptors.request.use((config) => {
+  config.baseURL = serverOrigin();
+  config.headers.set('Authorization', authorization() ?? false);
+  return config;
+});
+
+api.interceptors.response.use(undefined, async (error: unknown) => {
+  if (!isAxiosError(error)) throw error;
+  const failure = failureOf(error);
+  const { config } = error;
+  const sent = config?.headers.get('Authorization');
+  if (failure.code !== 'unauthorized' || !config || !sent) throw failure;
+  if (config.refreshed) {
+    if (sent === authorization()) await forgetSession();
+    throw failure;
+  }
+  const userId = currentSession()?.user.id;
+  await refreshAfter(sent);
+  if (currentSession()?.user.id !== userId) throw failure;
+  return api.request({ ...config, refreshed: true });
+});

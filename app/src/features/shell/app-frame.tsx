@@ -1,0 +1,60 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { QuestionOutlet } from '@/components/ask-first';
+import { NoticeOutlet } from '@/components/notice';
+import { ServerStateProvider } from '@/features/session/server-state';
+import { useColumnSize } from '@/hooks/use-column-size';
+import { usePalette } from '@/hooks/use-palette';
+
+import { startUp } from './start-up';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** A swipe from the edge would fight with these screens' own sideways gestures. */
+const hasOwnSwipes = (routeName: string) => /^(camera|editor|publish)/.test(routeName);
+
+export function AppFrame() {
+  const palette = usePalette();
+  const { width } = useColumnSize();
+  const [started, setStarted] = useState(false);
+  useEffect(() => {
+    void startUp().finally(() => {
+      setStarted(true);
+      SplashScreen.hide();
+    });
+  }, []);
+  if (!started) return null;
+
+  const dark = palette.scheme === 'dark';
+  const base = dark ? DarkTheme : DefaultTheme;
+  return (
+    <GestureHandlerRootView style={[styles.window, { backgroundColor: palette.card }]}>
+      <ServerStateProvider>
+        <ThemeProvider value={{ ...base, colors: { ...base.colors, background: palette.ground } }}>
+          <StatusBar style={dark ? 'light' : 'dark'} />
+          <View testID="app-column" style={[styles.column, { width }]}>
+            <Stack
+              screenOptions={({ route }) => ({
+                headerShown: false,
+                gestureEnabled: !hasOwnSwipes(route.name),
+                animation: route.name === 'camera' ? 'slide_from_bottom' : 'default',
+              })}
+            />
+            <NoticeOutlet />
+            <QuestionOutlet />
+          </View>
+        </ThemeProvider>
+      </ServerStateProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,24 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+import path from 'node:path';
+
+import { hideNotice } from '@/components/notice';
+import { queryClient } from '@/features/session';
+
+export const currentPath = () => store.getRouteInfo().pathname;
+
+/**
+ * Renders the whole app at an address. Unlike expo-router's `renderRouter` it keeps real timers,
+ * which calls to a real server need.
+ */
+export async function openApp(address = '/') {
+  render(<ExpoRoot context={getMockContext(path.join(__dirname, '../app'))} location={address} />);
+  await waitFor(() => expect(screen.getByTestId('app-column')).toBeTruthy());
+}
+
+afterEach(() => {
+  hideNotice();
+  queryClient.clear();
+});

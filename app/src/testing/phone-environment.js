@@ -1,0 +1,13 @@
+const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env.js');
+const loadCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+
+let canvasKit;
+
+/** React Native's environment with a real Skia, so that tests can look at pixels. */
+module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    canvasKit ??= loadCanvasKit();
+    this.global.CanvasKit = await canvasKit;
+  }
+};

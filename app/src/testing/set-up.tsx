@@ -1,0 +1,18 @@
+import '@shopify/react-native-skia/jestSetup.js';
+
+import { configure } from '@testing-library/react-native';
+
+// Screens talk to a real server, on a machine that may be busy.
+configure({ asyncUtilTimeout: 30_000 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: require('./fake-modal').FakeModal,
+}));

@@ -1,0 +1,20 @@
+/** 65,400 ms reads "1:05". */
+export function minutesAndSeconds(ms: number): string {
+  const seconds = Math.floor(Math.round(ms) / 1000);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+/** 2,460 ms reads "2.5s". */
+export const tenthsOfSeconds = (ms: number): string => `${(ms / 1000).toFixed(1)}s`;
+
+export const megabytes = (bytes: number): string => `${Math.max(0.1, bytes / 1e6).toFixed(1)} MB`;
+
+export const countOf = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** The time for a moment of today, and the date for any other. */
+export function dayOrTime(moment: Date): string {
+  return moment.toDateString() === new Date().toDateString()
+    ? moment.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
+    : moment.toLocaleDateString(undefined, { day: 'numeric', month: 'short' });
+}

@@ -1,0 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+/** A small store of choices that outlive the app. It holds `defaults` until the stored ones load. */
+export const rememberedStore = <Choices extends object>(name: string, defaults: Choices) =>
+  create<Choices>()(
+    persist(() => defaults, {
+      name: `choices:${name}`,
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+    }),
+  );

@@ -1,0 +1,17 @@
+import path from 'node:path';
+
+import { CHROMIUM, locate } from '../../scripts/programs';
+
+export const CAMERA_FEED = path.resolve('.cache/e2e/camera.y4m');
+
+export const CHROMIUM_LAUNCH = {
+  executablePath: locate(...CHROMIUM.foundAs),
+  args: [
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${CAMERA_FEED}`,
+    '--enable-unsafe-swiftshader',
+    '--disable-quic',
+    // Nothing but the test's own server is ever looked up.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+  ],
+};

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+
+import { CHROMIUM_LAUNCH } from './e2e/support/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/make-camera-feed.ts',
+  // A browser drawing video with no GPU keeps two cores busy by itself.
+  workers: 1,
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    launchOptions: CHROMIUM_LAUNCH,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    colorScheme: 'dark',
+    permissions: ['camera', 'microphone'],
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,12 @@
+import { execa } from 'execa';
+
+import type { BuildStep } from './build-step';
+
+const SCRIPT = 'packages/render/scripts/build-kernels.ts';
+
+export const kernelsStep: BuildStep = {
+  title: 'the picture kernels',
+  inputs: ['packages/render/assembly', SCRIPT],
+  output: 'packages/render/assets/kernels.wasm',
+  run: () => execa('tsx', [SCRIPT], { preferLocal: true, stdio: ['ignore', 2, 2] }),
+};

@@ -1,0 +1,56 @@
+import { copyFile, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+
+import { execa } from 'execa';
+
+import { EXPO_ENV } from '../run-tool';
+import { filesUnder, type BuildStep } from './build-step';
+
+const OUTPUT = 'server/assets/web';
+const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|otf|svg)$/;
+
+/** The server sends these in place of the file, so that no request pays for compression. */
+async function precompress(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, brotli));
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes));
+}
+
+export const webStep: BuildStep = {
+  title: 'the web app',
+  inputs: [
+    'app/src',
+    'app/assets',
+    'app/public/index.html',
+    'app/app.config.ts',
+    'packages/edit/src',
+    'packages/api/src',
+    'packages/paint',
+  ],
+  output: OUTPUT,
+  async run() {
+    const canvasKit = createRequire(import.meta.url).resolve(
+      'canvaskit-wasm/bin/full/canvaskit.wasm',
+    );
+    await copyFile(canvasKit, 'app/public/canvaskit.wasm');
+    await execa('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], {
+      cwd: 'app',
+      env: EXPO_ENV,
+      preferLocal: true,
+      stdio: ['ignore', 2, 2],
+    });
+    await Promise.all(
+      filesUnder('app/dist/web')
+        .filter((file) => COMPRESSIBLE.test(file))
+        .map(precompress),
+    );
+    // Expo exports only into its own project.
+    await rm(OUTPUT, { recursive: true, force: true });
+    await mkdir(path.dirname(OUTPUT), { recursive: true });
+    await rename('app/dist/web', OUTPUT);
+  },
+};
