@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{packages,server,scripts}/**/*.test.ts'],
+    globalSetup: 'packages/render/scripts/build-kernels.ts',
     // Many tests encode real video, which a busy two-core machine does slowly.
     testTimeout: 180_000,
     hookTimeout: 180_000,

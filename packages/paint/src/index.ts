@@ -1,1 +1,2 @@
 export * from './overlays';
+export * from './picture';

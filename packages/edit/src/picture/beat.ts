@@ -9,16 +9,12 @@ const STEADY_BEAT_FRAMES = FRAMES_PER_SECOND / 2;
 const LONGEST_BEAT_FRAMES = FRAMES_PER_SECOND * 2;
 
 /** The latest beat at a frame of the video. Beats that come too fast to flash on are skipped. */
-export function beatAt(
-  songBeatsMs: readonly number[],
-  soundOffsetMs: number,
-  frame: number,
-): EffectMoment['beat'] {
+export function beatAt(beatsMs: readonly number[], frame: number): EffectMoment['beat'] {
   let count = 0;
   let latest = -Infinity;
   let next = Infinity;
-  for (const beatMs of songBeatsMs) {
-    const beatFrame = nearestFrame(beatMs - soundOffsetMs);
+  for (const beatMs of beatsMs) {
+    const beatFrame = nearestFrame(beatMs);
     if (beatFrame - latest < LEAST_FRAMES_BETWEEN_FLASHES) continue;
     if (beatFrame > frame) {
       next = beatFrame;

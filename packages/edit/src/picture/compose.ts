@@ -5,6 +5,7 @@ import {
   boxOnto,
   cornersOf,
   nearestEven,
+  undone,
   UNMOVED,
   WHOLE_FRAME,
   type Affine,
@@ -40,8 +41,7 @@ export const pieceIn = (box: Box, move: Affine): WarpPiece => ({
 export const warp = (input: Picture, pieces: readonly WarpPiece[], under?: Picture): Picture =>
   under && pieces.length === 0 ? under : { op: 'warp', input, pieces, under };
 
-export const moved = (input: Picture, move: Affine): Picture =>
-  warp(input, [pieceIn(WHOLE_FRAME, move)]);
+export const moved = (input: Picture, move: Affine): Picture => ({ op: 'move', input, move });
 
 /** The whole of a full-frame picture, laid in a box over another. */
 export function placed(input: Picture, box: Box, under: Picture): Picture {
@@ -88,8 +88,13 @@ export function blurred(input: Picture, sigmaX: number, sigmaY = sigmaX): Pictur
 export const mosaic = (input: Picture, cell: number): Picture =>
   cell < 3 ? input : { op: 'mosaic', input, cell: nearestEven(cell) };
 
-export const fringed = (input: Picture, shift: number): Picture =>
-  nearestEven(shift) === 0 ? input : { op: 'fringe', input, shift: nearestEven(shift) };
+/** Moves red one way and blue the other. */
+export const fringed = (input: Picture, move: Affine): Picture => ({
+  op: 'channels',
+  red: moved(input, move),
+  green: input,
+  blue: moved(input, undone(move)),
+});
 
 export const recoloured = (input: Picture, cube: Bitmap | null): Picture =>
   cube ? { op: 'cube', input, cube } : input;

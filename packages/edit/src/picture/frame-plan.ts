@@ -1,4 +1,6 @@
 import { FRAME_HEIGHT, FRAME_MS, FRAME_WIDTH } from '../limits';
+import { videoBeatsMs } from '../operations/song-time';
+import { overlayLayers, type OverlayLayer } from '../overlays';
 import type { Edit } from '../schema/edit';
 import type { PlanContext } from '../sources';
 import { editFrameCount, segmentIndexAtFrame, segmentSpans } from '../timeline';
@@ -26,6 +28,8 @@ export interface FramePlan {
   /** One, or two during a transition, the outgoing clip first. None for an empty edit. */
   sources: PlanSource[];
   picture: Picture;
+  /** Text and stickers, drawn over the picture from first to last. */
+  overlays: OverlayLayer[];
 }
 
 /** Stands in for a file that has not been opened, so that a draft with a lost clip still plans. */
@@ -80,8 +84,8 @@ export function framePlan(edit: Edit, context: PlanContext, askedFrame: number):
     picture = transition.look.draw({ from, to, progress, seed: transition.cut });
   }
   if (scene.effects.length > 0) {
-    const beat = beatAt(context.songBeatsMs, edit.soundOffsetMs, frame);
+    const beat = beatAt(videoBeatsMs(edit, context.songBeatsMs), frame);
     for (const { look, moment } of scene.effects) picture = look.draw(picture, { ...moment, beat });
   }
-  return { sources, picture };
+  return { sources, picture, overlays: overlayLayers(edit, frame) };
 }

@@ -24,6 +24,9 @@ function averageCover(cover: number | Mask): number {
   return level.bytes.filter((byte) => byte / 255 > threshold).length / level.bytes.length;
 }
 
+const movedBy = (sources: PlainSource[], move: Affine): PlainSource[] =>
+  sources.map((source) => ({ ...source, move: inTurn(source.move, move) }));
+
 export function plainView(plan: FramePlan): PlainView {
   const known = new Map<Picture, PlainView>();
 
@@ -51,10 +54,14 @@ export function plainView(plan: FramePlan): PlainView {
         const { sources, sprites } = viewOf(picture.input);
         return { sources, sprites: [...sprites, picture] };
       }
+      case 'move': {
+        const { sources, sprites } = viewOf(picture.input);
+        return { sources: movedBy(sources, picture.move), sprites };
+      }
       case 'warp': {
         const input = viewOf(picture.input);
         const move = picture.pieces.length === 1 ? picture.pieces[0]!.move : UNMOVED;
-        const sources = input.sources.map((s) => ({ ...s, move: inTurn(s.move, move) }));
+        const sources = movedBy(input.sources, move);
         const under = picture.under ? viewOf(picture.under).sources : [];
         const others = under.filter(({ index }) => sources.every((s) => s.index !== index));
         return { sources: [...others, ...sources], sprites: input.sprites };

@@ -1,4 +1,4 @@
-import type { Affine, Point } from './geometry';
+import { WHOLE_FRAME, type Affine, type Point } from './geometry';
 
 /** Red, green and blue, each from 0 to 1. */
 export type Rgb = readonly [red: number, green: number, blue: number];
@@ -32,7 +32,7 @@ export interface Mask {
   gain: number;
 }
 
-/** One of the plan's sources, at the size of its window. Only `cube`, `warp` and `blur` take any size. */
+/** One of the plan's sources, at the size of its window. Only a cube keeps that size. */
 interface SourceOp {
   op: 'source';
   index: number;
@@ -53,7 +53,14 @@ interface CubeOp {
   cube: Bitmap;
 }
 
-/** Past its edges the input is mirrored. Without `under`, the pieces must cover the frame. */
+/** Past its edges the input is mirrored, once each way. */
+interface MoveOp {
+  op: 'move';
+  input: Picture;
+  move: Affine;
+}
+
+/** Several moves, each in its own area. Without `under`, the pieces must cover the frame. */
 interface WarpOp {
   op: 'warp';
   input: Picture;
@@ -89,11 +96,12 @@ interface MosaicOp {
   cell: number;
 }
 
-/** Moves red right and blue left by an even number of pixels. */
-interface FringeOp {
-  op: 'fringe';
-  input: Picture;
-  shift: number;
+/** Takes each channel from a picture of its own. */
+interface ChannelsOp {
+  op: 'channels';
+  red: Picture;
+  green: Picture;
+  blue: Picture;
 }
 
 interface MixOp {
@@ -128,11 +136,12 @@ export type Picture =
   | SourceOp
   | WashOp
   | CubeOp
+  | MoveOp
   | WarpOp
   | GridOp
   | BlurOp
   | MosaicOp
-  | FringeOp
+  | ChannelsOp
   | MixOp
   | ScreenOp
   | SpritesOp;
@@ -146,6 +155,8 @@ export function inputsOf(picture: Picture): Picture[] {
       return [];
     case 'mix':
       return [picture.under, picture.over];
+    case 'channels':
+      return [picture.green, picture.red, picture.blue];
     case 'screen':
       return [picture.input, picture.light];
     case 'warp':
@@ -154,6 +165,14 @@ export function inputsOf(picture: Picture): Picture[] {
       return [picture.input];
   }
 }
+
+export function sizeOf(picture: Picture): { width: number; height: number } {
+  if (picture.op === 'cube') return sizeOf(picture.input);
+  return picture.op === 'source' ? picture : WHOLE_FRAME;
+}
+
+/** How far into a mosaic's block its colour is taken: the middle of a 2×2 group of pixels. */
+export const mosaicInset = (cell: number): number => Math.floor(cell / 4) * 2 + 1;
 
 /** How many times each operation's result is read. The root's counts as one. */
 export function readCounts(root: Picture): Map<Picture, number> {

@@ -1,6 +1,7 @@
 import { alphaBitmap, BLACK, whenNeeded } from '../../bitmaps';
 import { blurred, fringed, veiled } from '../../compose';
 import { gently, progressOf } from '../../easing';
+import { shifted } from '../../geometry';
 import { inGroup, type EffectLook } from '../look';
 
 const corners = whenNeeded(() =>
@@ -20,7 +21,7 @@ export const EFFECTS: readonly EffectLook[] = inGroup<EffectLook>('Lens', [
     name: 'Glitch',
     strength: 0.7,
     stage: 'lens',
-    draw: (picture, { strength }) => fringed(picture, 20 * strength),
+    draw: (picture, { strength }) => fringed(picture, shifted(20 * strength, 0)),
   },
   {
     id: 'vignette',

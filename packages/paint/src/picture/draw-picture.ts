@@ -1,0 +1,146 @@
+import type { SkCanvas, SkShader } from '@shopify/react-native-skia';
+import {
+  inputsOf,
+  inTurn,
+  mosaicInset,
+  readCounts,
+  sizeOf,
+  undone,
+  type Affine,
+  type Picture,
+  type PictureOp,
+} from '@svs/edit';
+
+import type { Easel } from './easel';
+import { drawArea, drawGrid, drawSprites } from './shapes';
+import { CLAMP, smoothShader } from './skia-api';
+
+/** Nested shaders redo their input for each read. Past this many operations, an image is cheaper. */
+const MOST_REPEATED_OPS = 8;
+const BRIGHTNESS = [0.2126, 0.7152, 0.0722, 0];
+const ALPHA = [0, 0, 0, 1];
+
+/**
+ * Draws a picture in as few passes as it can: most operations nest as shaders, and only those
+ * made of shapes are drawn, and then flattened if something samples them.
+ */
+export function drawPicture(
+  easel: Easel,
+  target: SkCanvas,
+  root: Picture,
+  shaderOfSource: (index: number) => SkShader,
+): void {
+  const reads = readCounts(root);
+  const shaders = new Map<Picture, { shader: SkShader; ops: number }>();
+  const { scale } = easel;
+
+  function shaderOf(picture: Picture): SkShader {
+    let known = shaders.get(picture);
+    if (!known) {
+      known = nest(picture);
+      const { shader, ops } = known;
+      if (ops * (reads.get(picture)! - 1) > MOST_REPEATED_OPS) {
+        known = flatten((canvas) => canvas.drawRect(easel.bounds, easel.paint(shader)));
+      }
+      shaders.set(picture, known);
+    }
+    return known.shader;
+  }
+
+  const flatten = (draw: (canvas: SkCanvas) => void) => ({
+    shader: easel.flattened(easel.bounds, draw),
+    ops: 1,
+  });
+
+  function nest(picture: Picture) {
+    if (isDrawn(picture)) return flatten((canvas) => drawShapes(canvas, picture));
+    const shader = shaderFor(picture);
+    const inputs = picture.op === 'blur' ? [] : inputsOf(picture);
+    return { shader, ops: inputs.reduce((ops, input) => ops + shaders.get(input)!.ops, 1) };
+  }
+
+  function movedShader(input: Picture, move: Affine, outputScale = scale): SkShader {
+    const { width, height } = sizeOf(input);
+    const inCanvas = inTurn(undone(easel.toCanvas), move, [outputScale, 0, 0, outputScale, 0, 0]);
+    return easel.warped(shaderOf(input), inCanvas, {
+      width: width * scale,
+      height: height * scale,
+    });
+  }
+
+  function blurShader({ input, move, shrink, sigmaX, sigmaY }: PictureOp<'blur'>): SkShader {
+    const small = Math.min(scale, 1 / shrink);
+    const bounds = easel.boundsAt(small);
+    const blur = easel.paint();
+    const filter = easel.skia.ImageFilter.MakeBlur(sigmaX * small, sigmaY * small, CLAMP, null);
+    blur.setImageFilter(easel.own(filter));
+    const copy = easel.flattened(bounds, (canvas) => {
+      canvas.saveLayer(blur, bounds);
+      canvas.drawRect(bounds, easel.paint(movedShader(input, move, small)));
+      canvas.restore();
+    });
+    return easel.warped(copy, [scale / small, 0, 0, scale / small, 0, 0], bounds);
+  }
+
+  function mixShader({ under, over, cover }: PictureOp<'mix'>): SkShader {
+    const both = [shaderOf(under), shaderOf(over)];
+    if (typeof cover === 'number') return easel.run('mix', [cover], both);
+    const { level, threshold, gain } = cover;
+    const [mask, weights] =
+      level === 'brightness' ? [shaderOf(under), BRIGHTNESS] : [easel.stretched(level), ALPHA];
+    return easel.run('maskedMix', [...weights, threshold, gain], [...both, mask]);
+  }
+
+  function shaderFor(picture: Exclude<Picture, DrawnPicture>): SkShader {
+    switch (picture.op) {
+      case 'source':
+        return shaderOfSource(picture.index);
+      case 'wash':
+        return easel.stretched(picture.bitmap);
+      case 'cube': {
+        const cube = easel.own(smoothShader(easel.imageOf(picture.cube)));
+        return easel.run('cube', [picture.cube.height], [shaderOf(picture.input), cube]);
+      }
+      case 'move':
+        return movedShader(picture.input, picture.move);
+      case 'blur':
+        return blurShader(picture);
+      case 'mosaic': {
+        const { width, height } = sizeOf(picture);
+        const lengths = [width, height, picture.cell, mosaicInset(picture.cell), 1];
+        const uniforms = lengths.map((length) => length * scale);
+        return easel.run('mosaic', uniforms, [shaderOf(picture.input)]);
+      }
+      case 'channels':
+        return easel.run('channels', [], [picture.red, picture.green, picture.blue].map(shaderOf));
+      case 'mix':
+        return mixShader(picture);
+      case 'screen':
+        return easel.run('screen', [picture.floor, picture.gain], inputsOf(picture).map(shaderOf));
+    }
+  }
+
+  function drawShapes(canvas: SkCanvas, picture: DrawnPicture): void {
+    if (picture.op === 'grid') return drawGrid(easel, canvas, picture, shaderOf(picture.input));
+    if (picture.op === 'sprites') {
+      draw(canvas, picture.input);
+      return drawSprites(easel, canvas, picture);
+    }
+    if (picture.under) draw(canvas, picture.under);
+    for (const { area, move } of picture.pieces) {
+      drawArea(easel, canvas, area, movedShader(picture.input, move));
+    }
+  }
+
+  function draw(canvas: SkCanvas, picture: Picture): void {
+    if (isDrawn(picture) && reads.get(picture) === 1) drawShapes(canvas, picture);
+    else canvas.drawRect(easel.bounds, easel.paint(shaderOf(picture)));
+  }
+
+  draw(target, root);
+}
+
+type DrawnPicture = PictureOp<'warp' | 'grid' | 'sprites'>;
+
+const isDrawn = (picture: Picture): picture is DrawnPicture =>
+  picture.op === 'warp' || picture.op === 'grid' || picture.op === 'sprites';

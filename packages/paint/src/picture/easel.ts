@@ -1,0 +1,108 @@
+import type {
+  SkCanvas,
+  SkImage,
+  SkMatrix,
+  SkPaint,
+  SkRect,
+  SkShader,
+} from '@shopify/react-native-skia';
+import {
+  FRAME_HEIGHT,
+  FRAME_WIDTH,
+  inTurn,
+  undone,
+  type Affine,
+  type Bitmap,
+  type Point,
+} from '@svs/edit';
+
+import { program, type ProgramName } from './programs';
+import { CLAMP, LINEAR, rowsOf, smoothShader, type SkiaApi } from './skia-api';
+
+/**
+ * What the operations of one frame share. They work in the canvas's own pixels, not the frame's,
+ * so that every intermediate image is as small as the result, on the GPU and the CPU alike.
+ */
+export class Easel {
+  /** From the frame's pixels to the canvas's. */
+  readonly toCanvas: Affine;
+  readonly bounds: SkRect;
+  private readonly used: { dispose(): void }[] = [];
+
+  constructor(
+    readonly skia: SkiaApi,
+    readonly scale: number,
+    readonly imageOf: (bitmap: Bitmap) => SkImage,
+  ) {
+    this.toCanvas = [scale, 0, 0, scale, 0, 0];
+    this.bounds = this.boundsAt(scale);
+  }
+
+  /** Whole pixels that hold the frame at some scale. */
+  boundsAt(scale: number): SkRect {
+    const whole = (length: number) => Math.ceil(length * scale - 1e-3);
+    return { x: 0, y: 0, width: whole(FRAME_WIDTH), height: whole(FRAME_HEIGHT) };
+  }
+
+  /** Disposes of a Skia object with the easel. A recorded picture keeps what it needs by itself. */
+  own<Thing extends { dispose(): void }>(thing: Thing): Thing {
+    this.used.push(thing);
+    return thing;
+  }
+
+  dispose(): void {
+    for (const thing of this.used) thing.dispose();
+  }
+
+  matrix(move: Affine): SkMatrix {
+    return this.own(this.skia.Matrix(rowsOf(move)));
+  }
+
+  point({ x, y }: Point): Point {
+    return { x: x * this.scale, y: y * this.scale };
+  }
+
+  paint(shader?: SkShader): SkPaint {
+    const paint = this.own(this.skia.Paint());
+    paint.setAntiAlias(false);
+    if (shader) paint.setShader(shader);
+    return paint;
+  }
+
+  run(name: ProgramName, uniforms: number[], children: SkShader[]): SkShader {
+    return this.own(program(this.skia, name).makeShaderWithChildren(uniforms, children));
+  }
+
+  /** An image that `move` lays in the frame. */
+  laid(image: SkImage, move: Affine): SkShader {
+    return this.own(smoothShader(image, this.matrix(inTurn(move, this.toCanvas))));
+  }
+
+  stretched(bitmap: Bitmap): SkShader {
+    const { width, height } = bitmap;
+    return this.laid(this.imageOf(bitmap), [
+      FRAME_WIDTH / width,
+      0,
+      0,
+      FRAME_HEIGHT / height,
+      0,
+      0,
+    ]);
+  }
+
+  /** Moves a shader of the given size, both in canvas pixels, mirroring it past its edges. */
+  warped(shader: SkShader, move: Affine, size: { width: number; height: number }): SkShader {
+    return this.run('warp', [...undone(move), size.width, size.height], [shader]);
+  }
+
+  /**
+   * Drawing that later operations can sample. Skia makes the image when it plays the picture,
+   * in whichever GPU context does so; an offscreen surface would belong to another.
+   */
+  flattened(bounds: SkRect, draw: (canvas: SkCanvas) => void): SkShader {
+    const recorder = this.own(this.skia.PictureRecorder());
+    draw(recorder.beginRecording(bounds));
+    const picture = this.own(recorder.finishRecordingAsPicture());
+    return this.own(picture.makeShader(CLAMP, CLAMP, LINEAR));
+  }
+}

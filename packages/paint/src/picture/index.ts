@@ -1,0 +1,4 @@
+export * from './painter';
+export * from './prepare-filter';
+export type { SkiaApi } from './skia-api';
+export type { SourceImage } from './source-shader';

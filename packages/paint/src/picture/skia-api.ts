@@ -1,0 +1,49 @@
+import type {
+  AlphaType,
+  BlendMode,
+  ClipOp,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  SkImage,
+  SkMatrix,
+  SkShader,
+  TileMode,
+  VertexMode,
+} from '@shopify/react-native-skia';
+import type { Affine, Bitmap } from '@svs/edit';
+
+export type SkiaApi = typeof Skia;
+
+// Importing the enums themselves would load React Native, which the server does not have.
+export const CLAMP: TileMode = 0;
+export const LINEAR: FilterMode = 1;
+export const NO_MIPMAPS: MipmapMode = 0;
+export const INTERSECT: ClipOp = 1;
+export const TRIANGLES: VertexMode = 0;
+export const TRIANGLE_FAN: VertexMode = 2;
+export const SOURCE_OVER: BlendMode = 3;
+export const RGBA_8888: ColorType = 4;
+export const PREMULTIPLIED: AlphaType = 2;
+const ALPHA_8: ColorType = 1;
+
+export const rowsOf = ([a, b, c, d, e, f]: Affine): number[] => [a, c, e, b, d, f, 0, 0, 1];
+
+/** Skia reports a failure to make something by returning null. */
+export function made<Thing>(thing: Thing | null, what: string): Thing {
+  if (thing === null) throw new Error(`Skia could not make ${what}.`);
+  return thing;
+}
+
+export function imageOfBitmap(skia: SkiaApi, { format, width, height, bytes }: Bitmap): SkImage {
+  const data = skia.Data.fromBytes(bytes);
+  const colorType = format === 'alpha' ? ALPHA_8 : RGBA_8888;
+  const info = { width, height, colorType, alphaType: PREMULTIPLIED };
+  const image = skia.Image.MakeImage(info, data, bytes.length / height);
+  data.dispose();
+  return made(image, 'an image');
+}
+
+export const smoothShader = (image: SkImage, matrix?: SkMatrix): SkShader =>
+  image.makeShaderOptions(CLAMP, CLAMP, LINEAR, NO_MIPMAPS, matrix);

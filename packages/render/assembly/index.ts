@@ -1,0 +1,15 @@
+// Kernels on planes of bytes. The host owns the memory from `heapStart()` up, and leaves 64 spare
+// bytes after every plane, since a kernel reads and rewrites whole vectors.
+
+export { blurPlane } from './blur';
+export { applyCube, cubeTableBytes, loadCube } from './cube';
+export { blendLayer, splitLayer } from './layer';
+export { screen, takeChannels } from './light';
+export { mixByMask, mixEvenly } from './mix';
+export { mosaicPlane } from './mosaic';
+export { readFrom } from './sample';
+export { addCorner, beginArea, bendPlane, fillArea, tintArea } from './warp';
+
+export function heapStart(): usize {
+  return __heap_base;
+}

@@ -1,0 +1,64 @@
+// Text and stickers: converted once into planes of premultiplied colour and of alpha.
+
+import { bytesTowards, evenBytes, firstBytes, oddBytes } from './lanes';
+import { packed, yuvOfPixel } from './yuv';
+
+/** Writes premultiplied RGBA as a frame of colours, and a frame of alphas that lacks a V plane. */
+export function splitLayer(
+  colours: usize,
+  alphas: usize,
+  rgba: usize,
+  width: i32,
+  height: i32,
+): void {
+  const quarter = (width * height) >> 2;
+  for (let row = 0, chroma = width * height; row < height; row += 2) {
+    for (let upper = row * width, end = upper + width; upper < end; upper += 2, chroma++) {
+      let sum = f32x4.splat(0);
+      for (let corner = 0; corner < 4; corner++) {
+        const at = upper + (corner & 1) + (corner >> 1) * width;
+        const alpha = load<u8>(rgba + at * 4, 3);
+        let luma: u8 = 0;
+        if (alpha) {
+          const pixel = yuvOfPixel(rgba + at * 4);
+          sum = f32x4.add(sum, pixel);
+          luma = <u8>(f32x4.extract_lane(pixel, 0) + 0.5);
+        }
+        store<u8>(colours + at, luma);
+        store<u8>(alphas + at, alpha);
+      }
+      const average = packed(f32x4.mul(sum, f32x4.splat(0.25)));
+      v128.store8_lane(colours + chroma, average, 1);
+      v128.store8_lane(colours + chroma + quarter, average, 2);
+      v128.store8_lane(alphas + chroma, average, 3);
+    }
+  }
+}
+
+/** An alpha byte as a fraction of 32768. */
+function fraction(alphas: v128): v128 {
+  return i16x8.add(i16x8.shl(alphas, 7), i16x8.shr_u(alphas, 1));
+}
+
+/** Lays one plane of a layer over part of a plane whose rows are `stride` bytes apart. */
+export function blendLayer(
+  to: usize,
+  stride: i32,
+  colours: usize,
+  alphas: usize,
+  width: i32,
+  height: i32,
+): void {
+  for (let row = 0; row < height; row++, to += stride, colours += width, alphas += width) {
+    for (let x = 0; x < width; x += 16) {
+      let alpha = v128.load(alphas + x);
+      if (!v128.any_true(alpha)) continue;
+      const inRow = firstBytes(width - x);
+      alpha = v128.and(alpha, inRow);
+      const even = fraction(evenBytes(alpha));
+      const odd = fraction(oddBytes(alpha));
+      const dimmed = bytesTowards(v128.load(to + x), i8x16.splat(0), even, odd);
+      v128.store(to + x, i8x16.add_sat_u(dimmed, v128.and(v128.load(colours + x), inRow)));
+    }
+  }
+}

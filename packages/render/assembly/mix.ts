@@ -1,0 +1,57 @@
+import {
+  bytesTowards,
+  evenBytes,
+  fractionOf,
+  oddBytes,
+  storeNarrowed,
+  times,
+  towards,
+  widened,
+} from './lanes';
+
+export function mixEvenly(to: usize, under: usize, over: usize, bytes: i32, cover: f32): void {
+  const part = fractionOf(cover);
+  for (let at = 0; at < bytes; at += 16) {
+    v128.store(to + at, bytesTowards(v128.load(under + at), v128.load(over + at), part, part));
+  }
+}
+
+function coverAt(levels: v128, pivot: v128, slope: v128): v128 {
+  const rise = times(i16x8.sub(i16x8.shl(levels, 6), pivot), slope);
+  const cover = i16x8.max_s(i16x8.add(rise, i16x8.splat(64)), i16x8.splat(0));
+  return i16x8.min_u(i16x8.shl(i16x8.min_s(cover, i16x8.splat(128)), 8), i16x8.splat(32767));
+}
+
+/**
+ * Mixes two frames, covering by `0.5 + (level - pivot) · slope` at each byte of the `levels`
+ * plane. The slope is at most a half, and the width a multiple of 16.
+ */
+export function mixByMask(
+  to: usize,
+  under: usize,
+  over: usize,
+  levels: usize,
+  width: i32,
+  height: i32,
+  pivot: f32,
+  slope: f32,
+): void {
+  const pivots = i16x8.splat(<i16>nearest(min<f32>(510, max<f32>(-255, pivot)) * 64));
+  const slopes = fractionOf(slope * 2);
+  const quarter = (width * height) >> 2;
+  for (let row = 0, chroma = width * height; row < height; row += 2) {
+    for (let upper = row * width, end = upper + width; upper < end; upper += 16, chroma += 8) {
+      let cover = i16x8.splat(0);
+      for (let at = upper; at <= upper + width; at += width) {
+        const level = v128.load(levels + at);
+        const even = coverAt(evenBytes(level), pivots, slopes);
+        const odd = coverAt(oddBytes(level), pivots, slopes);
+        v128.store(to + at, bytesTowards(v128.load(under + at), v128.load(over + at), even, odd));
+        cover = i16x8.add(cover, i16x8.shr_u(i16x8.add(even, odd), 2));
+      }
+      for (let at = chroma; at <= chroma + quarter; at += quarter) {
+        storeNarrowed(to + at, towards(widened(under + at), widened(over + at), cover));
+      }
+    }
+  }
+}

@@ -1,0 +1,172 @@
+// Bilinear sampling of one plane. Places are 16.16 fixed point, in pixels from the plane's corner.
+
+import { evenBytes, oddBytes, storeNarrowed, towards } from './lanes';
+
+export const LONGEST_ROW = 1024;
+/** Where each pixel of a row is read from. */
+export const placesX = memory.data((LONGEST_ROW + 16) * 4, 16);
+export const placesY = memory.data((LONGEST_ROW + 16) * 4, 16);
+
+/** For each eight pixels of a level row: byte pairs to pick, fractions, offsets, and a start. */
+const COLUMN_ENTRY = 64;
+const columns = memory.data((LONGEST_ROW / 8 + 2) * COLUMN_ENTRY, 16);
+/** The two source rows last resampled, as 9.7 fixed point. An even row goes first. */
+const ROW_BYTES = (LONGEST_ROW + 16) * 2;
+const resampledRows = memory.data(ROW_BYTES * 2, 16);
+const resampledRowNumbers = memory.data(8, 4);
+const SCATTERED = -1;
+
+let source: usize = 0;
+let width = 0;
+let height = 0;
+let mirrors = false;
+
+/** Names the plane that warps read. Past its edges it is mirrored, or else repeats its edge. */
+export function readFrom(plane: usize, planeWidth: i32, planeHeight: i32, mirror: bool): void {
+  source = plane;
+  width = planeWidth;
+  height = planeHeight;
+  mirrors = mirror;
+}
+
+/** Brings places inside the plane, and counts them from the first pixel's centre. */
+function inside(places: v128, size: v128, half: v128, last: v128): v128 {
+  if (mirrors) places = i32x4.sub(size, i32x4.abs(i32x4.sub(size, i32x4.abs(places))));
+  return i32x4.min_s(i32x4.sub(i32x4.max_s(places, half), half), last);
+}
+
+function wholeParts(first: v128, second: v128): v128 {
+  return i16x8.narrow_i32x4_s(i32x4.shr_u(first, 16), i32x4.shr_u(second, 16));
+}
+
+function fractions(first: v128, second: v128): v128 {
+  return i16x8.narrow_i32x4_s(
+    i32x4.shr_u(i32x4.shl(first, 16), 17),
+    i32x4.shr_u(i32x4.shl(second, 16), 17),
+  );
+}
+
+/** Picks byte `offset` and the one after it into each lane. */
+function pairPicks(offsets: v128): v128 {
+  const both = v128.or(offsets, i16x8.shl(offsets, 8));
+  return i16x8.add(both, i16x8.splat(256));
+}
+
+function betweenPairs(pairs: v128, fraction: v128): v128 {
+  return towards(i16x8.shl(evenBytes(pairs), 7), i16x8.shl(oddBytes(pairs), 7), fraction);
+}
+
+function rounded(levels: v128): v128 {
+  return i16x8.avgr_u(i16x8.shr_u(levels, 6), i16x8.splat(0));
+}
+
+function gatherPairs(row: usize, first: v128, second: v128): v128 {
+  let pairs = v128.load16_splat(row + i32x4.extract_lane(first, 0));
+  pairs = v128.load16_lane(row + i32x4.extract_lane(first, 1), pairs, 1);
+  pairs = v128.load16_lane(row + i32x4.extract_lane(first, 2), pairs, 2);
+  pairs = v128.load16_lane(row + i32x4.extract_lane(first, 3), pairs, 3);
+  pairs = v128.load16_lane(row + i32x4.extract_lane(second, 0), pairs, 4);
+  pairs = v128.load16_lane(row + i32x4.extract_lane(second, 1), pairs, 5);
+  pairs = v128.load16_lane(row + i32x4.extract_lane(second, 2), pairs, 6);
+  return v128.load16_lane(row + i32x4.extract_lane(second, 3), pairs, 7);
+}
+
+/** The offset at which one 16-byte load holds all eight pairs, or SCATTERED. */
+function commonStart(first: v128, second: v128): i32 {
+  const start = min(i32x4.extract_lane(first, 0), i32x4.extract_lane(second, 3));
+  const starts = i32x4.splat(start);
+  const furthest = i32x4.max_u(i32x4.sub(first, starts), i32x4.sub(second, starts));
+  return i32x4.all_true(i32x4.lt_u(furthest, i32x4.splat(15))) ? start : SCATTERED;
+}
+
+function picksFrom(start: i32, first: v128, second: v128): v128 {
+  const starts = i32x4.splat(start);
+  return pairPicks(i16x8.narrow_i32x4_s(i32x4.sub(first, starts), i32x4.sub(second, starts)));
+}
+
+/** Reads `count` pixels, from anywhere, at `placesX` and `placesY`. */
+export function samplePlaces(line: usize, count: i32): void {
+  const plane = source;
+  const below = plane + width;
+  const stride = i32x4.splat(width);
+  const half = i32x4.splat(0x8000);
+  const sizeX = i32x4.splat(width << 16);
+  const sizeY = i32x4.splat(height << 16);
+  const lastX = i32x4.splat((width - 1) << 16);
+  // A hair above the last row, so that the row below is always one of the plane's.
+  const lastY = i32x4.splat(max(0, ((height - 1) << 16) - 1));
+  for (let at = 0; at < count; at += 8) {
+    const x0 = inside(v128.load(placesX + at * 4), sizeX, half, lastX);
+    const x1 = inside(v128.load(placesX + at * 4, 16), sizeX, half, lastX);
+    const y0 = inside(v128.load(placesY + at * 4), sizeY, half, lastY);
+    const y1 = inside(v128.load(placesY + at * 4, 16), sizeY, half, lastY);
+    const first = i32x4.add(i32x4.dot_i16x8_s(i32x4.shr_u(y0, 16), stride), i32x4.shr_u(x0, 16));
+    const second = i32x4.add(i32x4.dot_i16x8_s(i32x4.shr_u(y1, 16), stride), i32x4.shr_u(x1, 16));
+    const start = commonStart(first, second);
+    let upper: v128;
+    let lower: v128;
+    if (start == SCATTERED) {
+      upper = gatherPairs(plane, first, second);
+      lower = gatherPairs(below, first, second);
+    } else {
+      const picks = picksFrom(start, first, second);
+      upper = i8x16.swizzle(v128.load(plane + start), picks);
+      lower = i8x16.swizzle(v128.load(below + start), picks);
+    }
+    const across = fractions(x0, x1);
+    const down = fractions(y0, y1);
+    const levels = towards(betweenPairs(upper, across), betweenPairs(lower, across), down);
+    storeNarrowed(line + at, rounded(levels));
+  }
+}
+
+/** Readies `sampleLevelRow`, for a warp whose rows all read the `count` columns at `placesX`. */
+export function fixColumns(count: i32): void {
+  const half = i32x4.splat(0x8000);
+  const size = i32x4.splat(width << 16);
+  const last = i32x4.splat((width - 1) << 16);
+  for (let at = 0, entry = columns; at < count; at += 8, entry += COLUMN_ENTRY) {
+    const x0 = inside(v128.load(placesX + at * 4), size, half, last);
+    const x1 = inside(v128.load(placesX + at * 4, 16), size, half, last);
+    const first = i32x4.shr_u(x0, 16);
+    const second = i32x4.shr_u(x1, 16);
+    const start = commonStart(first, second);
+    v128.store(entry, picksFrom(start, first, second));
+    v128.store(entry, fractions(x0, x1), 16);
+    v128.store(entry, wholeParts(x0, x1), 32);
+    store<i32>(entry, start, 48);
+  }
+  store<i64>(resampledRowNumbers, -1);
+}
+
+function resampledRow(number: i32, count: i32): usize {
+  const kept = resampledRows + (number & 1) * ROW_BYTES;
+  const keptNumber = resampledRowNumbers + (number & 1) * 4;
+  if (load<i32>(keptNumber) == number) return kept;
+  store<i32>(keptNumber, number);
+  const row = source + number * width;
+  for (let at = 0, entry = columns; at < count; at += 8, entry += COLUMN_ENTRY) {
+    const start = load<i32>(entry, 48);
+    const pairs =
+      start == SCATTERED
+        ? gatherPairs(row, v128.load16x4_u(entry, 32), v128.load16x4_u(entry, 40))
+        : i8x16.swizzle(v128.load(row + start), v128.load(entry));
+    v128.store(kept + at * 2, betweenPairs(pairs, v128.load(entry, 16)));
+  }
+  return kept;
+}
+
+/** Reads the fixed columns at one height. Each source row is resampled once, however often read. */
+export function sampleLevelRow(line: usize, count: i32, placeY: i32): void {
+  const size = i32x4.splat(height << 16);
+  const last = i32x4.splat((height - 1) << 16);
+  const y = i32x4.extract_lane(inside(i32x4.splat(placeY), size, i32x4.splat(0x8000), last), 0);
+  const upper = resampledRow(y >> 16, count);
+  const lower = (y & 0xffff) == 0 ? upper : resampledRow((y >> 16) + 1, count);
+  const down = i16x8.splat(<i16>((y & 0xffff) >> 1));
+  for (let at = 0; at < count; at += 16) {
+    const left = towards(v128.load(upper + at * 2), v128.load(lower + at * 2), down);
+    const right = towards(v128.load(upper + at * 2, 16), v128.load(lower + at * 2, 16), down);
+    v128.store(line + at, i8x16.narrow_i16x8_u(rounded(left), rounded(right)));
+  }
+}

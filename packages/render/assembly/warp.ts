@@ -1,0 +1,185 @@
+// Fills convex areas and grids from the plane that `readFrom` names.
+
+import { bytesTowards, evenBytes, firstBytes, oddBytes, times } from './lanes';
+import { fixColumns, LONGEST_ROW, placesX, placesY, sampleLevelRow, samplePlaces } from './sample';
+
+const MOST_CORNERS = 16;
+const corners = memory.data(MOST_CORNERS * 16, 8);
+const line = memory.data(LONGEST_ROW + 32, 16);
+const NO_TINT = -1;
+
+let cornerCount = 0;
+let a: f64, b: f64, c: f64, d: f64, e: f64, f: f64;
+let left: f64, top: f64, right: f64, bottom: f64;
+
+/** Starts an area whose point (x, y) shows the source at (a·x + c·y + e, b·x + d·y + f). */
+export function beginArea(xx: f64, xy: f64, yx: f64, yy: f64, x: f64, y: f64): void {
+  a = xx;
+  b = xy;
+  c = yx;
+  d = yy;
+  e = x;
+  f = y;
+  cornerCount = 0;
+  left = top = Infinity;
+  right = bottom = -Infinity;
+}
+
+export function addCorner(x: f64, y: f64): void {
+  if (cornerCount == MOST_CORNERS) unreachable();
+  store<f64>(corners + cornerCount * 16, x);
+  store<f64>(corners + cornerCount++ * 16, y, 8);
+  left = min(left, x);
+  right = max(right, x);
+  top = min(top, y);
+  bottom = max(bottom, y);
+}
+
+/** The first pixel whose centre lies past an edge. */
+function pixelAfter(edge: f64, size: i32): i32 {
+  return <i32>min<f64>(size, max<f64>(0, floor(edge + 0.5)));
+}
+
+function fixed(value: f64): i32 {
+  return <i32>nearest(value * 65536);
+}
+
+function writePlaces(places: usize, count: i32, first: f64, step: f64): void {
+  const steps = i32x4.splat(fixed(step));
+  const stride = i32x4.shl(steps, 2);
+  let next = i32x4.add(i32x4.splat(fixed(first)), i32x4.mul(steps, i32x4(0, 1, 2, 3)));
+  for (let at = 0; at < count + 8; at += 4) {
+    v128.store(places + at * 4, next);
+    next = i32x4.add(next, stride);
+  }
+}
+
+function copySpan(to: usize, from: usize, count: i32): void {
+  let at = 0;
+  for (; at + 16 <= count; at += 16) v128.store(to + at, v128.load(from + at));
+  const rest = firstBytes(count - at);
+  v128.store(to + at, v128.bitselect(v128.load(from + at), v128.load(to + at), rest));
+}
+
+function tintSpan(to: usize, alphas: usize, count: i32, tint: i32, opacity: f32): void {
+  v128.store(alphas + count, i8x16.splat(0));
+  const tints = i8x16.splat(<i8>tint);
+  // An alpha of 255, shifted, is a little short of 32768; the opacity makes that up.
+  const strength = i16x8.splat(<i16>min<f32>(32767, opacity * 32896));
+  for (let at = 0; at < count; at += 16) {
+    const alpha = v128.load(alphas + at);
+    if (!v128.any_true(alpha)) continue;
+    const even = times(i16x8.shl(evenBytes(alpha), 7), strength);
+    const odd = times(i16x8.shl(oddBytes(alpha), 7), strength);
+    v128.store(to + at, bytesTowards(v128.load(to + at), tints, even, odd));
+  }
+}
+
+function scanArea(plane: usize, width: i32, height: i32, tint: i32, opacity: f32): void {
+  const firstColumn = pixelAfter(left, width);
+  const columns = pixelAfter(right, width) - firstColumn;
+  if (columns <= 0) return;
+  const level = b == 0 && c == 0;
+  if (level) {
+    writePlaces(placesX, columns, a * (firstColumn + 0.5) + e, a);
+    fixColumns(columns);
+  }
+  for (let row = pixelAfter(top, height), end = pixelAfter(bottom, height); row < end; row++) {
+    const y = row + 0.5;
+    let enters: f64 = Infinity;
+    let leaves: f64 = -Infinity;
+    for (let corner = 0, before = cornerCount - 1; corner < cornerCount; before = corner++) {
+      let upper = corners + before * 16;
+      let lower = corners + corner * 16;
+      // Always measured downwards, so that two areas agree exactly on an edge that they share.
+      if (load<f64>(upper, 8) > load<f64>(lower, 8)) {
+        lower = upper;
+        upper = corners + corner * 16;
+      }
+      const upperY = load<f64>(upper, 8);
+      const lowerY = load<f64>(lower, 8);
+      if (y <= upperY || y > lowerY) continue;
+      const upperX = load<f64>(upper);
+      const x = upperX + ((load<f64>(lower) - upperX) * (y - upperY)) / (lowerY - upperY);
+      if (x < enters) enters = x;
+      if (x > leaves) leaves = x;
+    }
+    const start = max(firstColumn, pixelAfter(enters, width));
+    const count = pixelAfter(leaves, width) - start;
+    if (count <= 0) continue;
+
+    let sampled = line;
+    if (level) {
+      sampleLevelRow(line, columns, fixed(d * y + f));
+      sampled += start - firstColumn;
+    } else {
+      writePlaces(placesX, count, a * (start + 0.5) + c * y + e, a);
+      writePlaces(placesY, count, b * (start + 0.5) + d * y + f, b);
+      samplePlaces(line, count);
+    }
+    const span = plane + row * width + start;
+    if (tint == NO_TINT) copySpan(span, sampled, count);
+    else tintSpan(span, sampled, count, tint, opacity);
+  }
+}
+
+export function fillArea(plane: usize, width: i32, height: i32): void {
+  scanArea(plane, width, height, NO_TINT, 0);
+}
+
+/** Takes the source as alpha, and paints the area with one level through it. */
+export function tintArea(plane: usize, width: i32, height: i32, tint: i32, opacity: f32): void {
+  scanArea(plane, width, height, tint, opacity);
+}
+
+/** One coordinate of one row of a grid, whose cells are each split along their diagonal. */
+function writeGridPlaces(
+  places: usize,
+  upper: usize,
+  lower: usize,
+  cells: i32,
+  cell: i32,
+  down: f32,
+  scale: f32,
+): void {
+  const downs = f32x4.splat(down);
+  const toFixed = f32x4.splat(scale * 65536);
+  const step = f32x4.splat(4 / <f32>cell);
+  const firstAcross = f32x4.div(f32x4(0.5, 1.5, 2.5, 3.5), f32x4.splat(<f32>cell));
+  for (let column = 0; column < cells; column++, upper += 8, lower += 8, places += cell * 4) {
+    const topLeft = f32x4.mul(v128.load32_splat(upper), toFixed);
+    const topRight = f32x4.mul(v128.load32_splat(upper, 8), toFixed);
+    const bottomLeft = f32x4.mul(v128.load32_splat(lower), toFixed);
+    const bottomRight = f32x4.mul(v128.load32_splat(lower, 8), toFixed);
+    const start = f32x4.add(topLeft, f32x4.mul(f32x4.sub(bottomLeft, topLeft), downs));
+    const bottomSlope = f32x4.sub(bottomRight, bottomLeft);
+    const twist = f32x4.sub(f32x4.sub(topRight, topLeft), bottomSlope);
+    let across = firstAcross;
+    for (let at = 0; at < cell; at += 4, across = f32x4.add(across, step)) {
+      const pastDiagonal = f32x4.pmax(f32x4.sub(across, downs), f32x4.splat(0));
+      const along = f32x4.add(f32x4.mul(bottomSlope, across), f32x4.mul(twist, pastDiagonal));
+      v128.store(places + at * 4, i32x4.trunc_sat_f32x4_s(f32x4.add(start, along)));
+    }
+  }
+}
+
+/** Fills a plane through a grid of x and y samples, which `scale` turns into the source's pixels. */
+export function bendPlane(
+  plane: usize,
+  width: i32,
+  height: i32,
+  samples: usize,
+  cell: i32,
+  scale: f32,
+): void {
+  const cells = width / cell;
+  const gridRowBytes = (cells + 1) * 8;
+  for (let row = 0; row < height; row++) {
+    const upper = samples + (row / cell) * gridRowBytes;
+    const lower = upper + gridRowBytes;
+    const down = (<f32>(row % cell) + 0.5) / <f32>cell;
+    writeGridPlaces(placesX, upper, lower, cells, cell, down, scale);
+    writeGridPlaces(placesY, upper + 4, lower + 4, cells, cell, down, scale);
+    samplePlaces(plane + row * width, width);
+  }
+}

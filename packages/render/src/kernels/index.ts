@@ -1,0 +1,2 @@
+export { openCompositor, type Compositor } from './compositor';
+export type { YuvFrame } from './planes';

@@ -1,0 +1,95 @@
+import { readFile } from 'node:fs/promises';
+
+import { assetPath } from '../assets';
+
+type Kernel = (...numbers: number[]) => void;
+
+/** The exports of `assembly/index.ts`, where their arguments are described. */
+export type Kernels = Record<
+  | 'addCorner'
+  | 'applyCube'
+  | 'beginArea'
+  | 'bendPlane'
+  | 'blendLayer'
+  | 'blurPlane'
+  | 'fillArea'
+  | 'loadCube'
+  | 'mixByMask'
+  | 'mixEvenly'
+  | 'mosaicPlane'
+  | 'readFrom'
+  | 'screen'
+  | 'splitLayer'
+  | 'takeChannels'
+  | 'tintArea',
+  Kernel
+> & { cubeTableBytes(): number; heapStart(): number };
+
+const PAGE_BYTES = 65_536;
+/** Room for the kernels' own tables, below the heap. */
+const FIRST_PAGES = 4;
+/** Kernels touch whole vectors, so a little past the end of what they are given. */
+const SPARE_BYTES = 64;
+
+/** The kernels and their memory. Blocks are reused by size, so memory follows the busiest frame. */
+export class KernelMemory {
+  private end: number;
+  private readonly sizes = new Map<number, number>();
+  private readonly unused = new Map<number, number[]>();
+
+  private constructor(
+    readonly kernels: Kernels,
+    private readonly memory: WebAssembly.Memory,
+  ) {
+    this.end = Math.ceil(kernels.heapStart() / SPARE_BYTES) * SPARE_BYTES;
+  }
+
+  static async open(): Promise<KernelMemory> {
+    const memory = new WebAssembly.Memory({ initial: FIRST_PAGES });
+    const code = await readFile(assetPath('kernels.wasm'));
+    const { instance } = await WebAssembly.instantiate(code, { env: { memory } });
+    return new KernelMemory(instance.exports as Kernels, memory);
+  }
+
+  get byteLength(): number {
+    return this.end;
+  }
+
+  take(bytes: number): number {
+    // Rounding up costs nothing: pages that are never touched are never resident.
+    const size = 2 ** Math.ceil(Math.log2(bytes + SPARE_BYTES)) + SPARE_BYTES * 5;
+    const reused = this.unused.get(size)?.pop();
+    if (reused !== undefined) return reused;
+    const at = this.end;
+    this.end += size;
+    const shortfall = this.end - this.memory.buffer.byteLength;
+    if (shortfall > 0) this.memory.grow(Math.ceil(shortfall / PAGE_BYTES));
+    this.sizes.set(at, size);
+    return at;
+  }
+
+  giveBack(at: number): void {
+    const size = this.sizes.get(at)!;
+    const blocks = this.unused.get(size) ?? [];
+    blocks.push(at);
+    this.unused.set(size, blocks);
+  }
+
+  /** Valid only until the next `take`, which may move the memory. */
+  view(at: number, bytes: number): Uint8Array {
+    return new Uint8Array(this.memory.buffer, at, bytes);
+  }
+
+  copyIn(bytes: Uint8Array): number {
+    const at = this.take(bytes.length);
+    this.view(at, bytes.length).set(bytes);
+    return at;
+  }
+
+  /** Holds a block for the length of one piece of work. */
+  borrow(content: number | Uint8Array, work: (at: number) => void): void {
+    const at = typeof content === 'number' ? this.take(content) : this.copyIn(content);
+    work(at);
+    this.giveBack(at);
+  }
+}

@@ -1,0 +1,128 @@
+import { inputsOf, mosaicInset, readCounts, sizeOf, type Picture, type PictureOp } from '@svs/edit';
+
+import type { CubeTables } from './cube-tables';
+import type { KernelMemory } from './kernel-memory';
+import { BLACK_LUMA, frameBytes, LUMA_RANGE, planesOf, type Plane, type YuvFrame } from './planes';
+import {
+  drawBlur,
+  drawGrid,
+  drawPiece,
+  drawSprites,
+  drawWash,
+  stretchPlane,
+  wholePiece,
+} from './warps';
+
+/** Operations that never look at a pixel's neighbours, and so can write over their first input. */
+const worksInPlace = (picture: Picture): boolean =>
+  picture.op === 'warp'
+    ? picture.under !== undefined
+    : ['cube', 'channels', 'mix', 'screen', 'sprites'].includes(picture.op);
+
+function mix(memory: KernelMemory, to: Plane, under: Plane, over: Plane, op: PictureOp<'mix'>) {
+  const { kernels } = memory;
+  if (typeof op.cover === 'number') {
+    kernels.mixEvenly(to.at, under.at, over.at, frameBytes(to), op.cover);
+    return;
+  }
+  const { level, threshold, gain } = op.cover;
+  const through = (levels: number, black: number, range: number) => {
+    const [pivot, slope] = [black + threshold * range, gain / range];
+    kernels.mixByMask(to.at, under.at, over.at, levels, to.width, to.height, pivot, slope);
+  };
+  if (level === 'brightness') return through(under.at, BLACK_LUMA, LUMA_RANGE);
+  memory.borrow(frameBytes(to), (levels) => {
+    memory.borrow(level.bytes, (at) =>
+      stretchPlane(kernels, { ...to, at: levels }, { ...level, at }),
+    );
+    through(levels, 0, 255);
+  });
+}
+
+function mosaic(memory: KernelMemory, frame: Plane, input: Plane, cell: number): void {
+  const targets = planesOf(frame);
+  planesOf(input).forEach(({ at, width, height }, number) => {
+    const scale = width / frame.width;
+    const [size, inset] = [cell * scale, (mosaicInset(cell) - 1) * scale];
+    memory.kernels.mosaicPlane(targets[number]!.at, at, width, height, size, inset, 2 * scale);
+  });
+}
+
+/** Works out a picture with the kernels. The caller gives the resulting frame back to `memory`. */
+export function runPicture(
+  memory: KernelMemory,
+  cubes: CubeTables,
+  root: Picture,
+  sources: readonly YuvFrame[],
+): Plane {
+  const { kernels } = memory;
+  const readsLeft = readCounts(root);
+  const results = new Map<Picture, Plane>();
+
+  function run(picture: Picture, to: Plane, inputs: Plane[]): void {
+    const [first = to, second = first, third = first] = inputs;
+    const { width, height } = to;
+    const startFromFirst = () => {
+      if (first.at === to.at) return;
+      memory.view(to.at, frameBytes(to)).set(memory.view(first.at, frameBytes(to)));
+    };
+    switch (picture.op) {
+      case 'source':
+        return memory.view(to.at, frameBytes(to)).set(sources[picture.index]!.data);
+      case 'wash':
+        return drawWash(memory, to, picture.bitmap);
+      case 'cube':
+        return kernels.applyCube(to.at, first.at, width, height, cubes.tableFor(picture.cube));
+      case 'move':
+        return drawPiece(kernels, planesOf(to), first, wholePiece(picture.move));
+      case 'warp':
+        if (picture.under) startFromFirst();
+        return picture.pieces.forEach((piece) => drawPiece(kernels, planesOf(to), second, piece));
+      case 'grid':
+        return drawGrid(memory, to, first, picture);
+      case 'blur':
+        return drawBlur(memory, to, first, picture);
+      case 'mosaic':
+        return mosaic(memory, to, first, picture.cell);
+      case 'channels':
+        return kernels.takeChannels(to.at, second.at, first.at, third.at, width, height);
+      case 'mix':
+        return mix(memory, to, first, second, picture);
+      case 'screen':
+        return kernels.screen(
+          to.at,
+          first.at,
+          second.at,
+          width,
+          height,
+          picture.floor,
+          picture.gain,
+        );
+      case 'sprites':
+        startFromFirst();
+        return drawSprites(memory, to, picture);
+    }
+  }
+
+  function resultOf(picture: Picture): Plane {
+    const known = results.get(picture);
+    if (known) return known;
+    const operands = inputsOf(picture);
+    const inputs = operands.map(resultOf);
+    const { width, height } = sizeOf(picture);
+    const reuses = worksInPlace(picture) && readsLeft.get(operands[0]!) === 1;
+    const result = reuses
+      ? inputs[0]!
+      : { at: memory.take(frameBytes({ width, height })), width, height };
+    run(picture, result, inputs);
+    operands.forEach((operand, index) => {
+      const left = readsLeft.get(operand)! - 1;
+      readsLeft.set(operand, left);
+      if (left === 0 && inputs[index] !== result) memory.giveBack(inputs[index]!.at);
+    });
+    results.set(picture, result);
+    return result;
+  }
+
+  return resultOf(root);
+}
