@@ -1,11 +1,29 @@
 import { lengthNotice } from './length-notice';
+import { findEffect, findFilter, findTransition } from './picture';
 import type { Edit } from './schema/edit';
 
-function voiceOverProblem(edit: Edit): string | null {
-  const index = edit.voiceOvers.findIndex((voice) => voice.endMs <= voice.startMs);
-  return index === -1 ? null : `Voice-over ${index + 1} must end after it starts.`;
+function unknownLook(edit: Edit): string | null {
+  const lanes = [
+    { kind: 'filter', find: findFilter, ids: edit.segments.map((segment) => segment.filterId) },
+    { kind: 'transition', find: findTransition, ids: edit.transitions.map(({ id }) => id) },
+    { kind: 'effect', find: findEffect, ids: edit.effects.map(({ id }) => id) },
+  ];
+  for (const { kind, find, ids } of lanes) {
+    const unknown = ids.find((id) => id !== null && !find(id));
+    if (unknown) return `There is no ${kind} called ${JSON.stringify(unknown)}.`;
+  }
+  return null;
+}
+
+function backwardsRange(edit: Edit): string | null {
+  const lanes = { Effect: edit.effects, Overlay: edit.overlays, 'Voice-over': edit.voiceOvers };
+  for (const [name, items] of Object.entries(lanes)) {
+    const index = items.findIndex(({ startMs, endMs = Infinity }) => endMs < startMs);
+    if (index !== -1) return `${name} ${index + 1} ends before it starts.`;
+  }
+  return null;
 }
 
 /** Why a well-formed edit cannot be rendered, in words for its creator, or null. */
 export const editProblem = (edit: Edit): string | null =>
-  lengthNotice(edit) ?? voiceOverProblem(edit);
+  lengthNotice(edit) ?? unknownLook(edit) ?? backwardsRange(edit);

@@ -2,6 +2,7 @@
 // bytes after every plane, since a kernel reads and rewrites whole vectors.
 
 export { blurPlane } from './blur';
+export { convertColour } from './convert-colour';
 export { applyCube, cubeTableBytes, loadCube } from './cube';
 export { blendLayer, splitLayer } from './layer';
 export { screen, takeChannels } from './light';

@@ -1,3 +1,4 @@
+import { songPassages } from '../operations/song-time';
 import type { Edit } from '../schema/edit';
 import type { PlanContext } from '../sources';
 import { editFrameCount, frameTimeMs, segmentSpans } from '../timeline';
@@ -6,14 +7,14 @@ import { editFrameCount, frameTimeMs, segmentSpans } from '../timeline';
 export type CueSource = { uri: string } | { soundId: string };
 
 /** A stretch of the finished video. The end is exclusive. */
-export interface Stretch {
+export interface HeardRange {
   startMs: number;
   endMs: number;
 }
 
 /** One file playing through one stretch of the video. */
-export interface SoundCue extends Stretch {
-  /** Unique in its plan: a segment's id for a clip, else `music`, `effect-N` or `voice-N`. */
+export interface SoundCue extends HeardRange {
+  /** Unique in its plan: a segment's id for a clip, else `music`, `music-N`, `effect-N` or `voice-N`. */
   key: string;
   role: 'clip' | 'music' | 'effect' | 'voice';
   source: CueSource;
@@ -31,13 +32,14 @@ export interface SoundPlan {
   /** Only what can be heard: nothing muted, soundless or past the end. */
   cues: SoundCue[];
   /** Where the music is lowered for a voice-over. */
-  ducks: Stretch[];
+  ducks: HeardRange[];
 }
 
 /** The length of each library sound, by id. One that is left out is taken to last to the end. */
 export type SoundLengths = Readonly<Record<string, { durationMs: number }>>;
 
-function clipCues(edit: Edit, context: PlanContext, lengthMs: number): SoundCue[] {
+/** A clip's sound starts with its first frame, as its picture does. */
+function clipCues(edit: Edit, context: PlanContext): SoundCue[] {
   const spans = segmentSpans(edit);
   return edit.segments.flatMap((segment, index): SoundCue[] => {
     const span = spans[index];
@@ -47,8 +49,8 @@ function clipCues(edit: Edit, context: PlanContext, lengthMs: number): SoundCue[
         key: segment.id,
         role: 'clip',
         source: { uri: segment.uri },
-        startMs: span.startMs,
-        endMs: index === spans.length - 1 ? lengthMs : span.endMs,
+        startMs: frameTimeMs(span.firstFrame),
+        endMs: frameTimeMs(span.endFrame),
         fileMs: segment.startMs,
         speed: segment.speed,
         volume: segment.volume * edit.origVol,
@@ -72,10 +74,13 @@ export function soundPlan(edit: Edit, context: PlanContext, sounds: SoundLengths
   };
 
   const source = musicSource(edit);
-  const { soundOffsetMs: fileMs, musicVol: volume } = edit;
-  const music = source
-    ? [toFileEnd({ key: 'music', role: 'music', source, startMs: 0, fileMs, volume })]
-    : [];
+  const music = songPassages(edit).flatMap(({ atMs, songMs, lengthMs }, index, passages) => {
+    if (!source) return [];
+    const key = index === 0 ? 'music' : `music-${index}`;
+    const cue = { key, source, startMs: atMs, fileMs: songMs, volume: edit.musicVol };
+    const isLast = index === passages.length - 1;
+    return [toFileEnd({ ...cue, role: 'music' }, isLast ? Infinity : songMs + lengthMs)];
+  });
   const effects = edit.soundEffects.map(({ soundId, atMs, volume }, index) =>
     toFileEnd({
       key: `effect-${index}`,
@@ -100,7 +105,7 @@ export function soundPlan(edit: Edit, context: PlanContext, sounds: SoundLengths
     ),
   );
 
-  const cues = [...clipCues(edit, context, lengthMs), ...music, ...effects, ...voices]
+  const cues = [...clipCues(edit, context), ...music, ...effects, ...voices]
     .map((cue) => ({ ...cue, endMs: Math.min(cue.endMs, lengthMs) }))
     .filter((cue) => cue.volume > 0 && cue.endMs > cue.startMs);
   const ducks = cues

@@ -12,6 +12,7 @@ export type Kernels = Record<
   | 'bendPlane'
   | 'blendLayer'
   | 'blurPlane'
+  | 'convertColour'
   | 'fillArea'
   | 'loadCube'
   | 'mixByMask'

@@ -1,0 +1,79 @@
+import type { ColourConverter } from '../colour/colour-converter';
+import { isStandardColour } from '../colour/source-colour';
+import { ProgramGaveUp, startChild } from '../ffmpeg/child';
+import { frameBytes, type YuvFrame } from '../kernels/planes';
+import type { PictureTrack, Source } from '../probe/source';
+import { refusalOf } from '../render-refusal';
+import type { Pass } from './decode-schedule';
+import { decoderArgs } from './decoder-args';
+import { openFrameSocket } from './frame-socket';
+
+/** A cut-off recording often ends on half a frame, which is no reason to refuse it. */
+const FORGIVEN_LOSS_MS = 250;
+
+export interface PassReader {
+  /** Positions must not go back. The frame is valid until a later one is asked for. */
+  frameAt(position: number): Promise<YuvFrame>;
+  close(): void;
+}
+
+export interface ReaderTools {
+  socketPath: string;
+  converter: ColourConverter;
+  signal: AbortSignal;
+}
+
+/** Starts a decoder for one pass through a video. Past the footage's end, its last frame holds. */
+export async function openClipReader(
+  source: Source,
+  picture: PictureTrack,
+  pass: Pass,
+  { socketPath, converter, signal }: ReaderTools,
+): Promise<PassReader> {
+  const { width, height } = pass.window;
+  const standard = isStandardColour(picture.colour);
+  const socket = await openFrameSocket(socketPath, frameBytes(pass.window) * (standard ? 1 : 2));
+  const args = decoderArgs(source, picture, pass);
+  const decoder = startChild('ffmpeg', args, { signal, stdout: socket.writeEnd });
+  socket.writeEnd.destroy();
+
+  let frame: YuvFrame | undefined;
+  let converted: Uint8Array | undefined;
+  let delivered = 0;
+  let exhausted = false;
+
+  async function checkEarlyEnd(): Promise<void> {
+    const damaged = (cause?: unknown) => refusalOf(source, 'is damaged or incomplete', cause);
+    await decoder.ended.catch((error: unknown) => {
+      throw error instanceof ProgramGaveUp ? damaged(error) : error;
+    });
+    const lostMs = Math.min(pass.timesMs.at(-1)!, picture.endMs) - pass.timesMs[delivered]!;
+    // Without an error, the last frame is simply a long one, as in a screen recording.
+    if (!frame || (lostMs > FORGIVEN_LOSS_MS && decoder.log())) throw damaged(decoder.log());
+  }
+
+  return {
+    async frameAt(position) {
+      while (delivered <= position && !exhausted) {
+        const data = await socket.next();
+        if (data) {
+          frame = { width, height, data };
+          if (!standard) {
+            converted ??= new Uint8Array(frameBytes(frame));
+            converter.convert(frame, picture.colour, converted);
+            frame.data = converted;
+          }
+          delivered++;
+        } else {
+          exhausted = true;
+          await checkEarlyEnd();
+        }
+      }
+      return frame!;
+    },
+    close() {
+      decoder.process.kill('SIGKILL');
+      socket.close();
+    },
+  };
+}

@@ -1,0 +1,54 @@
+import { availableParallelism } from 'node:os';
+
+import { isStandardColour } from '../colour/source-colour';
+import { inputArgs, seekArgs } from '../ffmpeg/input-args';
+import { storedWindow, type Orientation } from '../probe/orientation';
+import type { PictureTrack, Source } from '../probe/source';
+import type { Pass } from './decode-schedule';
+import { framePicker } from './frame-picker';
+
+const FULL_HD_PIXELS = 1920 * 1088;
+
+function turnFilters({ transposed, flipX, flipY }: Orientation): string[] {
+  if (!transposed) return [...(flipX ? ['hflip'] : []), ...(flipY ? ['vflip'] : [])];
+  if (flipX) return [flipY ? 'transpose=clock_flip' : 'transpose=clock'];
+  return [flipY ? 'transpose=cclock' : 'transpose=cclock_flip'];
+}
+
+function windowFilters({ orientation, colour }: PictureTrack, pass: Pass): string[] {
+  const { turn, crop, width, height } = storedWindow(orientation, pass.window);
+  const side = (length: string, share: number) =>
+    `'min(${length},max(2,round(${length}*${share})))'`;
+  const matrix = `in_color_matrix=${colour.matrix}:out_color_matrix=${colour.matrix}`;
+  const range = `in_range=${colour.fullRange ? 'pc' : 'tv'}:out_range=tv`;
+  return [
+    `crop=${side('iw', crop.width)}:${side('ih', crop.height)}:iw*${crop.x}:ih*${crop.y}`,
+    `scale=${width}:${height}:flags=bicubic:${matrix}:${range}`,
+    // Any other colours are converted afterwards, and ten bits keep that from banding.
+    `format=${isStandardColour(colour) ? 'yuv420p' : 'yuv420p10le'}`,
+    ...turnFilters(turn),
+  ];
+}
+
+/** Each thread holds frames of its own, so only a picture that is slow to decode gets many. */
+const threadsFor = ({ pixels }: PictureTrack) =>
+  Math.min(availableParallelism(), pixels > FULL_HD_PIXELS ? 4 : 2);
+
+/** Has ffmpeg print a pass's frames, raw. They end early if the footage does. */
+export function decoderArgs(source: Source, picture: PictureTrack, pass: Pass): string[] {
+  const seekMs = Math.max(0, Math.min(pass.timesMs[0]!, picture.endMs - 1) - source.seekSlackMs);
+  const filters = [
+    ...(picture.interlaced ? ['yadif=deint=interlaced'] : []),
+    ...framePicker(pass.timesMs.map((time) => time - seekMs)),
+    ...windowFilters(picture, pass),
+  ];
+  return [
+    ...['-filter_threads', '1', '-threads', String(threadsFor(picture))],
+    // The frame on show at the first time may have begun before it, so keep what precedes it.
+    ...['-noautorotate', '-noaccurate_seek', ...seekArgs(seekMs), ...inputArgs(source.path)],
+    ...['-map', `0:${picture.index}`, '-vf', filters.join(',')],
+    // A change of size midway restarts the filters, and `vfr` drops the frames that they repeat.
+    ...['-fps_mode', 'vfr', '-frames:v', String(pass.timesMs.length)],
+    ...['-threads', '1', '-avioflags', 'direct', '-f', 'rawvideo', 'pipe:1'],
+  ];
+}

@@ -1,0 +1,73 @@
+import type { Edit, PlanContext } from '@svs/edit';
+import path from 'node:path';
+
+import { openColourConverter } from '../colour/colour-converter';
+import type { YuvFrame } from '../kernels';
+import type { Sources } from '../probe/open-sources';
+import { openClipReader, type PassReader } from './clip-reader';
+import { decodeSchedule, type Pass } from './decode-schedule';
+import { openPhotoReader } from './photo-reader';
+
+/** The next decoder starts this early, so that a cut does not wait for it. */
+const HEAD_START_FRAMES = 30;
+
+export interface Footage {
+  /** One for each source of the frame's plan. Ask in order; they are valid until the next call. */
+  framesFor(frame: number): Promise<YuvFrame[]>;
+  close(): void;
+}
+
+/** The decoded footage of an edit. A decoder runs only around the frames that need it. */
+export async function openFootage(
+  edit: Edit,
+  context: PlanContext,
+  sources: Sources,
+  { scratchDir, signal }: { scratchDir: string; signal: AbortSignal },
+): Promise<Footage> {
+  const { passes, picks } = decodeSchedule(edit, context);
+  const converter = await openColourConverter();
+  const readers = new Map<Pass, Promise<PassReader>>();
+  let opened = 0;
+
+  function open(pass: Pass): Promise<PassReader> {
+    const source = sources.get(pass.uri)!;
+    if (source.photo) return openPhotoReader(source, source.photo, pass.window);
+    const socketPath = path.join(scratchDir, String(opened));
+    return openClipReader(source, source.picture!, pass, { socketPath, converter, signal });
+  }
+
+  function openThoseDue(frame: number): void {
+    for (let pass; (pass = passes[opened]); opened++) {
+      const anotherWaits = (passes[opened - 1]?.firstFrame ?? 0) > frame;
+      if (pass.firstFrame > frame + (anotherWaits ? 0 : HEAD_START_FRAMES)) return;
+      const reader = open(pass);
+      // A failure surfaces at the first frame that needs this reader.
+      reader.catch(() => {});
+      readers.set(pass, reader);
+    }
+  }
+
+  function closeThoseDone(frame: number): void {
+    for (const [pass, reader] of readers) {
+      if (pass.lastFrame >= frame) continue;
+      readers.delete(pass);
+      reader.then(
+        (done) => done.close(),
+        () => {},
+      );
+    }
+  }
+
+  return {
+    framesFor(frame) {
+      closeThoseDone(frame);
+      openThoseDue(frame);
+      return Promise.all(
+        picks[frame]!.map(async ({ pass, position }) =>
+          (await readers.get(pass)!).frameAt(position),
+        ),
+      );
+    },
+    close: () => closeThoseDone(Infinity),
+  };
+}

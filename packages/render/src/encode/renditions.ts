@@ -1,0 +1,23 @@
+import { FRAMES_PER_SECOND } from '@svs/edit';
+
+export const RENDITIONS = [
+  { name: 'p720', width: 720, height: 1280, kbps: 2400, peakKbps: 3000 },
+  { name: 'p540', width: 540, height: 960, kbps: 1200, peakKbps: 1500 },
+  // With the sound, even its peak fits a link of 600 kbps.
+  { name: 'p360', width: 360, height: 640, kbps: 380, peakKbps: 420 },
+] as const;
+
+export const SOUND_KBPS = 128;
+export const COVER_FILE = 'cover.jpg';
+
+/** superfast with its look-ahead restored: half the cost of veryfast, for under 1 dB. */
+export const X264_ARGS = [
+  ...['-preset', 'superfast', '-g', String(2 * FRAMES_PER_SECOND)],
+  ...['-x264-params', 'mbtree=1:rc-lookahead=10:b-adapt=0:weightp=0:scenecut=0'],
+];
+
+/** The rate control of one rendition, as the output's video stream number `stream`. */
+export const bitRateArgs = ({ kbps, peakKbps }: (typeof RENDITIONS)[number], stream = 0) => [
+  ...[`-b:v:${stream}`, `${kbps}k`, `-maxrate:v:${stream}`, `${peakKbps}k`],
+  ...[`-bufsize:v:${stream}`, `${peakKbps * 1.5}k`],
+];

@@ -1,0 +1,29 @@
+import type { ProbedTrack } from './ffprobe';
+
+const preferDefault = (tracks: ProbedTrack[]): ProbedTrack | undefined =>
+  tracks.find((track) => track.disposition?.default) ?? tracks[0];
+
+const isEmpty = (track: ProbedTrack) => track.nb_frames === '0' || Number(track.duration) === 0;
+
+export const tracksOfType = (tracks: ProbedTrack[], type: 'video' | 'audio'): ProbedTrack[] =>
+  tracks.filter(
+    (track) => track.codec_type === type && !track.disposition?.attached_pic && !isEmpty(track),
+  );
+
+/** The moving picture: not cover art, nor the still that a motion photo keeps as a second track. */
+export function choosePicture(tracks: ProbedTrack[]): ProbedTrack | undefined {
+  // A pixel or sample format is known only once a decoder has accepted the track.
+  const readable = tracksOfType(tracks, 'video').filter((track) => track.pix_fmt && track.width);
+  const longest = Math.max(...readable.map((track) => Number(track.duration) || 0));
+  const moving = readable.filter(
+    (track) => track.nb_frames !== '1' && !(Number(track.duration) < longest / 2),
+  );
+  return preferDefault(moving) ?? readable[0];
+}
+
+export const chooseSound = (tracks: ProbedTrack[]): ProbedTrack | undefined =>
+  preferDefault(
+    tracksOfType(tracks, 'audio').filter(
+      (track) => track.channels && track.sample_fmt && track.sample_fmt !== 'unknown',
+    ),
+  );

@@ -1,0 +1,88 @@
+import { colourOfTrack } from '../colour/source-colour';
+import { ProgramGaveUp } from '../ffmpeg/child';
+import { refusalOf, type NamedFile } from '../render-refusal';
+import { MOST_TRACKS, MOST_VIDEO_PIXELS } from '../source-limits';
+import { choosePicture, chooseSound, tracksOfType } from './choose-tracks';
+import { describeFile, measureTrackEnds, type ProbedFile, type ProbedTrack } from './ffprobe';
+import { orientationOfMatrix, turnedBy } from './orientation';
+import type { Source } from './source';
+
+/** For these, ffprobe may only guess the length from the bit rate. */
+const GUESSED_LENGTH_FORMATS = ['aac', 'mp3', 'amr'];
+const UNINDEXED_FORMATS = ['mpegts', 'mpeg'];
+const LONGEST_KEYFRAME_GAP_MS = 10_000;
+
+const tooManyPixels = `is larger than ${MOST_VIDEO_PIXELS / 1e6} megapixels a frame`;
+
+function reasonFor({ message }: ProgramGaveUp): string {
+  if (message.includes('max_streams')) return `has more than ${MOST_TRACKS} tracks`;
+  if (message.includes('max pixel count')) return tooManyPixels;
+  if (message.includes('moov atom not found')) return 'is incomplete, or is not a video';
+  return 'is not a video, photo or sound that can be opened';
+}
+
+/** Gives the time at which a track ends, measuring it where the file does not say. */
+async function trackEnds(file: NamedFile, { format }: ProbedFile, signal: AbortSignal) {
+  const fileStart = Number(format.start_time) || 0;
+  if (!(Number(format.duration) > 0) || GUESSED_LENGTH_FORMATS.includes(format.format_name)) {
+    const ends = await measureTrackEnds(file.path, signal);
+    return (track: ProbedTrack) => ((ends.get(track.index) ?? fileStart) - fileStart) * 1000;
+  }
+  return (track: ProbedTrack) => {
+    const end = (Number(track.start_time) || 0) + Number(track.duration) - fileStart;
+    return (end || Number(format.duration)) * 1000;
+  };
+}
+
+function displayedSize(track: ProbedTrack) {
+  const [across = 0, down = 0] = track.sample_aspect_ratio?.split(':').map(Number) ?? [];
+  const pixelShape = across > 0 && down > 0 ? across / down : 1;
+  return { width: (track.width ?? 0) * pixelShape, height: track.height ?? 0 };
+}
+
+const pixelsOf = ({ width = 0, height = 0 }: ProbedTrack) => width * height;
+
+async function describeMedia(file: NamedFile, signal: AbortSignal): Promise<Source> {
+  const probed = await describeFile(file.path, signal);
+  const videoTracks = tracksOfType(probed.streams, 'video');
+  if (videoTracks.some((track) => pixelsOf(track) > MOST_VIDEO_PIXELS)) {
+    throw refusalOf(file, tooManyPixels);
+  }
+  const picture = choosePicture(probed.streams);
+  const sound = chooseSound(probed.streams);
+  if (!picture && videoTracks.length > 0) {
+    throw refusalOf(file, 'has a picture that is damaged, too large or in an unknown format');
+  }
+
+  const endOf = await trackEnds(file, probed, signal);
+  const matrix = picture?.side_data_list?.find((data) => data.displaymatrix)?.displaymatrix;
+  const orientation = orientationOfMatrix(matrix);
+  return {
+    ...file,
+    facts: {
+      kind: picture ? 'video' : 'audio',
+      durationMs: Math.max(picture ? endOf(picture) : 0, sound ? endOf(sound) : 0),
+      ...(picture ? turnedBy(orientation, displayedSize(picture)) : { width: 0, height: 0 }),
+      hasAudio: sound !== undefined,
+    },
+    picture: picture && {
+      index: picture.index,
+      pixels: pixelsOf(picture),
+      orientation,
+      colour: colourOfTrack(picture),
+      interlaced: ['tt', 'bb', 'tb', 'bt'].includes(picture.field_order ?? ''),
+      endMs: endOf(picture),
+    },
+    sound: sound && { index: sound.index, mono: sound.channels === 1, endMs: endOf(sound) },
+    unreadableSound: !sound && tracksOfType(probed.streams, 'audio').some((t) => endOf(t) > 0),
+    seekSlackMs: UNINDEXED_FORMATS.includes(probed.format.format_name)
+      ? LONGEST_KEYFRAME_GAP_MS
+      : 0,
+  };
+}
+
+/** Opens a video or a sound file. */
+export const probeMedia = (file: NamedFile, signal: AbortSignal): Promise<Source> =>
+  describeMedia(file, signal).catch((error: unknown) => {
+    throw error instanceof ProgramGaveUp ? refusalOf(file, reasonFor(error), error) : error;
+  });

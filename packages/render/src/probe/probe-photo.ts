@@ -1,0 +1,31 @@
+import { refusalOf, type NamedFile } from '../render-refusal';
+import { MOST_PHOTO_PIXELS } from '../source-limits';
+import { orientationOfExif, turnedBy } from './orientation';
+import type { Source } from './source';
+
+/** JPEG, PNG, GIF, WebP, AVIF and HEIC. sharp also reads SVG and more, which we do not take. */
+const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF....WEBP|....ftyp(avif|hei[cx]|mif1))/s;
+
+export const beginsAsPhoto = (head: Buffer): boolean =>
+  PHOTO_SIGNATURE.test(head.toString('latin1'));
+
+export async function probePhoto(file: NamedFile): Promise<Source> {
+  const { default: sharp } = await import('sharp');
+  const { width, height, ...tags } = await sharp(file.path, { limitInputPixels: false })
+    .metadata()
+    .catch((cause: unknown) => {
+      throw refusalOf(file, 'is a damaged photo', cause);
+    });
+  if (tags.compression === 'hevc') throw refusalOf(file, 'is a HEIC photo. Save it as JPEG first');
+  if (width * height > MOST_PHOTO_PIXELS) {
+    throw refusalOf(file, `is larger than ${MOST_PHOTO_PIXELS / 1e6} megapixels`);
+  }
+  const orientation = orientationOfExif(tags.orientation);
+  const size = turnedBy(orientation, { width, height });
+  return {
+    ...file,
+    facts: { kind: 'photo', durationMs: 0, ...size, hasAudio: false },
+    photo: { width, height, orientation },
+    seekSlackMs: 0,
+  };
+}

@@ -1,0 +1,41 @@
+import type { SourceFacts } from '@svs/edit';
+
+import type { SourceColour } from '../colour/source-colour';
+import type { NamedFile } from '../render-refusal';
+import type { Orientation } from './orientation';
+
+export interface PictureTrack {
+  index: number;
+  /** As stored, before any turning. */
+  pixels: number;
+  orientation: Orientation;
+  colour: SourceColour;
+  interlaced: boolean;
+  /** Sound may go on after this. */
+  endMs: number;
+}
+
+export interface SoundTrack {
+  index: number;
+  mono: boolean;
+  endMs: number;
+}
+
+export interface PhotoLayout {
+  /** As stored, before any turning. */
+  width: number;
+  height: number;
+  orientation: Orientation;
+}
+
+/** A file that has been opened. Times count from the start of the file, as a player's do. */
+export interface Source extends NamedFile {
+  facts: SourceFacts;
+  photo?: PhotoLayout;
+  picture?: PictureTrack;
+  sound?: SoundTrack;
+  /** Has sound, but only in a format that ffmpeg cannot decode. */
+  unreadableSound?: boolean;
+  /** How long before a moment decoding must start, in a container with no index of keyframes. */
+  seekSlackMs: number;
+}

@@ -1,0 +1,3 @@
+export * from './make-media';
+export * from './read-media';
+export * from './sound-measures';
