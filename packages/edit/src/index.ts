@@ -9,3 +9,4 @@ export * from './schema/segment';
 export * from './sound';
 export * from './sources';
 export * from './timeline';
+export * from './used-footage';

@@ -23,3 +23,16 @@ export function urisOf(edit: Edit): string[] {
   const uris = [...edit.segments, ...edit.voiceOvers].map((item) => item.uri);
   return [...new Set(edit.soundUri === null ? uris : [...uris, edit.soundUri])];
 }
+
+export function renameUris(edit: Edit, rename: (uri: string) => string): Edit {
+  const renamed = <Item extends { uri: string }>(item: Item) => ({
+    ...item,
+    uri: rename(item.uri),
+  });
+  return {
+    ...edit,
+    segments: edit.segments.map(renamed),
+    voiceOvers: edit.voiceOvers.map(renamed),
+    soundUri: edit.soundUri === null ? null : rename(edit.soundUri),
+  };
+}

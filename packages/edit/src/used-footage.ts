@@ -1,0 +1,106 @@
+import { FRAME_MS } from './limits';
+import { songPassages } from './operations';
+import { transitionSpans } from './picture';
+import type { Edit } from './schema/edit';
+import { segmentSpans } from './timeline';
+
+/** A stretch of a file, in the file's own time. */
+export interface Footage {
+  uri: string;
+  startMs: number;
+  endMs: number;
+}
+
+/** A new file that holds a stretch of another, from `startMs` on. */
+export interface Excerpt extends Footage {
+  excerptUri: string;
+}
+
+/** Covers the rounding of cuts to frames, and the run-in that a sound decoder needs. */
+const SPARE_FRAMES = 4;
+
+function musicFootage(edit: Edit): Footage | null {
+  if (edit.soundUri === null) return null;
+  const passages = songPassages(edit);
+  return {
+    uri: edit.soundUri,
+    startMs: Math.min(edit.soundOffsetMs, ...passages.map(({ songMs }) => songMs)),
+    endMs: Math.max(...passages.map(({ songMs, lengthMs }) => songMs + lengthMs)),
+  };
+}
+
+/** What each segment, voice-over and own music file needs, with what transitions reach into. */
+function neededFootage(edit: Edit) {
+  const reach = new Map(
+    transitionSpans(edit, segmentSpans(edit)).map(({ cut, firstFrame, endFrame }) => [
+      cut,
+      (endFrame - firstFrame) / 2,
+    ]),
+  );
+  const widened = (
+    { uri, startMs, endMs }: Footage,
+    speed = 1,
+    framesBefore = 0,
+    framesAfter = 0,
+  ): Footage => ({
+    uri,
+    startMs: Math.max(0, startMs - (framesBefore + SPARE_FRAMES) * FRAME_MS * speed),
+    endMs: endMs + (framesAfter + SPARE_FRAMES) * FRAME_MS * speed,
+  });
+  const music = musicFootage(edit);
+  return {
+    segments: edit.segments.map((segment, index) =>
+      widened(segment, segment.speed, reach.get(index - 1), reach.get(index)),
+    ),
+    voiceOvers: edit.voiceOvers.map((voiceOver) => widened(voiceOver)),
+    music: music && widened(music),
+  };
+}
+
+/** Joins the stretches of one file that touch, so that nothing is there twice. */
+export function joinedFootage(stretches: readonly Footage[]): Footage[] {
+  const joined: Footage[] = [];
+  for (const stretch of [...stretches].sort((a, b) => a.startMs - b.startMs)) {
+    const open = joined.find(({ uri, endMs }) => uri === stretch.uri && endMs >= stretch.startMs);
+    if (open) open.endMs = Math.max(open.endMs, stretch.endMs);
+    else joined.push({ ...stretch });
+  }
+  return joined;
+}
+
+/** All that a renderer reads of the edit's files. A stretch may run past its file's end. */
+export function usedFootage(edit: Edit): Footage[] {
+  const { segments, voiceOvers, music } = neededFootage(edit);
+  return joinedFootage([...segments, ...voiceOvers, ...(music ? [music] : [])]);
+}
+
+/** The same video, made from excerpts. Whatever no excerpt covers stays on its original file. */
+export function rebaseOnExcerpts(edit: Edit, excerpts: readonly Excerpt[]): Edit {
+  const needed = neededFootage(edit);
+  const covering = (need: Footage | null | undefined) =>
+    excerpts.find(
+      ({ uri, startMs, endMs }) =>
+        uri === need?.uri && startMs <= need.startMs && endMs >= need.endMs,
+    );
+  const rebased = <Item extends Footage>(item: Item, need: Footage | undefined): Item => {
+    const excerpt = covering(need);
+    if (excerpt === undefined) return item;
+    const { excerptUri, startMs: shiftMs } = excerpt;
+    return {
+      ...item,
+      uri: excerptUri,
+      startMs: item.startMs - shiftMs,
+      endMs: item.endMs - shiftMs,
+    };
+  };
+  const music = covering(needed.music);
+  return {
+    ...edit,
+    segments: edit.segments.map((segment, index) => rebased(segment, needed.segments[index])),
+    voiceOvers: edit.voiceOvers.map((voiceOver, index) =>
+      rebased(voiceOver, needed.voiceOvers[index]),
+    ),
+    soundUri: music?.excerptUri ?? edit.soundUri,
+    soundOffsetMs: edit.soundOffsetMs - (music?.startMs ?? 0),
+  };
+}
