@@ -75,6 +75,7 @@ const settingsSchema = z.object({
   METRICS_HOST: ipAddress.default('127.0.0.1'),
   REVIEW_WORDS_FILE: existingFile.optional(),
   GOOGLE_CLIENT_ID: z.string().optional(),
+  GOOGLE_SIGN_IN_URL: secureAddress.default('https://accounts.google.com/o/oauth2/v2/auth'),
   GOOGLE_KEYS_URL: secureAddress.default('https://www.googleapis.com/oauth2/v3/certs'),
   LOG_LEVEL: z
     .string()

@@ -33,6 +33,13 @@ export function errorCodeOf(error: unknown): string | undefined {
 
 export const isUniqueViolation = (error: unknown): boolean => errorCodeOf(error) === '23505';
 
+export const isDiskFull = (error: unknown): boolean =>
+  ['ENOSPC', 'EDQUOT', '53100'].includes(errorCodeOf(error) ?? '');
+
+/** Makes transactions that give the same name run one after another. */
+export const takeTurns = (tx: Db, name: string) =>
+  tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+
 /** The row of a statement that always returns exactly one. */
 export function theRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The statement returned no row.');

@@ -1,6 +1,19 @@
-import type { Feature } from '../feature';
+import type { Feature, OperatorCommand } from '../feature';
 import { accounts } from './accounts';
 import { libraryFeatures } from './library';
+import { operations } from './operations';
 import { socialFeatures } from './social';
+import { uploading } from './uploads';
+import { posting } from './videos';
 
-export const FEATURES: Feature[] = [accounts, ...libraryFeatures, ...socialFeatures];
+export const FEATURES: Feature[] = [
+  accounts,
+  uploading,
+  posting,
+  ...libraryFeatures,
+  ...socialFeatures,
+  operations,
+];
+
+export const OPERATOR_COMMANDS = FEATURES.flatMap((feature) => feature.commands ?? []);
+export const commandName = ({ usage }: OperatorCommand): string => usage.replace(/ .*/, '');

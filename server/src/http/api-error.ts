@@ -14,6 +14,9 @@ export class ApiError extends Error {
   }
 }
 
+export const storageFull = (): ApiError =>
+  new ApiError('storage_full', 'The server has run out of space. Try again later.');
+
 /** Also for what exists but is not the caller's to see, so that the two cannot be told apart. */
 export const notFound = (thing: string): ApiError =>
   new ApiError('not_found', `That ${thing} was not found.`);

@@ -1,9 +1,8 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { errorCodeOf } from '../db/database';
-import { ApiError } from './api-error';
+import { errorCodeOf, isDiskFull } from '../db/database';
+import { ApiError, storageFull } from './api-error';
 
-const DISK_FULL = ['ENOSPC', 'EDQUOT', '53100'];
 /** PostgreSQL's codes for values that it cannot hold, such as text with a NUL or the year 0. */
 const UNSTORABLE_VALUE = ['22021', '22P05', '22008'];
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -23,9 +22,7 @@ function asRefusal(error: FastifyError): ApiError | null {
   if (error instanceof ApiError) return error;
   if (error.validation) return describeInvalid(error);
   const code = errorCodeOf(error) ?? '';
-  if (DISK_FULL.includes(code)) {
-    return new ApiError('storage_full', 'The server has run out of space. Try again later.');
-  }
+  if (isDiskFull(error)) return storageFull();
   if (UNSTORABLE_VALUE.includes(code)) {
     return new ApiError('invalid_request', 'The request holds a value that cannot be stored.');
   }

@@ -20,4 +20,6 @@ export interface Storage {
   /** Removes the file with this key, or the folder with everything in it. */
   remove(key: string): Promise<void>;
   keys(): AsyncIterable<string>;
+  /** Only for a store that can fill up. */
+  hasRoomFor?(bytes: number): Promise<boolean>;
 }

@@ -8,16 +8,20 @@ import { FEATURES } from '../features';
 import { hashPassword } from '../features/accounts/passwords';
 import { createSession } from '../features/accounts/sessions';
 import { users, type UserRow } from '../features/accounts/tables';
+import type { Studio } from '../features/rendering/studio';
 import { captionColumns } from '../features/videos/caption-columns';
 import { attemptFolderKey, MEDIA_FILES, mediaFileKey } from '../features/videos/media-files';
 import { videos, type VideoRow } from '../features/videos/tables';
 import { createApi } from '../http/app';
+import { startWorker } from '../jobs/worker';
 import { createLog } from '../log';
 import { assembleServices } from '../services';
 import { readSettings } from '../settings';
+import { removeDiscardedFiles } from '../storage/discard';
 import { memoryStorage } from '../storage/memory';
 import type { Storage } from '../storage/storage';
 import { createClient } from './client';
+import { copyingStudio } from './copying-studio';
 import { createDropSwitch } from './drop-switch';
 import { openTestDatabase } from './test-database';
 
@@ -28,6 +32,8 @@ export interface StandInOptions {
   /** Added before the server's own. */
   features?: Feature[];
   webFolder?: string;
+  /** By default one that copies bytes. `openStudio()` gives the real renderer and scorer. */
+  studio?: Studio;
 }
 
 export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
@@ -47,6 +53,7 @@ export async function startStandIn(options: StandInOptions = {}) {
   const features = [dropSwitch.feature, ...(options.features ?? []), ...FEATURES];
   const api = await createApi(services, features, options.webFolder);
   const url = await api.listen({ host: '127.0.0.1', port: 0 });
+  const worker = await startWorker(services, { studios: [options.studio ?? copyingStudio()] });
 
   const password = randomUUID();
   const passwordHash = await hashPassword(password);
@@ -101,10 +108,11 @@ export async function startStandIn(options: StandInOptions = {}) {
       for (const { hourly = {} } of features) {
         for (const job of Object.values(hourly)) await job(services);
       }
+      await removeDiscardedFiles(services);
     },
     async stop() {
       api.server.closeAllConnections();
-      await api.close();
+      await Promise.all([api.close(), worker.stop()]);
       await services.close();
       rmSync(DATA_DIR, { recursive: true, force: true });
     },

@@ -1,0 +1,44 @@
+import { serverInfoSchema } from '@svs/api';
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+
+import type { Api } from '../../http/api';
+import { ApiError, storageFull } from '../../http/api-error';
+import type { Services } from '../../services';
+
+const config = { access: 'anonymous' } as const;
+const response = { 200: z.object({ status: z.literal('ok') }) };
+const OK = { status: 'ok' } as const;
+
+const unreachable = (part: string) => () => {
+  throw new ApiError('unavailable', `The server cannot reach its ${part}.`);
+};
+
+export function operationRoutes(api: Api, { db, storage, settings }: Services): void {
+  // The ports open last, so any answer means that the server has started.
+  api.get('/health', { config, schema: { summary: 'The server is up', response } }, () => OK);
+
+  api.get(
+    '/ready',
+    { config, schema: { summary: 'The database and the storage work now', response } },
+    async () => {
+      await db.execute(sql`select 1`).catch(unreachable('database'));
+      await storage.size('readiness').catch(unreachable('storage'));
+      if ((await storage.hasRoomFor?.(0)) === false) throw storageFull();
+      return OK;
+    },
+  );
+
+  api.get(
+    '/server',
+    {
+      config,
+      schema: { summary: 'What an app needs before sign-in', response: { 200: serverInfoSchema } },
+    },
+    ({ publicOrigin }) => ({
+      product: 'short-video-sharing' as const,
+      publicUrl: publicOrigin,
+      googleClientId: settings.GOOGLE_CLIENT_ID ?? null,
+    }),
+  );
+}

@@ -1,0 +1,113 @@
+import { mkdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { uploadIdOf } from '@svs/api';
+import { editSchema, soundIdsOf, urisOf, type Edit } from '@svs/edit';
+import { builtInSound } from '@svs/render/library';
+
+import { isDiskFull } from '../../db/database';
+import { storageFull } from '../../http/api-error';
+import { repeat } from '../../jobs/repeat';
+import type { Services } from '../../services';
+import { createPictureScore } from '../scoring/picture-score';
+import { joinPieces } from '../uploads/join-pieces';
+import { attemptFolderKey, MEDIA_FILES, mediaFileKey } from '../videos/media-files';
+import { giveUpLease, renewLease, type ClaimedRender, type Setback } from './leases';
+import { publish } from './publish';
+import type { Studio } from './studio';
+import { workFolderOf } from './work-folders';
+
+/** Far more often than the lease needs, since each renewal also reports progress. */
+const RENEWAL_MS = 500;
+const LONGEST_ATTEMPT_MS = 30 * 60_000;
+
+export type AttemptOutcome = 'live' | 'underReview' | 'removed' | Setback['kind'];
+
+interface Attempt {
+  lease: ClaimedRender;
+  folder: string;
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+async function fetchSources(services: Services, edit: Edit, { folder, signal }: Attempt) {
+  const files: Record<string, string> = {};
+  for (const [index, uri] of urisOf(edit).entries()) {
+    files[uri] = path.join(folder, `source-${index}`);
+    await joinPieces(services, uploadIdOf(uri) ?? '', files[uri], signal);
+  }
+  const sounds = Object.fromEntries(soundIdsOf(edit).map((id) => [id, builtInSound(id)!]));
+  return { files, sounds };
+}
+
+async function renderAndPublish(services: Services, studio: Studio, attempt: Attempt) {
+  const { lease, folder, signal } = attempt;
+  const edit = editSchema.parse(lease.edit);
+  const outDir = path.join(folder, 'out');
+  await mkdir(outDir, { recursive: true });
+  const sources = await fetchSources(services, edit, attempt);
+
+  const picture = createPictureScore(async (rgb) => {
+    signal.throwIfAborted();
+    return studio.scoreFrame(rgb);
+  });
+  const { refusal } = await studio.render(
+    { edit, ...sources, outDir, coverMs: lease.coverMs ?? undefined },
+    (event) => ('sample' in event ? picture.add(event.sample) : attempt.onProgress(event.progress)),
+    signal,
+  );
+  if (refusal) return { kind: 'refused', reason: refusal } as const;
+
+  const mediaKey = attemptFolderKey(lease.videoId, lease.attemptId);
+  for (const file of MEDIA_FILES) {
+    await services.storage.putFile(mediaFileKey(mediaKey, file), path.join(outDir, file));
+  }
+  const pictureScore = await picture.result().catch((err) => {
+    signal.throwIfAborted();
+    services.log.error({ err, video: lease.videoId }, 'scoring failed');
+    return null;
+  });
+  return (await publish(services, lease, edit, pictureScore)) ?? ({ kind: 'stopped' } as const);
+}
+
+/** Renders, scores and publishes one video under its lease. `stopping` hands it back unfinished. */
+export async function runAttempt(
+  services: Services,
+  studio: Studio,
+  lease: ClaimedRender,
+  stopping: AbortSignal,
+): Promise<AttemptOutcome> {
+  const { db, log } = services;
+  const folder = workFolderOf(services.settings, lease.attemptId);
+  const over = new AbortController();
+  const stop = () => over.abort('stopped');
+  const deadline = setTimeout(() => over.abort('took too long'), LONGEST_ATTEMPT_MS);
+  stopping.addEventListener('abort', stop);
+  if (stopping.aborted) stop();
+
+  let progress = 0;
+  const renewals = repeat(log, RENEWAL_MS, async () => {
+    if (!(await renewLease(db, lease, progress))) stop();
+  });
+
+  function setbackFor(err: unknown): Setback {
+    if (over.signal.reason === 'stopped') return { kind: 'stopped' };
+    log.error({ err, video: lease.videoId, attempt: lease.attempts }, 'a render failed');
+    return { kind: 'failed', reason: isDiskFull(err) ? storageFull().message : undefined };
+  }
+
+  try {
+    const onProgress = (fraction: number) => (progress = fraction);
+    const attempt = { lease, folder, signal: over.signal, onProgress };
+    const result = await renderAndPublish(services, studio, attempt).catch(setbackFor);
+    if (typeof result === 'string') return result;
+    await giveUpLease(db, lease, result);
+    return result.kind;
+  } finally {
+    stop();
+    clearTimeout(deadline);
+    stopping.removeEventListener('abort', stop);
+    await renewals.stop();
+    await rm(folder, { recursive: true, force: true, maxRetries: 3 });
+  }
+}

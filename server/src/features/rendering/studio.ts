@@ -1,0 +1,38 @@
+import type { RenderJob, SampleFrame } from '@svs/render';
+
+import { createChild } from '../../processes/child';
+import type { FrameScorer } from '../scoring/picture-score';
+
+export type RenderOrder = Pick<RenderJob, 'edit' | 'files' | 'sounds' | 'outDir' | 'coverMs'>;
+export type RenderEvent = { progress: number } | { sample: SampleFrame };
+/** `refusal` tells the creator why this edit can never be rendered. */
+export type RenderOutcome = { refusal?: string };
+
+/** The heavy work of one render at a time. */
+export interface Studio {
+  /** Writes the renditions and the cover into `outDir`. */
+  render(
+    order: RenderOrder,
+    onEvent: (event: RenderEvent) => void,
+    signal: AbortSignal,
+  ): Promise<RenderOutcome>;
+  scoreFrame: FrameScorer;
+  /** Loads ahead of time what the next render will need. */
+  warmUp(): void;
+  close(): void;
+}
+
+/** Loading the model is the most of this, on a machine that may be busy rendering. */
+const SCORING_LIMIT_MS = 120_000;
+
+/** Renders and scores in two child processes, so that neither holds up the API or the other. */
+export function openStudio(): Studio {
+  const renderer = createChild<RenderOrder, RenderEvent, RenderOutcome>('render');
+  const scorer = createChild<Uint8Array, never, number>('score');
+  return {
+    render: renderer.ask,
+    scoreFrame: (rgb) => scorer.ask(rgb, () => {}, AbortSignal.timeout(SCORING_LIMIT_MS)),
+    warmUp: () => [renderer, scorer].forEach((child) => child.start()),
+    close: () => [renderer, scorer].forEach((child) => child.kill()),
+  };
+}

@@ -1,0 +1,48 @@
+import { LARGEST_UPLOAD_BYTES, MOST_WAITING_BYTES, MOST_WAITING_UPLOADS } from '@svs/api';
+import { and, count, eq, sum } from 'drizzle-orm';
+
+import { takeTurns, theRow, type Db } from '../../db/database';
+import { ApiError, storageFull } from '../../http/api-error';
+import type { Services } from '../../services';
+import { uploads, type UploadRow } from './tables';
+
+const inGigabytes = (bytes: number) => `${bytes / 1024 ** 3} GB`;
+
+export const uploadNotFound = () =>
+  new ApiError('upload_not_found', 'The server does not have that upload. Send the file again.');
+
+export async function findOwnUpload(db: Db, ownerId: string, id: string): Promise<UploadRow> {
+  const [upload] = await db
+    .select()
+    .from(uploads)
+    .where(and(eq(uploads.id, id), eq(uploads.ownerId, ownerId)));
+  if (!upload) throw uploadNotFound();
+  return upload;
+}
+
+export async function openUpload({ db, storage }: Services, ownerId: string, size: number) {
+  if (size > LARGEST_UPLOAD_BYTES) {
+    throw new ApiError('too_large', `A file can be at most ${inGigabytes(LARGEST_UPLOAD_BYTES)}.`);
+  }
+  if ((await storage.hasRoomFor?.(size)) === false) throw storageFull();
+
+  return db.transaction(async (tx) => {
+    await takeTurns(tx, `uploads of ${ownerId}`);
+    const waiting = theRow(
+      await tx
+        .select({ files: count(), bytes: sum(uploads.size) })
+        .from(uploads)
+        .where(eq(uploads.ownerId, ownerId)),
+    );
+    if (
+      waiting.files >= MOST_WAITING_UPLOADS ||
+      Number(waiting.bytes) + size > MOST_WAITING_BYTES
+    ) {
+      throw new ApiError(
+        'quota_exceeded',
+        `You can have ${inGigabytes(MOST_WAITING_BYTES)} in ${MOST_WAITING_UPLOADS} files waiting to be posted. Let your posts finish, or delete those that failed.`,
+      );
+    }
+    return theRow(await tx.insert(uploads).values({ ownerId, size }).returning());
+  });
+}

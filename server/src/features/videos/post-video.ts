@@ -1,0 +1,108 @@
+import { MOST_UNFINISHED_POSTS, uploadIdOf, type NewVideo } from '@svs/api';
+import { editFrameCount, editProblem, frameTimeMs, soundIdsOf, urisOf, type Edit } from '@svs/edit';
+import { builtInSound } from '@svs/render/library';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+
+import { takeTurns, theRow, type Db } from '../../db/database';
+import { ApiError } from '../../http/api-error';
+import type { Services } from '../../services';
+import { queueWholeVideos } from '../rendering/dispatch';
+import { renders } from '../rendering/tables';
+import { uploadNotFound } from '../uploads/open-upload';
+import { releaseUploads } from '../uploads/release-uploads';
+import { uploads, videoUploads } from '../uploads/tables';
+import { captionColumns } from './caption-columns';
+import { videos, type VideoRow } from './tables';
+import { findVisibleVideo } from './visibility';
+import type { UserRow } from '../accounts/tables';
+
+function uploadIdsOf(edit: Edit): string[] {
+  return urisOf(edit).map((uri) => {
+    const id = uploadIdOf(uri);
+    if (id === null) throw new ApiError('invalid_edit', 'Each uri must be upload:<id>.');
+    return id;
+  });
+}
+
+async function soundColumns(_tx: Db, edit: Edit) {
+  const unknown = soundIdsOf(edit).find((id) => !builtInSound(id));
+  if (unknown) throw new ApiError('invalid_edit', `This server has no sound "${unknown}".`);
+  const music = edit.soundUri === null && edit.soundId ? builtInSound(edit.soundId) : undefined;
+  return {
+    soundId: music?.id ?? null,
+    soundTitle: music?.title ?? null,
+    soundArtist: music?.artist ?? null,
+  };
+}
+
+async function earlierPost(tx: Db, ownerId: string, clientId?: string) {
+  if (clientId === undefined) return undefined;
+  const [video] = await tx
+    .select()
+    .from(videos)
+    .where(and(eq(videos.ownerId, ownerId), eq(videos.clientId, clientId)))
+    .for('update');
+  return video;
+}
+
+async function checkPostQuota(tx: Db, ownerId: string): Promise<void> {
+  const unfinished = inArray(videos.status, ['uploading', 'processing']);
+  if (
+    (await tx.$count(videos, and(eq(videos.ownerId, ownerId), unfinished))) < MOST_UNFINISHED_POSTS
+  ) {
+    return;
+  }
+  throw new ApiError(
+    'quota_exceeded',
+    `You have ${MOST_UNFINISHED_POSTS} posts on their way already. Let some finish first.`,
+  );
+}
+
+/** Makes these the uploads that the video needs, in place of any that it needed before. */
+async function takeUploads(tx: Db, video: VideoRow, uploadIds: string[]): Promise<void> {
+  const found = await tx
+    .update(uploads)
+    .set({ touchedAt: sql`now()` })
+    .where(and(inArray(uploads.id, uploadIds), eq(uploads.ownerId, video.ownerId)))
+    .returning({ uploadId: uploads.id });
+  if (found.length < uploadIds.length) throw uploadNotFound();
+  await releaseUploads(tx, video.id, uploadIds);
+  await tx.insert(videoUploads).values(found.map((each) => ({ ...each, videoId: video.id })));
+}
+
+async function savePost(tx: Db, ownerId: string, post: NewVideo): Promise<string> {
+  const { edit, clientId, coverMs, caption, ...details } = post;
+  await takeTurns(tx, `posts of ${ownerId}`);
+  const earlier = await earlierPost(tx, ownerId, clientId);
+  if (earlier && earlier.status !== 'uploading' && earlier.status !== 'failed') return earlier.id;
+  if (earlier?.status !== 'uploading') await checkPostQuota(tx, ownerId);
+
+  const columns = {
+    ...details,
+    ...captionColumns(caption),
+    ...(await soundColumns(tx, edit)),
+    durationMs: Math.round(frameTimeMs(editFrameCount(edit))),
+    status: 'uploading' as const,
+    failureReason: null,
+  };
+  const video = theRow(
+    await tx
+      .insert(videos)
+      .values({ id: earlier?.id, ownerId, clientId, ...columns })
+      .onConflictDoUpdate({ target: videos.id, set: columns })
+      .returning(),
+  );
+  await tx.delete(renders).where(eq(renders.videoId, video.id));
+  await tx.insert(renders).values({ videoId: video.id, edit, coverMs });
+  await takeUploads(tx, video, uploadIdsOf(edit));
+  return video.id;
+}
+
+/** Creates a video or, for a repeated `clientId`, retries or simply returns the earlier one. */
+export async function postVideo(services: Services, owner: UserRow, post: NewVideo) {
+  const problem = editProblem(post.edit);
+  if (problem) throw new ApiError('invalid_edit', problem);
+  const id = await services.db.transaction((tx) => savePost(tx, owner.id, post));
+  await queueWholeVideos(services, owner.id);
+  return findVisibleVideo(services.db, owner, id);
+}

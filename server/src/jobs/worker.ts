@@ -1,0 +1,74 @@
+import { runAttempt, type AttemptOutcome } from '../features/rendering/attempt';
+import { dispatchRenders, queueWholeVideos, RENDER_CHANNEL } from '../features/rendering/dispatch';
+import { claimLease, lapseAllLeases, reclaimLapsedLeases } from '../features/rendering/leases';
+import type { Studio } from '../features/rendering/studio';
+import { removeDeadWorkFolders } from '../features/rendering/work-folders';
+import type { Services } from '../services';
+import { removeDiscardedFiles } from '../storage/discard';
+import { RENDER_QUEUE } from './queue';
+import { repeat } from './repeat';
+
+/** A new job wakes a slot at once. This only covers an announcement that was missed. */
+const IDLE_SLOT_MS = 10_000;
+const SWEEP_MS = 2_000;
+
+export interface WorkerOptions {
+  /** One for each render that may run at a time. */
+  studios: Studio[];
+  onAttempt?: (outcome: AttemptOutcome, seconds: number) => void;
+}
+
+/** Renders videos as they come, and sweeps up after requests and workers that were cut short. */
+export async function startWorker(services: Services, { studios, onAttempt }: WorkerOptions) {
+  const { db, database, jobs, log } = services;
+  const handingBack = new AbortController();
+  let draining = false;
+
+  async function renderVideo(studio: Studio, videoId: string): Promise<void> {
+    const lease = await claimLease(db, videoId);
+    if (!lease) return;
+    log.info({ video: videoId, attempt: lease.attempts }, 'render started');
+    const startedAt = performance.now();
+    studio.warmUp();
+    const outcome = await runAttempt(services, studio, lease, handingBack.signal);
+    const seconds = Math.round(performance.now() - startedAt) / 1000;
+    log.info({ video: videoId, outcome, seconds }, 'render ended');
+    onAttempt?.(outcome, seconds);
+  }
+
+  async function workThroughQueue(studio: Studio): Promise<void> {
+    while (!draining) {
+      const [job] = await jobs.fetch<{ videoId: string }>(RENDER_QUEUE);
+      if (!job) return;
+      await renderVideo(studio, job.data.videoId).finally(() =>
+        jobs.deleteJob(RENDER_QUEUE, job.id),
+      );
+    }
+  }
+
+  if (database.embedded) await lapseAllLeases(db);
+  const slots = studios.map((studio) => repeat(log, IDLE_SLOT_MS, () => workThroughQueue(studio)));
+  await database.listen(RENDER_CHANNEL, () => slots.forEach((slot) => slot.wake()));
+  const sweeps = [
+    repeat(log, SWEEP_MS, async () => {
+      await reclaimLapsedLeases(db);
+      await queueWholeVideos(services);
+      await dispatchRenders(services);
+    }),
+    repeat(log, SWEEP_MS, async () => {
+      await removeDiscardedFiles(services);
+      await removeDeadWorkFolders(services);
+    }),
+  ];
+
+  return {
+    /** Renders get `graceMs` to finish. Those that do not are handed back for another worker. */
+    async stop(graceMs = 0): Promise<void> {
+      draining = true;
+      const grace = setTimeout(() => handingBack.abort(), graceMs);
+      await Promise.all([...slots, ...sweeps].map((each) => each.stop()));
+      clearTimeout(grace);
+      for (const studio of studios) studio.close();
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { renderCommand } from '@svs/render/command';
+import { Command } from 'commander';
+
+import type { CommandInput } from '../feature';
+import { commandName, OPERATOR_COMMANDS } from '../features';
+import { openInstallation } from '../installation';
+import { createLog } from '../log';
+import { readSettings, SETTING_NAMES } from '../settings';
+import { connectToHolder } from './data-folder';
+import { askHolder, runCommand } from './run-command';
+
+/** Runs in the server if that holds the embedded database, and otherwise here. */
+async function runOperatorCommand(name: string, input: CommandInput): Promise<string> {
+  const settings = readSettings(process.env);
+  const holder = settings.DATABASE_URL ? null : await connectToHolder(settings.DATA_DIR);
+  if (holder) return askHolder(holder, { name, input });
+  const services = await openInstallation(settings, createLog('warn', process.stderr));
+  return runCommand(services, { name, input }).finally(services.close);
+}
+
+export function createProgram(): Command {
+  const program = new Command('svs')
+    .description('Short Video Sharing: the server, its workers and the tools to run them')
+    .addHelpText('after', `\nSettings are environment variables:\n  ${SETTING_NAMES.join(' ')}`);
+
+  program
+    .command('serve')
+    .description('run the API, the web app and a render worker')
+    .option('--lan', 'open the TLS port to the local network, and show a QR code for phones')
+    .option('--demo', 'add sample creators and videos')
+    .action(async (options) =>
+      (await import('../serve')).serve(readSettings(process.env), options),
+    );
+  program
+    .command('worker')
+    .description('only render and run jobs, beside servers that share DATABASE_URL')
+    .action(async () => (await import('../serve')).work(readSettings(process.env)));
+  program.addCommand(renderCommand());
+
+  for (const each of OPERATOR_COMMANDS) {
+    const command = program.command(each.usage).description(each.description);
+    for (const [flags, description] of Object.entries(each.options ?? {})) {
+      command.option(flags, description);
+    }
+    command.action(async () => {
+      const input = { args: command.args, options: command.opts(), cwd: process.cwd() };
+      console.log(await runOperatorCommand(commandName(each), input));
+    });
+  }
+  return program;
+}

@@ -1,0 +1,99 @@
+import type { Feature } from './feature';
+import { FEATURES } from './features';
+import { openStudio, type Studio } from './features/rendering/studio';
+import { createApi } from './http/app';
+import { listen } from './http/listen';
+import { loadTlsIdentity, type TlsIdentity } from './http/tls';
+import { openInstallation } from './installation';
+import { runHourlyJobs } from './jobs/hourly';
+import { startWorker } from './jobs/worker';
+import { createLog } from './log';
+import { banner, CA_PATH } from './operator/banner';
+import { OperatorError } from './operator/operator-error';
+import type { Services } from './services';
+import type { Settings } from './settings';
+
+/** Under the ten seconds after which Docker kills a container that it has asked to stop. */
+const SHUTDOWN_GRACE_MS = 8_000;
+
+function stopOnSignal(services: Services, stopWork: () => Promise<unknown>): void {
+  const signals = ['SIGINT', 'SIGTERM'] as const;
+  let stopping = false;
+  async function shutDown(signal: string) {
+    // npm passes on a Ctrl-C that the terminal has sent here already.
+    if (stopping) return;
+    stopping = true;
+    services.log.info({ signal }, 'shutting down');
+    await stopWork();
+    await services.close();
+    services.log.info('stopped');
+    process.exit(0);
+  }
+  for (const signal of signals) process.on(signal, shutDown);
+}
+
+async function startBackgroundWork(services: Services, createStudio: () => Studio) {
+  const { RENDER_SLOTS, METRICS_PORT } = services.settings;
+  const metrics =
+    METRICS_PORT === undefined
+      ? undefined
+      : await (await import('./features/operations/metrics')).serveMetrics(services, METRICS_PORT);
+  if (metrics) services.log.info({ port: metrics.port }, 'serving metrics');
+
+  const studios = Array.from({ length: RENDER_SLOTS }, createStudio);
+  const worker = await startWorker(services, { studios, onAttempt: metrics?.onAttempt });
+  let hourly: ReturnType<typeof runHourlyJobs> | undefined;
+  return {
+    metrics,
+    /** What can wait until the process is taking requests. */
+    settleIn() {
+      studios[0]?.warmUp();
+      hourly = runHourlyJobs(services, FEATURES);
+    },
+    stop: () => Promise.all([worker.stop(SHUTDOWN_GRACE_MS), hourly?.stop(), metrics?.close()]),
+  };
+}
+
+const caDownload = ({ localCa }: TlsIdentity): Feature => ({
+  routes(api) {
+    if (!localCa) return;
+    api.get(CA_PATH, (_request, reply) =>
+      reply.type('application/x-x509-ca-cert').send(localCa.toString()),
+    );
+  },
+});
+
+export interface ServeOptions {
+  lan?: boolean;
+  demo?: boolean;
+}
+
+export async function serve(given: Settings, options: ServeOptions, createStudio = openStudio) {
+  const settings = options.lan ? { ...given, HOST: given.HOST ?? '0.0.0.0' } : given;
+  if (settings.RENDER_SLOTS === 0 && !settings.DATABASE_URL) {
+    throw new OperatorError('RENDER_SLOTS can be 0 only with DATABASE_URL and an `svs worker`.');
+  }
+  const services = await openInstallation(settings, createLog(settings.LOG_LEVEL));
+  const identity = await loadTlsIdentity(settings);
+  const work = await startBackgroundWork(services, createStudio);
+  const api = await createApi(services, [work.metrics ?? {}, caDownload(identity), ...FEATURES]);
+  const listening = await listen(api, services, identity);
+
+  stopOnSignal(services, () => Promise.all([listening.close(SHUTDOWN_GRACE_MS), work.stop()]));
+  console.log(banner(settings, listening, identity, options.lan ?? false));
+  work.settleIn();
+}
+
+export async function work(settings: Settings, createStudio = openStudio): Promise<void> {
+  if (!settings.DATABASE_URL) {
+    throw new OperatorError(
+      'A worker needs DATABASE_URL. Without it, `svs serve` renders by itself.',
+    );
+  }
+  if (settings.RENDER_SLOTS === 0) throw new OperatorError('RENDER_SLOTS must be 1 or more here.');
+  const services = await openInstallation(settings, createLog(settings.LOG_LEVEL));
+  const background = await startBackgroundWork(services, createStudio);
+  stopOnSignal(services, background.stop);
+  console.log('The worker is ready.');
+  background.settleIn();
+}

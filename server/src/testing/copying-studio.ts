@@ -1,0 +1,27 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Studio } from '../features/rendering/studio';
+import { MEDIA_FILES } from '../features/videos/media-files';
+
+/**
+ * Stands in for the renderer where a test is about the bytes and not the picture: every output is
+ * the uploads joined, so those need not be video. An upload that starts "not a video" is refused.
+ */
+export const copyingStudio = (changes: Partial<Studio> = {}): Studio => ({
+  async render({ files, outDir }, onEvent) {
+    const bytes = Buffer.concat(await Promise.all(Object.values(files).map((f) => readFile(f))));
+    if (bytes.toString('latin1', 0, 11) === 'not a video') {
+      return { refusal: 'Clip 1 is not a video.' };
+    }
+    for (let videoMs = 0; videoMs < 3000; videoMs += 500) {
+      onEvent({ sample: { videoMs, segmentIndex: 0, rgb: bytes } });
+    }
+    for (const file of MEDIA_FILES) await writeFile(path.join(outDir, file), bytes);
+    return {};
+  },
+  scoreFrame: async () => 0,
+  warmUp() {},
+  close() {},
+  ...changes,
+});
