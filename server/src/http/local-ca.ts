@@ -75,7 +75,7 @@ export async function issueLocalCertificate(folder: string, names: string[]) {
       new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
       new x509.ExtendedKeyUsageExtension([x509.ExtendedKeyUsage.serverAuth]),
       new x509.SubjectAlternativeNameExtension(
-        names.map((value) => ({ type: isIP(value) ? x509.IP : x509.DNS, value })),
+        names.map((value) => ({ type: isIP(value) ? x509.IP : x509.DNS, value }) as const),
       ),
       await x509.AuthorityKeyIdentifierExtension.create(ca.certificate.publicKey),
     ],

@@ -18,14 +18,14 @@ export async function createDataFolder(folder: string): Promise<void> {
   });
 }
 
-/** A deep folder is reached through a short link for as long as `use` takes. */
-async function withSocketPath<Result>(folder: string, use: (socket: string) => Promise<Result>) {
+/** A deep folder is reached through a short link for as long as `action` takes. */
+async function withSocketPath<Result>(folder: string, action: (socket: string) => Promise<Result>) {
   const direct = path.join(folder, SOCKET_NAME);
-  if (Buffer.byteLength(direct) <= LONGEST_SOCKET_PATH) return use(direct);
+  if (Buffer.byteLength(direct) <= LONGEST_SOCKET_PATH) return action(direct);
   const shortcut = await mkdtemp('/tmp/svs-');
   try {
     await symlink(folder, path.join(shortcut, 'data'));
-    return await use(path.join(shortcut, 'data', SOCKET_NAME));
+    return await action(path.join(shortcut, 'data', SOCKET_NAME));
   } finally {
     await rm(shortcut, { recursive: true });
   }
