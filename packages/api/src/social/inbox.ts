@@ -43,7 +43,7 @@ export const inboxPageSchema = listOf(notificationSchema).extend({ unreadCount: 
 /** Marks that notification read, and every older one. */
 export const readUpToSchema = z.object({ upToId: idSchema });
 
-/** Which types alert the user. The Inbox lists the others too, already read. */
+/** Which types the user is told of. A moderation outcome that is off still arrives, already read. */
 export const notificationSettingsSchema = z.record(z.enum(NOTIFICATION_TYPES), z.boolean());
 export const notificationChangesSchema = z.partialRecord(z.enum(NOTIFICATION_TYPES), z.boolean());
 

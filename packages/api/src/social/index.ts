@@ -1,5 +1,6 @@
 export * from './comments';
 export * from './feed';
+export * from './google';
 export * from './inbox';
 export * from './moderation';
 export * from './profiles';

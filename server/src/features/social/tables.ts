@@ -30,3 +30,12 @@ export const likes = pgTable(
     index('likes_video').on(table.videoId),
   ],
 );
+
+export const shares = pgTable(
+  'shares',
+  { userId: userColumn(), videoId: videoColumn(), createdAt: createdAtColumn() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.videoId] }),
+    index('shares_video').on(table.videoId),
+  ],
+);

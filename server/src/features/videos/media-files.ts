@@ -13,3 +13,6 @@ export const videoFolderKey = (videoId: string): string => `videos/${videoId}`;
 export const attemptFolderKey = (videoId: string, attemptId: string): string =>
   `${videoFolderKey(videoId)}/${attemptId}`;
 export const mediaFileKey = (mediaKey: string, file: MediaFile): string => `${mediaKey}/${file}`;
+
+export const mediaUrl = (origin: string, videoId: string, file: MediaFile): string =>
+  `${origin}/media/videos/${videoId}/${file}`;

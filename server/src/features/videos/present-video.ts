@@ -8,7 +8,7 @@ import { presentUserSummary, userSummaryColumns } from '../accounts/present-user
 import { users } from '../accounts/tables';
 import { renders } from '../rendering/tables';
 import { likes } from '../social/tables';
-import { mediaFileKey, type MediaFile } from './media-files';
+import { mediaFileKey, mediaUrl, type MediaFile } from './media-files';
 import { videos, type VideoRow } from './tables';
 import { isFollowedBy } from './visibility';
 
@@ -22,7 +22,7 @@ interface Surroundings {
 function toVideo(audience: Audience, row: VideoRow, { progress, ...around }: Surroundings): Video {
   const { viewer, origin, publicOrigin } = audience;
   const own = viewer?.id === row.ownerId;
-  const urlOf = (file: MediaFile) => `${origin}/media/videos/${row.id}/${file}`;
+  const urlOf = (file: MediaFile) => mediaUrl(origin, row.id, file);
   return {
     id: row.id,
     ownerId: row.ownerId,

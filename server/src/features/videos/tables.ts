@@ -12,6 +12,9 @@ import {
 
 import { countColumn, createdAtColumn, idColumn, timeColumn, wordsColumn } from '../../db/columns';
 import { userColumn } from '../accounts/tables';
+import { QUALITY } from '../feed/score';
+
+const isLive = sql`status = 'live'`;
 
 export const videos = pgTable(
   'videos',
@@ -39,6 +42,7 @@ export const videos = pgTable(
     shareCount: countColumn(),
     playCount: countColumn(),
     completionCount: countColumn(),
+    quality: doublePrecision().generatedAlwaysAs(QUALITY),
     /** Null before scoring, and where scoring failed. */
     moderationScore: doublePrecision(),
     /** When a moderator set the status. Null while it is the automatic one. */
@@ -50,6 +54,10 @@ export const videos = pgTable(
   (table) => [
     index('videos_by_owner').on(table.ownerId, table.createdAt, table.id),
     uniqueIndex('videos_client_id').on(table.ownerId, table.clientId),
+    index('videos_best').on(table.category, table.quality, table.createdAt).where(isLive),
+    index('videos_newest').on(table.createdAt, table.id).where(isLive),
+    index('videos_newest_in_category').on(table.category, table.createdAt, table.id).where(isLive),
+    index('videos_words').using('gin', sql`array_to_tsvector(${table.searchWords})`),
     index('videos_not_live')
       .on(table.status)
       .where(sql`${table.status} <> 'live'`),

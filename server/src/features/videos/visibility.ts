@@ -4,6 +4,7 @@ import type { Db } from '../../db/database';
 import type { Viewer } from '../../http/api';
 import { notFound } from '../../http/api-error';
 import { inGoodStanding } from '../accounts/standing';
+import { reports } from '../moderation/tables';
 import { blocks, follows } from '../social/tables';
 import { videos, type VideoRow } from './tables';
 
@@ -41,9 +42,13 @@ export function publishedTo(viewer: Viewer): SQL {
  */
 export function visibleTo(viewer: Viewer): SQL {
   if (!viewer) return publishedTo(viewer);
+  const reported = sql`${videos.status} = 'live' and exists (
+    select from ${reports} report where report.target_id = ${videos.id} and report.status = 'open'
+  )`;
   const toReview =
     viewer.role === 'moderator'
-      ? sql`(${videos.status} in ('underReview', 'removed') and ${inGoodStanding(videos.ownerId)})`
+      ? sql`((${videos.status} in ('underReview', 'removed') or ${reported})
+          and ${inGoodStanding(videos.ownerId)})`
       : sql`false`;
   return sql`(${videos.ownerId} = ${viewer.id} or ${publishedTo(viewer)} or ${toReview})`;
 }

@@ -1,0 +1,42 @@
+import { feedQuerySchema, videoListSchema, watchEventSchema } from '@svs/api';
+
+import type { Feature } from '../../feature';
+import { RATE_LIMITS } from '../../http/rate-limits';
+import { requireUser } from '../accounts/access';
+import { presentVideos } from '../videos/present-video';
+import { followingPage, forgetOldScrolls, forYouPage } from './feed-pages';
+import { forgetOldWatches, recordWatch } from './watching';
+
+export const feed: Feature = {
+  hourly: { 'forget old scrolls': forgetOldScrolls, 'forget old watches': forgetOldWatches },
+
+  routes(api, { db }) {
+    api.get(
+      '/feed',
+      {
+        schema: {
+          summary: 'For You by feed score, or Following by age',
+          querystring: feedQuerySchema,
+          response: { 200: videoListSchema },
+        },
+      },
+      async (request) => {
+        const pageOf = request.query.tab === 'following' ? followingPage : forYouPage;
+        const { items, nextCursor } = await pageOf(db, request.viewer, request.query);
+        return { items: await presentVideos(db, request, items), nextCursor };
+      },
+    );
+
+    api.post(
+      '/watch-events',
+      {
+        config: { access: 'user', rateLimit: RATE_LIMITS.actions },
+        schema: { summary: 'Record how much of a video was watched', body: watchEventSchema },
+      },
+      async (request, reply) => {
+        await db.transaction((tx) => recordWatch(tx, requireUser(request), request.body));
+        return reply.code(204).send();
+      },
+    );
+  },
+};

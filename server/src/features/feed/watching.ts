@@ -1,0 +1,50 @@
+import { SHORTEST_VIEW_MS, type WatchEvent } from '@svs/api';
+import { and, eq, gte, lt, sql } from 'drizzle-orm';
+
+import { daysAgo } from '../../db/columns';
+import { theRow, type Db } from '../../db/database';
+import type { UserRow } from '../accounts/tables';
+import { addToVideo, lockPublishedVideo } from '../social/counts';
+import { learnAffinity } from './affinity';
+import { watchEvents } from './tables';
+
+const HISTORY_DAYS = 30;
+
+/** Plays, views and completions each count once for a person, a video and a UTC day. */
+export async function recordWatch(tx: Db, user: UserRow, event: WatchEvent): Promise<void> {
+  const video = await lockPublishedVideo(tx, user, event.videoId);
+  const today = theRow(
+    await tx
+      .select({
+        played: sql<boolean>`count(*) > 0`,
+        viewed: sql<boolean | null>`bool_or(${watchEvents.watchedMs} >= ${SHORTEST_VIEW_MS})`,
+        completed: sql<boolean | null>`bool_or(${watchEvents.completed})`,
+      })
+      .from(watchEvents)
+      .where(
+        and(
+          eq(watchEvents.userId, user.id),
+          eq(watchEvents.videoId, video.id),
+          gte(watchEvents.at, sql`date_trunc('day', now(), 'UTC')`),
+        ),
+      ),
+  );
+  const viewed = event.watchedMs >= SHORTEST_VIEW_MS;
+  const skipped = event.skipped ?? !event.completed;
+  const firstCompletion = event.completed && !today.completed;
+
+  await tx.insert(watchEvents).values({ ...event, skipped, userId: user.id });
+  await addToVideo(tx, video.id, {
+    playCount: Number(!today.played),
+    viewCount: Number(viewed && !today.viewed),
+    completionCount: Number(firstCompletion),
+  });
+  if (firstCompletion) await learnAffinity(tx, user, video.category, 'completion');
+  // Swiping back past a video that was already watched says nothing about taste.
+  else if (skipped && !viewed && !event.liked && !today.played) {
+    await learnAffinity(tx, user, video.category, 'skip');
+  }
+}
+
+export const forgetOldWatches = ({ db }: { db: Db }) =>
+  db.delete(watchEvents).where(lt(watchEvents.at, daysAgo(HISTORY_DAYS)));

@@ -1,0 +1,67 @@
+import { MOST_COUNTED_UNREAD, type InboxPage, type PageQuery } from '@svs/api';
+import { and, eq, getTableColumns, isNull, not, or, sql } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import { newestFirst } from '../../db/paging';
+import type { Audience } from '../../http/api';
+import { requireUser } from '../accounts/access';
+import { presentUserSummary, userSummaryColumns } from '../accounts/present-user';
+import { users, type UserRow } from '../accounts/tables';
+import { comments } from '../comments/tables';
+import { mediaUrl } from '../videos/media-files';
+import { videos } from '../videos/tables';
+import { personVisibleTo, visibleTo } from '../videos/visibility';
+import { notifications } from './tables';
+
+const shownTo = (user: UserRow) =>
+  and(
+    eq(notifications.userId, user.id),
+    or(isNull(notifications.actorId), personVisibleTo(user, notifications.actorId)),
+  );
+
+export async function inboxPage(db: Db, audience: Audience, query: PageQuery): Promise<InboxPage> {
+  const user = requireUser(audience);
+  const paging = newestFirst(notifications, query);
+  const { items, nextCursor } = paging.page(
+    await db
+      .select({
+        ...getTableColumns(notifications),
+        actor: userSummaryColumns,
+        commentText: comments.text,
+        mediaKey: videos.mediaKey,
+      })
+      .from(notifications)
+      .leftJoin(users, eq(users.id, notifications.actorId))
+      .leftJoin(comments, eq(comments.id, notifications.commentId))
+      .leftJoin(videos, and(eq(videos.id, notifications.videoId), visibleTo(user)))
+      .where(and(shownTo(user), paging.where))
+      .orderBy(...paging.orderBy)
+      .limit(paging.limit),
+  );
+  const unread = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(and(shownTo(user), not(notifications.read)))
+    .limit(MOST_COUNTED_UNREAD);
+  return {
+    items: items.map((row) => ({
+      ...row,
+      actor: row.actor && presentUserSummary(audience, row.actor),
+      coverUrl: row.mediaKey && mediaUrl(audience.origin, row.refId, 'cover.jpg'),
+      createdAt: row.createdAt.toISOString(),
+    })),
+    nextCursor,
+    unreadCount: await db.$count(unread.as('unread')),
+  };
+}
+
+/** Stops at a notification that the user saw, so that one which came just after stays unread. */
+export async function markRead(db: Db, user: UserRow, upToId: string): Promise<void> {
+  const notNewer = sql`${notifications.createdAt} <= (
+    select created_at from ${notifications} seen where seen.id = ${upToId} and seen.user_id = ${user.id}
+  )`;
+  await db
+    .update(notifications)
+    .set({ read: true })
+    .where(and(eq(notifications.userId, user.id), not(notifications.read), notNewer));
+}

@@ -1,0 +1,72 @@
+import type { Decision, ReportReason } from '@svs/api';
+import { eq, sql } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import { ApiError } from '../../http/api-error';
+import { endAllSessions } from '../accounts/sessions';
+import { users, type UserRow } from '../accounts/tables';
+import { comments, type CommentRow } from '../comments/tables';
+import { lockComment } from '../comments/write-comments';
+import { notifyOfModeration } from '../inbox/notify';
+import { notifications } from '../inbox/tables';
+import { addToVideo, lockUsers, lockVideos } from '../social/counts';
+import { videos, type VideoRow } from '../videos/tables';
+import { findWaiting } from './queue';
+import { openReportsOn } from './reporting';
+import { reports } from './tables';
+
+/** The reason for a removal, or undefined for an approval. */
+type Removal = ReportReason | undefined;
+
+async function settleVideo(tx: Db, video: VideoRow, reason: Removal): Promise<void> {
+  await tx
+    .update(videos)
+    .set({
+      status: reason ? 'removed' : 'live',
+      removalReason: reason ?? null,
+      decidedAt: sql`now()`,
+    })
+    .where(eq(videos.id, video.id));
+  const outcome = reason ? 'videoRemoved' : 'videoApproved';
+  await notifyOfModeration(tx, { userId: video.ownerId, videoId: video.id, outcome, reason });
+}
+
+async function settleComment(tx: Db, comment: CommentRow, reason: Removal): Promise<void> {
+  const { id: commentId, videoId, authorId: userId } = comment;
+  await tx
+    .update(comments)
+    .set({ status: reason ? 'removed' : 'visible', flagged: false })
+    .where(eq(comments.id, commentId));
+  if (!reason) return;
+  await addToVideo(tx, videoId, { commentCount: -1 });
+  // The video's owner was sent its text.
+  await tx.delete(notifications).where(eq(notifications.commentId, commentId));
+  await notifyOfModeration(tx, { userId, videoId, commentId, outcome: 'commentRemoved', reason });
+}
+
+async function removeUser(tx: Db, moderator: UserRow, id: string): Promise<void> {
+  if (id === moderator.id) throw new ApiError('forbidden', "You can't remove your own account.");
+  await tx
+    .update(users)
+    .set({ removedAt: sql`now()` })
+    .where(eq(users.id, id));
+  await endAllSessions(tx, id);
+}
+
+/** A decision is final: of two moderators who decide at once, the second is refused. */
+export async function decide(tx: Db, moderator: UserRow, id: string, decision: Decision) {
+  const [video] = await lockVideos(tx, eq(videos.id, id));
+  const comment = await lockComment(tx, id);
+  await lockUsers(tx, [id]);
+  if (!(await findWaiting(tx, id))) {
+    throw new ApiError('conflict', 'That is no longer waiting for a decision.');
+  }
+  const reason = decision.decision === 'remove' ? decision.reason : undefined;
+  if (video) await settleVideo(tx, video, reason);
+  else if (comment) await settleComment(tx, comment, reason);
+  else if (reason) await removeUser(tx, moderator, id);
+  await tx
+    .update(reports)
+    .set({ status: reason ? 'actioned' : 'dismissed' })
+    .where(openReportsOn(id));
+}

@@ -1,0 +1,32 @@
+import { REPORT_REASONS, REPORT_STATUSES, REPORT_TARGETS } from '@svs/api';
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+
+import { createdAtColumn, idColumn } from '../../db/columns';
+import { userColumn } from '../accounts/tables';
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: idColumn(),
+    reporterId: userColumn(),
+    targetType: text({ enum: REPORT_TARGETS }).notNull(),
+    targetId: text().notNull(),
+    /** Whoever made the target, or is the target. Reports about them go when they do. */
+    accusedId: userColumn(),
+    reason: text({ enum: REPORT_REASONS }).notNull(),
+    note: text(),
+    status: text({ enum: REPORT_STATUSES }).notNull().default('open'),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [
+    uniqueIndex('reports_one_each').on(table.targetId, table.reporterId),
+    index('reports_open')
+      .on(table.targetId)
+      .where(sql`${table.status} = 'open'`),
+    index('reports_reporter').on(table.reporterId),
+    index('reports_accused').on(table.accusedId),
+  ],
+);
+
+export type ReportRow = typeof reports.$inferSelect;

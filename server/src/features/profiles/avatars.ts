@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import { AVATAR_SIDE_PX } from '@svs/api';
+import { eq } from 'drizzle-orm';
+
+import { theRow, type Db } from '../../db/database';
+import { ApiError } from '../../http/api-error';
+import type { Services } from '../../services';
+import { discardFiles } from '../../storage/discard';
+import { users, type UserRow } from '../accounts/tables';
+import { lockUsers } from '../social/counts';
+
+const MOST_PIXELS = 120_000_000;
+/** Checked before any decoder sees the bytes, since an SVG can name other files. */
+const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+
+export const avatarFolderKey = (userId: string): string => `avatars/${userId}`;
+
+/** An upright square JPEG, without the original's location or device tags. */
+async function squarePicture(original: Buffer): Promise<Buffer> {
+  if (!JPEG_PNG_OR_WEBP.test(original.toString('latin1', 0, 12))) {
+    throw new ApiError('unsupported_media_type', 'A profile picture is a JPEG, PNG or WebP file.');
+  }
+  const { default: sharp } = await import('sharp');
+  return sharp(original, { autoOrient: true, limitInputPixels: MOST_PIXELS, failOn: 'error' })
+    .resize(AVATAR_SIDE_PX, AVATAR_SIDE_PX)
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 })
+    .toBuffer()
+    .catch(() => {
+      throw new ApiError('invalid_request', 'That picture is damaged, or over 120 megapixels.');
+    });
+}
+
+export function setAvatarKey(db: Db, userId: string, avatarKey: string | null): Promise<UserRow> {
+  return db.transaction(async (tx) => {
+    const before = theRow(await lockUsers(tx, [userId]));
+    if (before.avatarKey) await discardFiles(tx, [before.avatarKey]);
+    await tx.update(users).set({ avatarKey }).where(eq(users.id, userId));
+    return { ...before, avatarKey };
+  });
+}
+
+export async function storeAvatar({ db, storage }: Services, userId: string, original: Buffer) {
+  const key = `${avatarFolderKey(userId)}/${randomUUID()}.jpg`;
+  await storage.put(key, await squarePicture(original));
+  return setAvatarKey(db, userId, key);
+}

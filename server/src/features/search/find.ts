@@ -1,0 +1,81 @@
+import { hashtagsIn, normalizeHandle, type Page, type SearchQuery } from '@svs/api';
+import { and, arrayContains, desc, eq, inArray, like, or, sql, type SQL } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import { newestFirst } from '../../db/paging';
+import type { Viewer } from '../../http/api';
+import { users, type UserRow } from '../accounts/tables';
+import { listedFor } from '../feed/feed-pages';
+import { videos, type VideoRow } from '../videos/tables';
+import { personVisibleTo } from '../videos/visibility';
+import { searchWords } from './search-words';
+
+const MOST_PEOPLE = 10;
+/** A shorter text is inside nearly every handle, so it matches only their starts. */
+const SHORTEST_INFIX = 3;
+
+/** The exact handle first, then those that start with the text, each by their following. */
+export async function findPeople(db: Db, viewer: Viewer, typed: string): Promise<UserRow[]> {
+  const part = normalizeHandle(typed.normalize('NFKC'));
+  if (!/^[a-z0-9_. ]+$/.test(part)) return [];
+  // A space stands for whichever of "_" and "." the handle has, or for neither.
+  const start = `${part.replaceAll('_', '\\_').replace(/ +/g, '%')}%`;
+  return db
+    .select()
+    .from(users)
+    .where(
+      and(
+        like(users.handle, part.length < SHORTEST_INFIX ? start : `%${start}`),
+        personVisibleTo(viewer, users.id),
+      ),
+    )
+    .orderBy(
+      desc(eq(users.handle, part)),
+      desc(like(users.handle, start)),
+      desc(users.followerCount),
+      users.id,
+    )
+    .limit(MOST_PEOPLE);
+}
+
+/** Each word must start a word of the caption, and each hashtag must be one of its tags. */
+function captionMatches(typed: string): SQL | undefined {
+  const words = searchWords(typed);
+  if (words.length === 0) return undefined;
+  const tags = hashtagsIn(typed);
+  // A word holds only letters, digits, marks and emoji, so quoting it is enough.
+  const prefixes = words.map((word) => `'${word}':*`).join(' & ');
+  return and(
+    sql`array_to_tsvector(${videos.searchWords}) @@ ${prefixes}::tsquery`,
+    tags.length > 0 ? arrayContains(videos.hashtags, tags) : undefined,
+  );
+}
+
+export async function findVideos(
+  db: Db,
+  viewer: Viewer,
+  query: SearchQuery,
+  people: UserRow[],
+): Promise<Page<VideoRow>> {
+  const { q, category } = query;
+  const byPeople = inArray(
+    videos.ownerId,
+    people.map(({ id }) => id),
+  );
+  const paging = newestFirst(videos, query);
+  return paging.page(
+    await db
+      .select()
+      .from(videos)
+      .where(
+        and(
+          q ? or(byPeople, q.startsWith('@') ? undefined : captionMatches(q)) : undefined,
+          category && eq(videos.category, category),
+          listedFor(viewer),
+          paging.where,
+        ),
+      )
+      .orderBy(...paging.orderBy)
+      .limit(paging.limit),
+  );
+}
