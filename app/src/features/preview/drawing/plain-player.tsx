@@ -1,0 +1,51 @@
+import { FRAME_WIDTH } from '@svs/edit';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import type { Deck } from '../players/deck';
+import type { PlainPlacement, Pose } from './plain-placement';
+
+interface PlainPlayerProps {
+  deck: Deck;
+  /** Of every deck, in their order. */
+  placements: SharedValue<(PlainPlacement | null)[]>;
+  index: number;
+  /** In points. */
+  width: number;
+}
+
+function transformOf(pose: Pose | undefined, pointsPerPixel: number) {
+  'worklet';
+  return [
+    { translateX: (pose?.x ?? 0) * pointsPerPixel },
+    { translateY: (pose?.y ?? 0) * pointsPerPixel },
+    { rotate: `${pose?.radians ?? 0}rad` },
+    { scaleX: pose?.scaleX ?? 1 },
+    { scaleY: pose?.scaleY ?? 1 },
+  ];
+}
+
+/** A deck's own view, moved and faded as the plan says. It is unseen while Skia has the frames. */
+export function PlainPlayer({ deck, placements, index, width }: PlainPlayerProps) {
+  const pointsPerPixel = width / FRAME_WIDTH;
+  const outer = useAnimatedStyle(() => {
+    const placement = placements.get()[index];
+    return {
+      opacity: placement?.opacity ?? 0,
+      zIndex: placement?.zIndex ?? 0,
+      transform: transformOf(placement?.outer, pointsPerPixel),
+    };
+  });
+  const inner = useAnimatedStyle(() => ({
+    transform: transformOf(placements.get()[index]?.inner, pointsPerPixel),
+  }));
+  return (
+    <Animated.View testID="plain-player" style={[StyleSheet.absoluteFill, styles.clipped, outer]}>
+      <Animated.View style={[StyleSheet.absoluteFill, inner]}>
+        <deck.View />
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ clipped: { overflow: 'hidden' } });

@@ -1,0 +1,102 @@
+import {
+  editFrameCount,
+  findEffect,
+  frameTimeMs,
+  segmentSpans,
+  soundPlan,
+  transitionSpans,
+  type Edit,
+  type EditSegment,
+  type PlanContext,
+  type SoundPlan,
+} from '@svs/edit';
+
+import type { Draft } from '@/features/drafts';
+
+export type PreviewDraft = Pick<Draft, 'edit' | 'sources' | 'sounds'>;
+
+/** A segment on the timeline. It shows for longer than its span when it has transitions. */
+export interface Appearance {
+  segment: EditSegment;
+  /** Shared by the halves of a split that still join up, so that one player runs through both. */
+  playerKey: string;
+  /** When the segment's `startMs` shows. */
+  originMs: number;
+  fromMs: number;
+  untilMs: number;
+}
+
+/** An edit with all that playing it needs worked out once. */
+export interface Scene extends PreviewDraft {
+  context: PlanContext;
+  frameCount: number;
+  lengthMs: number;
+  appearances: Appearance[];
+  sound: SoundPlan;
+  /** The edit without its freezes, if it has any. Its clips play on, since their sound does. */
+  unfrozen: Edit | null;
+}
+
+export const planContextOf = ({ edit, sources, sounds }: PreviewDraft): PlanContext => ({
+  sources,
+  songBeatsMs: (edit.soundUri === null && edit.soundId && sounds[edit.soundId]?.beatsMs) || [],
+});
+
+const joinsUp = (before: EditSegment, after: EditSegment) =>
+  before.uri === after.uri &&
+  before.speed === after.speed &&
+  Math.abs(before.endMs - after.startMs) < 1;
+
+function appearancesOf(edit: Edit): Appearance[] {
+  const spans = segmentSpans(edit);
+  const transitions = new Map(transitionSpans(edit, spans).map((span) => [span.cut, span]));
+  let playerKey = '';
+  return edit.segments.map((segment, index) => {
+    const { firstFrame, endFrame } = spans[index]!;
+    const before = edit.segments[index - 1];
+    const arrival = transitions.get(index - 1);
+    if (!before || arrival || !joinsUp(before, segment)) playerKey = segment.id;
+    return {
+      segment,
+      playerKey,
+      originMs: frameTimeMs(firstFrame),
+      fromMs: frameTimeMs(arrival?.firstFrame ?? firstFrame),
+      untilMs: frameTimeMs(transitions.get(index)?.endFrame ?? endFrame),
+    };
+  });
+}
+
+export function sceneOf(draft: PreviewDraft): Scene {
+  const { edit, sources, sounds } = draft;
+  const context = planContextOf(draft);
+  const frameCount = editFrameCount(edit);
+  const effects = edit.effects.filter(({ id }) => !findEffect(id)?.freezes);
+  return {
+    edit,
+    sources,
+    sounds,
+    context,
+    frameCount,
+    lengthMs: frameTimeMs(frameCount),
+    appearances: appearancesOf(edit),
+    sound: soundPlan(edit, context, sounds),
+    unfrozen: effects.length < edit.effects.length ? { ...edit, effects } : null,
+  };
+}
+
+const UNADJUSTED = {
+  exposure: 0,
+  contrast: 0,
+  saturation: 0,
+  warmth: 0,
+  highlights: 0,
+  shadows: 0,
+};
+
+/** The same cuts and framing with no look, for "hold to compare". */
+export const withoutLooks = (edit: Edit): Edit => ({
+  ...edit,
+  segments: edit.segments.map((clip) => ({ ...clip, filterId: null, adjustments: UNADJUSTED })),
+  effects: [],
+  overlays: [],
+});

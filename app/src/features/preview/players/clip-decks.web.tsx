@@ -1,0 +1,92 @@
+import { Skia, type SkImage } from '@shopify/react-native-skia';
+
+import { hasWebGl } from '../drawing/web-gl';
+import { CLIP_NUDGE_SHARE, PLAIN, WAITING, type Deck, type Footage } from './deck';
+import { ElementTransport } from './element-transport';
+import { Follower, type Cue } from './follower';
+
+/** One more than a transition needs, so that the clip after it can open meanwhile. */
+const DECK_COUNT = 3;
+
+class ElementDeck implements Deck {
+  private readonly video = document.createElement('video');
+  private clip: { transport: ElementTransport; follower: Follower } | null = null;
+  private frame: { image: SkImage; seconds: number } | null = null;
+  private frameWatch = 0;
+
+  constructor(private readonly onNewFrame: () => void) {
+    this.video.playsInline = true;
+    this.video.disableRemotePlayback = true;
+    this.video.style.cssText = 'display:block;width:100%;height:100%;object-fit:fill';
+    this.video.onloadeddata = this.video.onseeked = onNewFrame;
+  }
+
+  // Being watched also keeps the frames of an element outside the page up to date.
+  private watchFrames(): void {
+    this.frameWatch = this.video.requestVideoFrameCallback(() => {
+      this.watchFrames();
+      if (!this.video.paused || this.video.seeking) return;
+      // Some browsers report the end of a seek before they have its frame.
+      this.forgetFrame();
+      this.onNewFrame();
+    });
+  }
+
+  private forgetFrame(): void {
+    this.frame?.image.dispose();
+    this.frame = null;
+  }
+
+  load(uri: string): void {
+    this.close();
+    const transport = new ElementTransport(this.video, uri);
+    this.clip = { transport, follower: new Follower(transport, CLIP_NUDGE_SHARE) };
+    this.watchFrames();
+  }
+
+  follow(cue: Cue, { now }: { now: number }): void {
+    this.clip?.follower.follow(cue, now);
+  }
+
+  stop(): void {
+    this.clip?.follower.stop();
+  }
+
+  driftMs(): number | null {
+    return this.clip?.follower.driftMs() ?? null;
+  }
+
+  isOnCue(): boolean {
+    return !this.clip || this.clip.transport.fault() !== null || this.clip.follower.isOnCue();
+  }
+
+  footage(): Footage {
+    const { clip, video } = this;
+    const fault = clip?.transport.fault();
+    if (fault) return { state: 'failed', fault };
+    if (!clip?.follower.isOnCue()) return WAITING;
+    // A browser that lacks the picture's codec plays the sound alone, and reports no error.
+    if (video.videoWidth === 0) return { state: 'failed', fault: 'undecodable' };
+    if (!hasWebGl()) return PLAIN;
+    if (this.frame?.seconds !== video.currentTime) {
+      this.forgetFrame();
+      const image = Skia.Image.MakeImageFromNativeBuffer(video);
+      this.frame = { image, seconds: video.currentTime };
+    }
+    return { state: 'ready', source: { image: this.frame.image }, exact: true };
+  }
+
+  private readonly mount = (holder: HTMLDivElement | null) => holder?.append(this.video);
+
+  readonly View = () => (hasWebGl() ? null : <div ref={this.mount} style={{ height: '100%' }} />);
+
+  close(): void {
+    this.video.cancelVideoFrameCallback(this.frameWatch);
+    this.clip?.transport.close();
+    this.clip = null;
+    this.forgetFrame();
+  }
+}
+
+export const openClipDecks = (onNewFrame: () => void): Deck[] =>
+  Array.from({ length: DECK_COUNT }, () => new ElementDeck(onNewFrame));

@@ -1,0 +1,118 @@
+export type FileFault = 'missing' | 'undecodable';
+
+/** A media player with one file in it, as the timeline clock drives it. */
+export interface Transport {
+  /** Neither loading nor seeking. */
+  isReady(): boolean;
+  positionMs(): number;
+  seek(fileMs: number): void;
+  /** Plays, or changes speed while playing. Pitch is kept. */
+  play(speed: number): void;
+  pause(): void;
+  setGain(gain: number): void;
+}
+
+/** Where a player should be at this instant. At speed 0 it stands there. */
+export interface Cue {
+  fileMs: number;
+  speed: number;
+  gain: number;
+}
+
+/** Reading a position blocks on the main thread on Android, so it is not done every frame. */
+const CHECK_EVERY_MS = 150;
+/** A player that has just been started or moved reports nothing useful for this long. */
+const SETTLE_MS = 200;
+// Drifts are on the timeline's scale.
+const NUDGE_FROM_MS = 25;
+const NUDGE_UNTIL_MS = 10;
+const JUMP_FROM_MS = 200;
+const FIRST_SEEK_LEAD_MS = 60;
+const LONGEST_SEEK_LEAD_MS = 1000;
+
+/** Keeps a player on the clock: by a small change of speed when it is near, and else by seeking. */
+export class Follower {
+  private speed = 0;
+  private nudge = 0;
+  private gain: number | null = null;
+  private standingAtMs: number | null = null;
+  private nextCheckAt = 0;
+  private seekLeadMs = FIRST_SEEK_LEAD_MS;
+  private hasJustJumped = false;
+  private cue: Cue | null = null;
+
+  /** `nudgeShare` is how much faster or slower the player may run to catch the clock. */
+  constructor(
+    private readonly transport: Transport,
+    private readonly nudgeShare: number,
+  ) {}
+
+  follow(cue: Cue, now: number): void {
+    this.cue = cue;
+    if (cue.gain !== this.gain) this.transport.setGain(cue.gain);
+    this.gain = cue.gain;
+    if (cue.speed === 0) this.standAt(cue.fileMs);
+    else if (!this.transport.isReady()) return;
+    else if (cue.speed !== this.speed) this.start(cue, now);
+    else if (now >= this.nextCheckAt) this.correct(cue, now);
+  }
+
+  stop(): void {
+    if (this.speed !== 0) this.transport.pause();
+    this.speed = 0;
+  }
+
+  /** Whether the player has got to its last cue: exactly if that stands, and nearly if it moves. */
+  isOnCue(): boolean {
+    if (!this.cue || !this.transport.isReady()) return false;
+    return this.cue.speed === 0 ? this.standingAtMs === this.cue.fileMs : this.speed !== 0;
+  }
+
+  /** How far a running player is ahead of its last cue, on the timeline's scale. */
+  driftMs(): number | null {
+    if (!this.cue || this.speed === 0) return null;
+    return (this.transport.positionMs() - this.cue.fileMs) / this.speed;
+  }
+
+  private standAt(fileMs: number): void {
+    this.stop();
+    if (this.standingAtMs === fileMs || !this.transport.isReady()) return;
+    this.transport.seek(fileMs);
+    this.standingAtMs = fileMs;
+  }
+
+  private start(cue: Cue, now: number): void {
+    const positionMs = this.standingAtMs ?? this.transport.positionMs();
+    this.speed = cue.speed;
+    this.standingAtMs = null;
+    this.nudge = 0;
+    if (Math.abs(positionMs - cue.fileMs) / cue.speed > JUMP_FROM_MS / 2)
+      return this.jump(cue, now);
+    this.transport.play(cue.speed);
+    this.nextCheckAt = now + SETTLE_MS;
+  }
+
+  /** Aims ahead, since the clock moves on while the player seeks. */
+  private jump(cue: Cue, now: number): void {
+    this.transport.seek(cue.fileMs + this.seekLeadMs * cue.speed);
+    this.transport.play(cue.speed);
+    this.nudge = 0;
+    this.hasJustJumped = true;
+    this.nextCheckAt = now + SETTLE_MS;
+  }
+
+  private correct(cue: Cue, now: number): void {
+    const driftMs = this.driftMs() ?? 0;
+    if (this.hasJustJumped) {
+      this.seekLeadMs = Math.max(0, Math.min(LONGEST_SEEK_LEAD_MS, this.seekLeadMs - driftMs));
+    }
+    this.hasJustJumped = false;
+    if (Math.abs(driftMs) > JUMP_FROM_MS) return this.jump(cue, now);
+
+    const isOff = Math.abs(driftMs) > (this.nudge === 0 ? NUDGE_FROM_MS : NUDGE_UNTIL_MS);
+    const nudge = isOff ? -Math.sign(driftMs) * this.nudgeShare : 0;
+    if (nudge !== this.nudge) this.transport.play(cue.speed * (1 + nudge));
+    this.nudge = nudge;
+    this.nextCheckAt = now + CHECK_EVERY_MS;
+  }
+}

@@ -1,0 +1,56 @@
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
+
+import { fileStore } from '@/features/media';
+
+import type { FileFault, Transport } from './follower';
+
+export interface SoundPlayer extends Transport {
+  fault(): FileFault | null;
+  close(): void;
+}
+
+export function openSoundPlayer(uri: string): SoundPlayer {
+  let player: AudioPlayer | null = null;
+  let fault: FileFault | null = null;
+  let gain = 0;
+  let isSeeking = false;
+  let isClosed = false;
+
+  fileStore.urlOf(uri).then(
+    (url) => {
+      if (isClosed) return;
+      // Otherwise pausing this player ends iOS's audio session under the clips and the recorder.
+      player = createAudioPlayer(url, { keepAudioSessionActive: true });
+      player.shouldCorrectPitch = true;
+      player.volume = gain;
+    },
+    () => (fault = 'missing'),
+  );
+
+  return {
+    fault: () => fault,
+    isReady: () => !isSeeking && player?.isLoaded === true,
+    positionMs: () => (player?.currentTime ?? 0) * 1000,
+    seek(fileMs) {
+      const done = () => (isSeeking = false);
+      isSeeking = true;
+      player?.seekTo(fileMs / 1000, 0, 0).then(done, done);
+    },
+    play(speed) {
+      player?.setPlaybackRate(speed, 'high');
+      player?.play();
+    },
+    pause: () => player?.pause(),
+    setGain(level) {
+      gain = level;
+      if (player) player.volume = level;
+    },
+    close() {
+      isClosed = true;
+      player?.pause();
+      player?.remove();
+      player?.release();
+      player = null;
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type { VideoPlayer } from 'expo-video';
+
+import type { FileFault, Transport } from './follower';
+
+/** One clip's turn in an expo-video player. */
+export class VideoTransport implements Transport {
+  private isLoaded = false;
+  private loadFault: FileFault | null = null;
+  private isOver = false;
+
+  constructor(
+    private readonly player: VideoPlayer,
+    url: Promise<string>,
+  ) {
+    void this.load(url);
+  }
+
+  /** Until this ends, the player reports the last clip's position and ignores `play`. */
+  private async load(lookup: Promise<string>): Promise<void> {
+    const url = await lookup.catch(() => null);
+    if (this.isOver) return;
+    try {
+      if (url === null) this.loadFault = 'missing';
+      else await this.player.replaceAsync(url);
+      this.isLoaded = url !== null;
+    } catch {
+      this.loadFault = 'undecodable';
+    }
+  }
+
+  fault(): FileFault | null {
+    return this.isLoaded && this.player.status === 'error' ? 'undecodable' : this.loadFault;
+  }
+
+  isReady(): boolean {
+    // Android calls a player that has reached its end idle.
+    return this.isLoaded && ['readyToPlay', 'idle'].includes(this.player.status);
+  }
+
+  positionMs(): number {
+    return this.player.currentTime * 1000;
+  }
+
+  seek(fileMs: number): void {
+    this.player.currentTime = fileMs / 1000;
+  }
+
+  play(speed: number): void {
+    // On iOS setting the rate also starts the player, so it is set nowhere else.
+    this.player.playbackRate = speed;
+    this.player.play();
+  }
+
+  pause(): void {
+    this.player.pause();
+  }
+
+  setGain(gain: number): void {
+    this.player.volume = gain;
+  }
+
+  end(): void {
+    this.isOver = true;
+  }
+}

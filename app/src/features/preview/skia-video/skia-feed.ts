@@ -1,0 +1,122 @@
+import { Skia, type Video } from '@shopify/react-native-skia';
+import type { SourceFacts } from '@svs/edit';
+import { Platform } from 'react-native';
+
+import { PLAIN, WAITING, type Footage } from '../players/deck';
+import type { Cue } from '../players/follower';
+import { decoderHealth, type DecoderHealth } from './decoder-health';
+import { PlayerDriver } from './player-driver';
+import { PullDriver } from './pull-driver';
+import type { VideoDriver } from './video-driver';
+
+/** How long the decoder may go without reaching a paused frame. */
+const PATIENCE_MS = 2000;
+/** Time out of step during playback, less a share of the time in step, that shows it too slow. */
+const MOST_LATENESS_MS = 700;
+const FORGIVEN_SHARE = 0.25;
+/** A longer gap between ticks is the app's own stall or rest, and not the decoder's. */
+const LONGEST_TICK_MS = 100;
+
+/** iOS reports no turn for a mirrored clip, which then lies on its side. */
+function standsAsExpected(video: Video, facts: SourceFacts | undefined): boolean {
+  if (!facts) return true;
+  const { width, height } = video.size();
+  const widening = video.rotation() % 180 === 0 ? width - height : height - width;
+  return widening * (facts.width - facts.height) >= 0;
+}
+
+/** One clip's frames from `Skia.Video`, for as long as that works and keeps up. */
+export class SkiaFeed {
+  private opened: { video: Video; driver: VideoDriver } | null = null;
+  private isOver = false;
+  private isOnTrial = false;
+  private state: 'waiting' | 'ready' | 'plain' = 'waiting';
+  private lastTickAt = 0;
+  private waitedMs = 0;
+  private latenessMs = 0;
+
+  constructor(
+    private readonly uri: string,
+    url: Promise<string>,
+    facts: SourceFacts | undefined,
+    private readonly health: DecoderHealth = decoderHealth,
+  ) {
+    this.open(url, facts).catch(() => this.close());
+  }
+
+  private async open(lookup: Promise<string>, facts: SourceFacts | undefined): Promise<void> {
+    const url = await lookup;
+    this.isOnTrial = await this.health.beginTrial();
+    if (!this.isOnTrial || this.isOver) return this.close();
+    const video = await Skia.Video(url);
+    video.setVolume(0);
+    const driver = Platform.OS === 'android' ? new PullDriver(video) : new PlayerDriver(video);
+    this.opened = { video, driver };
+    if (this.isOver || !standsAsExpected(video, facts)) this.close();
+  }
+
+  follow(cue: Cue, now: number): void {
+    const elapsedMs = Math.min(LONGEST_TICK_MS, now - this.lastTickAt);
+    this.lastTickAt = now;
+    if (!this.opened) return;
+    const { driver } = this.opened;
+    const isMoving = cue.speed > 0;
+    if (isMoving && (!driver.canPlayAt(cue.speed) || this.health.isTooHeavy(this.uri, cue.speed))) {
+      driver.stop();
+      this.state = 'plain';
+      return;
+    }
+
+    const isOnCue = driver.drive(cue, now);
+    this.state = isOnCue ? 'ready' : 'waiting';
+    this.waitedMs = isOnCue ? 0 : this.waitedMs + elapsedMs;
+    if (isMoving) {
+      const changeMs = isOnCue ? -FORGIVEN_SHARE * elapsedMs : elapsedMs;
+      this.latenessMs = Math.max(0, this.latenessMs + changeMs);
+      if (this.latenessMs > MOST_LATENESS_MS) this.health.noteTooHeavy(this.uri, cue.speed);
+    }
+    if (isOnCue) this.endTrial('frame');
+    if (this.waitedMs > PATIENCE_MS) {
+      this.endTrial(driver.image() ? 'frame' : 'no frame');
+      this.close();
+    }
+  }
+
+  footage(): Footage {
+    if (this.isOver || this.state === 'plain') return PLAIN;
+    if (!this.opened || this.state === 'waiting') return WAITING;
+    const { video, driver } = this.opened;
+    const image = driver.image();
+    if (!image) return PLAIN;
+    return {
+      state: 'ready',
+      source: { image, rotation: video.rotation() },
+      exact: driver.isExact(),
+    };
+  }
+
+  isWaiting(): boolean {
+    return !this.isOver && this.state === 'waiting';
+  }
+
+  isProven(): boolean {
+    return this.health.isProven();
+  }
+
+  stop(): void {
+    this.opened?.driver.stop();
+  }
+
+  private endTrial(outcome: Parameters<DecoderHealth['endTrial']>[0]): void {
+    if (this.isOnTrial) this.health.endTrial(outcome);
+    this.isOnTrial = false;
+  }
+
+  close(): void {
+    this.isOver = true;
+    this.endTrial('abandoned');
+    this.opened?.driver.close();
+    this.opened?.video.dispose();
+    this.opened = null;
+  }
+}
