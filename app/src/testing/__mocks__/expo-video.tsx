@@ -1,0 +1,151 @@
+import { useEffect, useMemo } from 'react';
+import { Platform, View } from 'react-native';
+
+/** Every player made so far, released or not. */
+export const videoPlayers: FakeVideoPlayer[] = [];
+/** URLs that no player can open. */
+export const unplayableUrls = new Set<string>();
+
+const LOAD_MS = 20;
+const urlOf = (source) => (typeof source === 'string' ? source : (source?.uri ?? null));
+
+/** Keeps time as expo-video's native players do, with their known habits. It decodes nothing. */
+export class FakeVideoPlayer {
+  source = null;
+  url: string | null = null;
+  status = 'idle';
+  playing = false;
+  released = false;
+  duration = 60;
+  loop = false;
+  muted = false;
+  volume = 1;
+  timeUpdateEventInterval = 0;
+  bufferedPosition = 0;
+  /** How often it has begun to play. On iOS each time resets the audio session to playback. */
+  starts = 0;
+  #rate = 1;
+  #seconds = 0;
+  #since = 0;
+  #listeners = new Set<{ event: string; listener: (payload) => void }>();
+
+  constructor(source = null) {
+    videoPlayers.push(this);
+    if (source !== null) void this.replaceAsync(source);
+  }
+
+  get currentTime() {
+    const isRunning = this.playing && this.status === 'readyToPlay';
+    const seconds = this.#seconds + (isRunning ? ((performance.now() - this.#since) / 1000) * this.#rate : 0);
+    return this.loop ? seconds % this.duration : Math.min(seconds, this.duration);
+  }
+
+  set currentTime(seconds: number) {
+    this.#assertAlive();
+    this.#seconds = seconds;
+    this.#since = performance.now();
+  }
+
+  get playbackRate() {
+    return this.#rate;
+  }
+
+  set playbackRate(rate: number) {
+    this.currentTime += 0;
+    this.#rate = rate;
+    // AVPlayer plays whenever its rate is not zero.
+    if (Platform.OS === 'ios') this.#setPlaying(true);
+  }
+
+  play() {
+    this.#setPlaying(true);
+  }
+
+  pause() {
+    this.#setPlaying(false);
+  }
+
+  replay() {
+    this.currentTime = 0;
+  }
+
+  replace(source) {
+    void this.replaceAsync(source);
+  }
+
+  async replaceAsync(source) {
+    this.#assertAlive();
+    this.source = source;
+    const url = (this.url = urlOf(source));
+    this.#setStatus(url === null ? 'idle' : 'loading');
+    if (url === null) return;
+    await new Promise((resolve) => setTimeout(resolve, LOAD_MS));
+    if (this.released || this.url !== url) return;
+    this.currentTime = 0;
+    if (unplayableUrls.has(url)) return this.#setStatus('error', { message: 'Cannot decode' });
+    this.emit('sourceLoad', { videoSource: source, duration: this.duration });
+    this.#setStatus('readyToPlay');
+  }
+
+  async generateThumbnailsAsync(times: number | number[], { maxWidth = 90 } = {}) {
+    if (unplayableUrls.has(this.url)) throw new Error('Cannot decode');
+    return [times].flat().map((seconds) => ({
+      url: this.url,
+      requestedTime: seconds,
+      actualTime: seconds,
+      width: Math.round((maxWidth * 9) / 16),
+      height: maxWidth,
+      release() {},
+    }));
+  }
+
+  addListener(event: string, listener: (payload) => void) {
+    const entry = { event, listener };
+    this.#listeners.add(entry);
+    return { remove: () => this.#listeners.delete(entry) };
+  }
+
+  emit(event: string, payload?) {
+    for (const entry of [...this.#listeners]) if (entry.event === event) entry.listener(payload);
+  }
+
+  release() {
+    this.playing = false;
+    this.released = true;
+  }
+
+  #assertAlive() {
+    if (this.released) throw new Error('Cannot use a shared object that was already released');
+  }
+
+  #setPlaying(isPlaying: boolean) {
+    this.currentTime += 0;
+    if (isPlaying === this.playing) return;
+    this.playing = isPlaying;
+    if (isPlaying) this.starts += 1;
+    this.emit('playingChange', { isPlaying, oldIsPlaying: !isPlaying });
+  }
+
+  #setStatus(status: string, error?) {
+    const oldStatus = this.status;
+    this.status = status;
+    this.emit('statusChange', { status, oldStatus, error });
+  }
+}
+
+export const createVideoPlayer = (source) => new FakeVideoPlayer(source);
+
+export function useVideoPlayer(source, setUp?) {
+  const sourceText = JSON.stringify(source);
+  const player = useMemo(() => new FakeVideoPlayer(JSON.parse(sourceText)), [sourceText]);
+  useMemo(() => setUp?.(player), [player]); // eslint-disable-line react-hooks/exhaustive-deps
+  useEffect(() => () => player.release(), [player]);
+  return player;
+}
+
+/** Its `player` prop says what it shows. */
+export const VideoView = (props) => <View testID="video-view" {...props} />;
+
+export const setVideoCacheSizeAsync = async () => {};
+export const clearVideoCacheAsync = async () => {};
+export const getCurrentVideoCacheSize = () => 0;
