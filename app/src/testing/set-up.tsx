@@ -16,3 +16,11 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: require('./fake-modal').FakeModal,
 }));
+jest.mock('@/features/preview/drawing/read-font', () => ({
+  readFont: async (file: string) =>
+    require('@shopify/react-native-skia').Skia.Data.fromBytes(
+      require('node:fs').readFileSync(
+        `${__dirname}/../../../packages/paint/assets/fonts/${file}.ttf`,
+      ),
+    ),
+}));

@@ -36,7 +36,8 @@ export class FakeVideoPlayer {
 
   get currentTime() {
     const isRunning = this.playing && this.status === 'readyToPlay';
-    const seconds = this.#seconds + (isRunning ? ((performance.now() - this.#since) / 1000) * this.#rate : 0);
+    const seconds =
+      this.#seconds + (isRunning ? ((performance.now() - this.#since) / 1000) * this.#rate : 0);
     return this.loop ? seconds % this.duration : Math.min(seconds, this.duration);
   }
 
