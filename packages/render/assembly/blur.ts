@@ -5,12 +5,12 @@ const weights = memory.data((WIDEST_RADIUS + 1) * 2, 2);
 
 /** Fills `weights` with one side of a Gaussian, as fractions of 32768, and returns its radius. */
 function weigh(sigma: f64): i32 {
-  const radius = min(WIDEST_RADIUS, <i32>ceil(sigma * 3));
+  const radius = min(WIDEST_RADIUS, ceil(sigma * 3) as i32);
   let total: f64 = 1;
   for (let tap = 1; tap <= radius; tap++) total += 2 * Math.exp((-0.5 * tap * tap) / sigma ** 2);
   let centre = 32767;
   for (let tap = 1; tap <= radius; tap++) {
-    const weight = <i32>nearest((32768 * Math.exp((-0.5 * tap * tap) / sigma ** 2)) / total);
+    const weight = nearest((32768 * Math.exp((-0.5 * tap * tap) / sigma ** 2)) / total) as i32;
     store<i16>(weights + tap * 2, weight);
     centre -= weight * 2;
   }
@@ -44,8 +44,8 @@ export function blurPlane(
   let radius = weigh(sigmaX);
   for (let row = 0; row < height; row++) {
     const from = plane + row * width;
-    const first = i16x8.splat((<i16>load<u8>(from)) << 6);
-    const last = i16x8.splat((<i16>load<u8>(from + width - 1)) << 6);
+    const first = i16x8.splat((load<u8>(from) as i16) << 6);
+    const last = i16x8.splat((load<u8>(from + width - 1) as i16) << 6);
     for (let x = 0; x < width; x += 8) {
       v128.store(padded + x * 2, i16x8.shl(v128.load8x8_u(from + x), 6));
     }

@@ -35,7 +35,7 @@ function alongRed(corner: usize, part: v128): v128 {
 
 /** The cube's Y, U and V at a place whose first three lanes are red, green and blue. */
 function lookUp(corners: usize, side: i32, place: v128): v128 {
-  const held = f32x4.pmin(f32x4.pmax(place, f32x4.splat(0)), f32x4.splat(<f32>side - 1.0001));
+  const held = f32x4.pmin(f32x4.pmax(place, f32x4.splat(0)), f32x4.splat((side as f32) - 1.0001));
   const whole = i32x4.trunc_sat_f32x4_s(held);
   const parts = f32x4.sub(held, f32x4.convert_i32x4_s(whole));
   const blueStep = side * 16;
@@ -59,10 +59,10 @@ function fillRow(table: usize, pair: u32): void {
   store<u8>(table + pair, 1, FILLED);
   const side = load<i32>(table);
   const row = table + ROWS + pair * ROW_BYTES;
-  const u = (<f32>(pair >> 8) - 128) / 224;
-  const v = (<f32>(pair & 255) - 128) / 224;
+  const u = (((pair >> 8) as f32) - 128) / 224;
+  const v = (((pair & 255) as f32) - 128) / 224;
   const colour = f32x4(1.5748 * v, -0.1873 * u - 0.4681 * v, 1.8556 * u, 0);
-  const last = f32x4.splat(<f32>(side - 1));
+  const last = f32x4.splat((side - 1) as f32);
   const step = f32x4.mul(f32x4.splat(4.0 / 219), last);
   let place = f32x4.mul(f32x4.sub(colour, f32x4.splat(16.0 / 219)), last);
   let darker = lookUp(table + CORNERS, side, place);
@@ -88,7 +88,7 @@ export function applyCube(to: usize, from: usize, width: i32, height: i32, table
   let chroma = from + width * height;
   for (let row = 0; row < height; row += 2) {
     for (let upper = from + row * width, end = upper + width; upper < end; upper += 2, chroma++) {
-      const pair = ((<u32>load<u8>(chroma)) << 8) | load<u8>(chroma + quarter);
+      const pair = ((load<u8>(chroma) as u32) << 8) | load<u8>(chroma + quarter);
       if (!load<u8>(table + pair, FILLED)) fillRow(table, pair);
       const results = rows + pair * ROW_BYTES;
       const lower = upper + width;

@@ -34,11 +34,11 @@ export function bytesTowards(from: v128, to: v128, even: v128, odd: v128): v128 
 }
 
 export function fractionOf(value: f32): v128 {
-  return i16x8.splat(<i16>min<f32>(32767, nearest<f32>(value * 32768)));
+  return i16x8.splat(min<f32>(32767, nearest<f32>(value * 32768)) as i16);
 }
 
 /** All ones in the first `count` bytes. */
 export function firstBytes(count: i32): v128 {
   const places = i8x16(0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15);
-  return i8x16.lt_s(places, i8x16.splat(<i8>min(count, 16)));
+  return i8x16.lt_s(places, i8x16.splat(min(count, 16) as i8));
 }

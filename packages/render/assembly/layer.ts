@@ -22,7 +22,7 @@ export function splitLayer(
         if (alpha) {
           const pixel = yuvOfPixel(rgba + at * 4);
           sum = f32x4.add(sum, pixel);
-          luma = <u8>(f32x4.extract_lane(pixel, 0) + 0.5);
+          luma = (f32x4.extract_lane(pixel, 0) + 0.5) as u8;
         }
         store<u8>(colours + at, luma);
         store<u8>(alphas + at, alpha);

@@ -70,9 +70,9 @@ export function screen(
   floor: f32,
   gain: f32,
 ): void {
-  const floors = i16x8.splat(<i16>(floor * 4096));
-  const ceiling = i16x8.splat(<i16>(min<f32>(1 - floor, 1 / gain) * 4094));
-  const gains = i16x8.splat(<i16>(gain * 4096));
+  const floors = i16x8.splat((floor * 4096) as i16);
+  const ceiling = i16x8.splat((min<f32>(1 - floor, 1 / gain) * 4094) as i16);
+  const gains = i16x8.splat((gain * 4096) as i16);
   const quarter = (width * height) >> 2;
   for (let row = 0, chroma = width * height; row < height; row += 2) {
     for (let upper = row * width, end = upper + width; upper < end; upper += 16, chroma += 8) {

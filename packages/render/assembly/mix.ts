@@ -36,7 +36,7 @@ export function mixByMask(
   pivot: f32,
   slope: f32,
 ): void {
-  const pivots = i16x8.splat(<i16>nearest(min<f32>(510, max<f32>(-255, pivot)) * 64));
+  const pivots = i16x8.splat(nearest(min<f32>(510, max<f32>(-255, pivot)) * 64) as i16);
   const slopes = fractionOf(slope * 2);
   const quarter = (width * height) >> 2;
   for (let row = 0, chroma = width * height; row < height; row += 2) {

@@ -22,11 +22,11 @@ export function mosaicPlane(
       const upper = read + min(max(left + inset, 0), width - patch);
       const lower = upper + further * width;
       const sum =
-        <u32>load<u8>(upper) +
+        (load<u8>(upper) as u32) +
         load<u8>(upper + further) +
         load<u8>(lower) +
         load<u8>(lower + further);
-      const level = i8x16.splat(<i8>((sum + 2) >> 2));
+      const level = i8x16.splat(((sum + 2) >> 2) as i8);
       const end = min(left + cell, width);
       // What spills past a block is covered by the next one.
       for (let x = max(left, 0); x < end; x += 16) v128.store(written + x, level);

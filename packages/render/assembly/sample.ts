@@ -105,7 +105,7 @@ export function samplePlaces(line: usize, count: i32): void {
     const start = commonStart(first, second);
     let upper: v128;
     let lower: v128;
-    if (start == SCATTERED) {
+    if (start === SCATTERED) {
       upper = gatherPairs(plane, first, second);
       lower = gatherPairs(below, first, second);
     } else {
@@ -142,13 +142,13 @@ export function fixColumns(count: i32): void {
 function resampledRow(number: i32, count: i32): usize {
   const kept = resampledRows + (number & 1) * ROW_BYTES;
   const keptNumber = resampledRowNumbers + (number & 1) * 4;
-  if (load<i32>(keptNumber) == number) return kept;
+  if (load<i32>(keptNumber) === number) return kept;
   store<i32>(keptNumber, number);
   const row = source + number * width;
   for (let at = 0, entry = columns; at < count; at += 8, entry += COLUMN_ENTRY) {
     const start = load<i32>(entry, 48);
     const pairs =
-      start == SCATTERED
+      start === SCATTERED
         ? gatherPairs(row, v128.load16x4_u(entry, 32), v128.load16x4_u(entry, 40))
         : i8x16.swizzle(v128.load(row + start), v128.load(entry));
     v128.store(kept + at * 2, betweenPairs(pairs, v128.load(entry, 16)));
@@ -162,8 +162,8 @@ export function sampleLevelRow(line: usize, count: i32, placeY: i32): void {
   const last = i32x4.splat((height - 1) << 16);
   const y = i32x4.extract_lane(inside(i32x4.splat(placeY), size, i32x4.splat(0x8000), last), 0);
   const upper = resampledRow(y >> 16, count);
-  const lower = (y & 0xffff) == 0 ? upper : resampledRow((y >> 16) + 1, count);
-  const down = i16x8.splat(<i16>((y & 0xffff) >> 1));
+  const lower = (y & 0xffff) === 0 ? upper : resampledRow((y >> 16) + 1, count);
+  const down = i16x8.splat(((y & 0xffff) >> 1) as i16);
   for (let at = 0; at < count; at += 16) {
     const left = towards(v128.load(upper + at * 2), v128.load(lower + at * 2), down);
     const right = towards(v128.load(upper + at * 2, 16), v128.load(lower + at * 2, 16), down);

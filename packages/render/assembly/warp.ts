@@ -26,7 +26,7 @@ export function beginArea(xx: f64, xy: f64, yx: f64, yy: f64, x: f64, y: f64): v
 }
 
 export function addCorner(x: f64, y: f64): void {
-  if (cornerCount == MOST_CORNERS) unreachable();
+  if (cornerCount === MOST_CORNERS) unreachable();
   store<f64>(corners + cornerCount * 16, x);
   store<f64>(corners + cornerCount++ * 16, y, 8);
   left = min(left, x);
@@ -37,11 +37,11 @@ export function addCorner(x: f64, y: f64): void {
 
 /** The first pixel whose centre lies past an edge. */
 function pixelAfter(edge: f64, size: i32): i32 {
-  return <i32>min<f64>(size, max<f64>(0, floor(edge + 0.5)));
+  return min<f64>(size, max<f64>(0, floor(edge + 0.5))) as i32;
 }
 
 function fixed(value: f64): i32 {
-  return <i32>nearest(value * 65536);
+  return nearest(value * 65536) as i32;
 }
 
 function writePlaces(places: usize, count: i32, first: f64, step: f64): void {
@@ -63,9 +63,9 @@ function copySpan(to: usize, from: usize, count: i32): void {
 
 function tintSpan(to: usize, alphas: usize, count: i32, tint: i32, opacity: f32): void {
   v128.store(alphas + count, i8x16.splat(0));
-  const tints = i8x16.splat(<i8>tint);
+  const tints = i8x16.splat(tint as i8);
   // An alpha of 255, shifted, is a little short of 32768; the opacity makes that up.
-  const strength = i16x8.splat(<i16>min<f32>(32767, opacity * 32896));
+  const strength = i16x8.splat(min<f32>(32767, opacity * 32896) as i16);
   for (let at = 0; at < count; at += 16) {
     const alpha = v128.load(alphas + at);
     if (!v128.any_true(alpha)) continue;
@@ -79,7 +79,7 @@ function scanArea(plane: usize, width: i32, height: i32, tint: i32, opacity: f32
   const firstColumn = pixelAfter(left, width);
   const columns = pixelAfter(right, width) - firstColumn;
   if (columns <= 0) return;
-  const level = b == 0 && c == 0;
+  const level = b === 0 && c === 0;
   if (level) {
     writePlaces(placesX, columns, a * (firstColumn + 0.5) + e, a);
     fixColumns(columns);
@@ -118,7 +118,7 @@ function scanArea(plane: usize, width: i32, height: i32, tint: i32, opacity: f32
       samplePlaces(line, count);
     }
     const span = plane + row * width + start;
-    if (tint == NO_TINT) copySpan(span, sampled, count);
+    if (tint === NO_TINT) copySpan(span, sampled, count);
     else tintSpan(span, sampled, count, tint, opacity);
   }
 }
@@ -144,8 +144,8 @@ function writeGridPlaces(
 ): void {
   const downs = f32x4.splat(down);
   const toFixed = f32x4.splat(scale * 65536);
-  const step = f32x4.splat(4 / <f32>cell);
-  const firstAcross = f32x4.div(f32x4(0.5, 1.5, 2.5, 3.5), f32x4.splat(<f32>cell));
+  const step = f32x4.splat(4 / (cell as f32));
+  const firstAcross = f32x4.div(f32x4(0.5, 1.5, 2.5, 3.5), f32x4.splat(cell as f32));
   for (let column = 0; column < cells; column++, upper += 8, lower += 8, places += cell * 4) {
     const topLeft = f32x4.mul(v128.load32_splat(upper), toFixed);
     const topRight = f32x4.mul(v128.load32_splat(upper, 8), toFixed);
@@ -177,7 +177,7 @@ export function bendPlane(
   for (let row = 0; row < height; row++) {
     const upper = samples + (row / cell) * gridRowBytes;
     const lower = upper + gridRowBytes;
-    const down = (<f32>(row % cell) + 0.5) / <f32>cell;
+    const down = (((row % cell) as f32) + 0.5) / (cell as f32);
     writeGridPlaces(placesX, upper, lower, cells, cell, down, scale);
     writeGridPlaces(placesY, upper + 4, lower + 4, cells, cell, down, scale);
     samplePlaces(plane + row * width, width);

@@ -1,9 +1,9 @@
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../limits';
 import { alphaBitmap, whenNeeded } from './bitmaps';
-import { within } from './easing';
 import {
   boxOnto,
   cornersOf,
+  FRAME_CENTRE,
   nearestEven,
   undone,
   UNMOVED,
@@ -50,14 +50,22 @@ export function placed(input: Picture, box: Box, under: Picture): Picture {
   return warp(input, [pieceIn(even, boxOnto(WHOLE_FRAME, even))], under);
 }
 
-/** Each point of the frame shows the input at `sampleAt` that point. `cell` is 20, 40 or 80. */
-export function bent(input: Picture, cell: number, sampleAt: (point: Point) => Point): Picture {
+/**
+ * Each point of the frame shows the input at `sampleAt` that point, both measured from the centre.
+ * `cell` is 20, 40 or 80.
+ */
+export function bent(
+  input: Picture,
+  cell: number,
+  sampleAt: (x: number, y: number) => Point,
+): Picture {
+  const { x: right, y: bottom } = FRAME_CENTRE;
   const samples = new Float32Array((FRAME_WIDTH / cell + 1) * (FRAME_HEIGHT / cell + 1) * 2);
-  for (let y = 0, at = 0; y <= FRAME_HEIGHT; y += cell) {
-    for (let x = 0; x <= FRAME_WIDTH; x += cell) {
-      const sample = sampleAt({ x, y });
-      samples[at++] = within(sample.x, 0, FRAME_WIDTH);
-      samples[at++] = within(sample.y, 0, FRAME_HEIGHT);
+  for (let y = -bottom, at = 0; y <= bottom; y += cell) {
+    for (let x = -right; x <= right; x += cell) {
+      const sample = sampleAt(x, y);
+      samples[at++] = sample.x + right;
+      samples[at++] = sample.y + bottom;
     }
   }
   return { op: 'grid', input, cell, samples };
@@ -84,6 +92,10 @@ export function blurred(input: Picture, sigmaX: number, sigmaY = sigmaX): Pictur
   const soft = blurredAndMoved(input, UNMOVED, sigmaX * shortfall, sigmaY * shortfall);
   return mixed(input, soft, 1 / shortfall);
 }
+
+/** A move with a blur, in one pass where the blur is wide enough. */
+export const smeared = (input: Picture, move: Affine, sigma: number): Picture =>
+  sigma < LEAST_SIGMA ? blurred(moved(input, move), sigma) : blurredAndMoved(input, move, sigma);
 
 export const mosaic = (input: Picture, cell: number): Picture =>
   cell < 3 ? input : { op: 'mosaic', input, cell: nearestEven(cell) };

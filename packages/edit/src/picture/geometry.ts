@@ -16,6 +16,8 @@ export type Affine = readonly [a: number, b: number, c: number, d: number, e: nu
 export const UNMOVED: Affine = [1, 0, 0, 1, 0, 0];
 export const WHOLE_FRAME: Box = { x: 0, y: 0, width: FRAME_WIDTH, height: FRAME_HEIGHT };
 export const FRAME_CENTRE: Point = { x: FRAME_WIDTH / 2, y: FRAME_HEIGHT / 2 };
+/** From the centre of the frame to a corner. */
+export const CORNER_REACH = Math.hypot(FRAME_CENTRE.x, FRAME_CENTRE.y);
 
 /** Colour is stored once per 2×2 pixels, so hard edges and sizes fall on even numbers. */
 export const nearestEven = (value: number): number => Math.round(value / 2) * 2;

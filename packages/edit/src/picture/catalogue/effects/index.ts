@@ -1,33 +1,15 @@
-import { alphaBitmap, BLACK, whenNeeded } from '../../bitmaps';
-import { blurred, fringed, veiled } from '../../compose';
-import { gently, progressOf } from '../../easing';
-import { shifted } from '../../geometry';
-import { inGroup, type EffectLook } from '../look';
+import type { EffectLook } from '../look';
+import { celebrationEffects, weatherEffects } from './celebration';
+import { distortionEffects } from './distortions';
+import { lensEffects } from './lens';
+import { retroEffects } from './retro';
+import { rhythmEffects } from './rhythm';
 
-const corners = whenNeeded(() =>
-  alphaBitmap(45, 80, (x, y) => gently(progressOf(Math.hypot(x - 0.5, y - 0.5), 0.25, 0.75))),
-);
-
-export const EFFECTS: readonly EffectLook[] = inGroup<EffectLook>('Lens', [
-  {
-    id: 'blur',
-    name: 'Blur',
-    strength: 0.5,
-    stage: 'lens',
-    draw: (picture, { strength }) => blurred(picture, 24 * strength),
-  },
-  {
-    id: 'glitch',
-    name: 'Glitch',
-    strength: 0.7,
-    stage: 'lens',
-    draw: (picture, { strength }) => fringed(picture, shifted(20 * strength, 0)),
-  },
-  {
-    id: 'vignette',
-    name: 'Vignette',
-    strength: 0.7,
-    stage: 'surface',
-    draw: (picture, { strength }) => veiled(picture, corners(), BLACK, strength),
-  },
-]);
+export const EFFECTS: readonly EffectLook[] = [
+  ...rhythmEffects,
+  ...celebrationEffects,
+  ...lensEffects,
+  ...retroEffects,
+  ...distortionEffects,
+  ...weatherEffects,
+];

@@ -1,0 +1,117 @@
+import { FRAME_HEIGHT, FRAME_WIDTH } from '../../../limits';
+import { bent, mosaic, pieceIn, warp } from '../../compose';
+import { between } from '../../easing';
+import {
+  boxOnto,
+  FRAME_CENTRE,
+  inTurn,
+  movedPoint,
+  nearestEven,
+  scaled,
+  shifted,
+  turned,
+  WHOLE_FRAME,
+} from '../../geometry';
+import { inGroup, type EffectLook } from '../look';
+
+const HALF = { y: 0, width: FRAME_WIDTH / 2, height: FRAME_HEIGHT };
+/** Far enough that the widest wedge still covers the frame's corners. */
+const WEDGE_TIP = { x: FRAME_CENTRE.x, y: FRAME_CENTRE.y - FRAME_HEIGHT };
+
+export const distortionEffects = inGroup<EffectLook>('Distort', [
+  {
+    id: 'mirror',
+    name: 'Mirror',
+    strength: 0.3,
+    stage: 'shape',
+    /** The strength moves the two halves apart, until a person in the middle has a twin. */
+    draw(picture, { strength }) {
+      const apart = shifted(-nearestEven(200 * strength), 0);
+      const reflected = inTurn(apart, scaled(-1, 1));
+      return warp(picture, [
+        pieceIn({ ...HALF, x: 0 }, apart),
+        pieceIn({ ...HALF, x: HALF.width }, reflected),
+      ]);
+    },
+  },
+  {
+    id: 'kaleidoscope',
+    name: 'Kaleidoscope',
+    strength: 0.5,
+    stage: 'shape',
+    draw(picture, { strength, seconds }) {
+      const wedges = 2 * Math.round(between(3, 8, strength));
+      const angle = (2 * Math.PI) / wedges;
+      const tips = Array.from({ length: wedges }, (_, index) =>
+        movedPoint(turned(angle * index), WEDGE_TIP),
+      );
+      const view = inTurn(shifted(0, -140), turned(angle / 2 + 0.3 * Math.sin(seconds * 0.6)));
+      const pieces = tips.map((tip, index) => ({
+        area: [FRAME_CENTRE, tip, tips[(index + 1) % wedges]!],
+        move:
+          index % 2
+            ? inTurn(view, scaled(-1, 1), turned(angle * (index + 1)))
+            : inTurn(view, turned(angle * index)),
+      }));
+      return warp(picture, pieces);
+    },
+  },
+  {
+    id: 'split-screen',
+    name: 'Split Screen',
+    strength: 0.5,
+    stage: 'shape',
+    draw(picture, { strength }) {
+      const rows = Math.round(between(2, 4, strength));
+      const height = FRAME_HEIGHT / rows;
+      const pieces = Array.from({ length: rows }, (_, row) =>
+        pieceIn(
+          { ...WHOLE_FRAME, y: row * height, height },
+          shifted(0, nearestEven((row + 0.5) * height - FRAME_CENTRE.y)),
+        ),
+      );
+      return warp(picture, pieces);
+    },
+  },
+  {
+    id: 'screen-wall',
+    name: 'Screen Wall',
+    strength: 0.2,
+    stage: 'shape',
+    draw(picture, { strength }) {
+      const side = Math.round(between(2, 4, strength));
+      const [width, height] = [FRAME_WIDTH / side, FRAME_HEIGHT / side];
+      const pieces = Array.from({ length: side ** 2 }, (_, index) => {
+        const screen = {
+          x: (index % side) * width,
+          y: Math.floor(index / side) * height,
+          width,
+          height,
+        };
+        return pieceIn(screen, boxOnto(WHOLE_FRAME, screen));
+      });
+      return warp(picture, pieces);
+    },
+  },
+  {
+    id: 'pixelate',
+    name: 'Pixelate',
+    strength: 0.4,
+    stage: 'lens',
+    draw: (picture, { strength, presence }) => mosaic(picture, between(4, 56, strength) * presence),
+  },
+  {
+    id: 'wave',
+    name: 'Wave',
+    strength: 0.6,
+    stage: 'shape',
+    draw(picture, { strength, presence, seconds }) {
+      const height = 30 * strength * presence;
+      const room = 1 - height / FRAME_CENTRE.x;
+      return bent(picture, 20, (x, y) => ({
+        x: x * room + height * Math.sin(y / 62 + seconds * 4),
+        y: y * room + height * 0.4 * Math.sin(x / 90 + seconds * 3),
+      }));
+    },
+  },
+]);

@@ -1,0 +1,77 @@
+import { alphaBitmap, BLACK, whenNeeded } from '../../bitmaps';
+import { bent, blurred, fringed, lit, mixed, moved, veiled } from '../../compose';
+import { gently, progressOf } from '../../easing';
+import { CORNER_REACH, scaled } from '../../geometry';
+import { inGroup, type EffectLook } from '../look';
+import { darkCorners } from '../shapes';
+
+const awayFromMiddleBand = whenNeeded(() =>
+  alphaBitmap(1, 64, (_, y) => gently(progressOf(Math.abs(y - 0.52), 0.1, 0.3))),
+);
+
+export const lensEffects = inGroup<EffectLook>('Lens', [
+  {
+    id: 'blur',
+    name: 'Blur',
+    strength: 0.5,
+    stage: 'lens',
+    draw: (picture, { strength, presence }) => blurred(picture, 28 * strength * presence),
+  },
+  {
+    id: 'vignette',
+    name: 'Vignette',
+    strength: 0.75,
+    stage: 'surface',
+    draw: (picture, { strength, presence }) =>
+      veiled(picture, darkCorners(), BLACK, strength * presence),
+  },
+  {
+    id: 'glow',
+    name: 'Glow',
+    strength: 0.6,
+    stage: 'lens',
+    draw: (picture, { strength, presence }) =>
+      lit(picture, blurred(picture, 26), 1.35 * strength * presence, 0.3),
+  },
+  {
+    id: 'tilt-shift',
+    name: 'Miniature',
+    strength: 0.6,
+    stage: 'lens',
+    draw: (picture, { strength, presence }) =>
+      mixed(picture, blurred(picture, 16 * strength * presence), {
+        level: awayFromMiddleBand(),
+        threshold: 0.5,
+        gain: 1,
+      }),
+  },
+  {
+    id: 'fisheye',
+    name: 'Fisheye',
+    strength: 0.7,
+    stage: 'shape',
+    draw(picture, { strength, presence }) {
+      const bulge = 0.6 * strength * presence;
+      return bent(picture, 20, (x, y) => {
+        const reach = 1 - bulge + (bulge * Math.hypot(x, y) ** 1.3) / CORNER_REACH ** 1.3;
+        return { x: x * reach, y: y * reach };
+      });
+    },
+  },
+  {
+    id: 'prism',
+    name: 'Prism',
+    strength: 0.6,
+    stage: 'lens',
+    draw: (picture, { strength, presence }) =>
+      fringed(picture, scaled(1 + 0.045 * strength * presence)),
+  },
+  {
+    id: 'push-in',
+    name: 'Slow Push-in',
+    strength: 0.6,
+    stage: 'motion',
+    draw: (picture, { strength, progress }) =>
+      moved(picture, scaled(1 + 0.5 * strength * progress)),
+  },
+]);
