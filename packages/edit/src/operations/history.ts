@@ -13,6 +13,7 @@ export const startHistory = (present: Edit): EditHistory => ({ past: [], present
 
 /** Adds one undo step, unless the edit is as it was. */
 export function recordEdit(history: EditHistory, edit: Edit): EditHistory {
+  if (edit === history.present) return history;
   if (JSON.stringify(edit) === JSON.stringify(history.present)) return history;
   const past = [...history.past, history.present].slice(-MOST_UNDO_STEPS);
   return { past, present: edit, future: [] };

@@ -9,21 +9,16 @@ export function snapPointsMs(edit: Edit, songBeatsMs: readonly number[]): number
   return [0, ...segmentSpans(edit).map(({ endMs }) => endMs), ...beatsMs];
 }
 
-/**
- * The smallest shift, within reach, that puts one of the dragged edges on a point.
- * Null when no point is near.
- */
-export function snapShiftMs(
-  edgesMs: readonly number[],
-  pointsMs: readonly number[],
+/** The stop that a dragged edge settles on, or null when none is within reach. */
+export function nearestStopMs(
+  ms: number,
+  stopsMs: readonly number[],
   reachMs: number,
 ): number | null {
-  let best: number | null = null;
-  for (const edgeMs of edgesMs) {
-    for (const pointMs of pointsMs) {
-      const shiftMs = pointMs - edgeMs;
-      if (Math.abs(shiftMs) <= Math.abs(best ?? reachMs)) best = shiftMs;
-    }
+  let nearest: number | null = null;
+  for (const stopMs of stopsMs) {
+    if (Math.abs(stopMs - ms) <= (nearest === null ? reachMs : Math.abs(nearest - ms)))
+      nearest = stopMs;
   }
-  return best;
+  return nearest;
 }

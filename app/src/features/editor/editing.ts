@@ -1,0 +1,19 @@
+import type { Edit } from '@svs/edit';
+
+import type { Draft } from '@/features/drafts';
+import type { EditPlayer } from '@/features/preview';
+
+export type EditChange = (edit: Edit) => Edit;
+
+/** What every tool works through. Both functions are stable, and start from the saved edit. */
+export interface Editing {
+  draft: Draft;
+  player: EditPlayer;
+  /** Shows a change while a finger is down. Nothing is stored, and React does not render. */
+  tryOut(change: EditChange): void;
+  /**
+   * Makes a change at once as one undo step, and saves it. If lip-sync would break it asks first,
+   * and calls `onDeclined` if the answer is no.
+   */
+  apply(change: EditChange, onDeclined?: () => void): void;
+}
