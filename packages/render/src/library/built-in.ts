@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 
-import { SOUND_FOLDER } from '../sound-folder';
+import { assetPath } from '../assets';
 
 /** What the library knows of a sound, apart from how it has been used. */
 export interface SoundFacts {
@@ -22,16 +21,15 @@ export interface BuiltInSound extends SoundFacts {
   path: string;
 }
 
-export const MANIFEST_URL = new URL('manifest.json', SOUND_FOLDER);
+export const MANIFEST_PATH = assetPath('sounds/manifest.json');
 
-export const builtInPath = (id: string): string =>
-  fileURLToPath(new URL(`${id}.m4a`, SOUND_FOLDER));
+export const builtInPath = (id: string): string => assetPath(`sounds/${id}.m4a`);
 
 let loaded: readonly BuiltInSound[] | undefined;
 
 /** The tracks and sound effects that ship with the product, in the order of the picker. */
 export function builtInSounds(): readonly BuiltInSound[] {
-  loaded ??= (JSON.parse(readFileSync(MANIFEST_URL, 'utf8')) as SoundFacts[]).map((sound) => ({
+  loaded ??= (JSON.parse(readFileSync(MANIFEST_PATH, 'utf8')) as SoundFacts[]).map((sound) => ({
     ...sound,
     path: builtInPath(sound.id),
   }));

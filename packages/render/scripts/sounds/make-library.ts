@@ -1,0 +1,72 @@
+/** Makes the built-in sounds and their manifest: all of them, or those whose ids are given. */
+import { writeFile } from 'node:fs/promises';
+
+import {
+  builtInPath,
+  builtInSound,
+  MANIFEST_PATH,
+  type SoundFacts,
+} from '../../src/library/built-in';
+import { WAVEFORM_BARS, waveformOf } from '../../src/library/waveform';
+import { EFFECTS_BY_CATEGORY } from './effects';
+import { mixEffect } from './effects/effect';
+import { SONGS } from './songs';
+import { barCount, beatSeconds } from './studio/arrange';
+import { RATE, type Stereo } from './studio/audio';
+import { master } from './studio/master';
+import { mixdown } from './studio/mixdown';
+
+const MASTERING = {
+  music: { lufs: -15, kbps: 80, mostLimitingDb: 7 },
+  effect: { lufs: -17, kbps: 80, mostLimitingDb: 2 },
+};
+
+type Described = Omit<SoundFacts, 'artist' | 'durationMs' | 'waveform'>;
+
+const recipes: { described: Described; mix: () => Stereo }[] = [
+  ...SONGS.map((song) => {
+    const { id, title, category, tags, bpm, beatsPerBar = 4 } = song;
+    const beatsMs = Array.from({ length: barCount(song) * beatsPerBar }, (_, beat) =>
+      Math.round(beat * beatSeconds(song) * 1000),
+    );
+    const described: Described = { id, title, kind: 'music', category, tags, bpm, beatsMs };
+    return { described, mix: () => mixdown(song) };
+  }),
+  ...Object.entries(EFFECTS_BY_CATEGORY).flatMap(([category, effects]) =>
+    effects.map((effect) => {
+      const { id, title, tags } = effect;
+      const described: Described = {
+        id,
+        title,
+        kind: 'effect',
+        category,
+        tags,
+        bpm: null,
+        beatsMs: [],
+      };
+      return { described, mix: () => mixEffect(effect) };
+    }),
+  ),
+];
+
+async function record(described: Described, audio: Stereo) {
+  const { id, kind } = described;
+  const { lufs, truePeakDb, rangeLu } = await master(audio, builtInPath(id), MASTERING[kind]);
+  const durationMs = Math.round((audio.left.length / RATE) * 1000);
+  console.log(
+    `${id}: ${durationMs} ms, ${lufs} LUFS, range ${rangeLu} LU, peak ${truePeakDb} dBTP`,
+  );
+  return { durationMs, waveform: waveformOf(audio.left, WAVEFORM_BARS[kind]) };
+}
+
+const wanted = process.argv.slice(2);
+const manifest: SoundFacts[] = [];
+for (const { described, mix } of recipes) {
+  const kept = wanted.length > 0 && !wanted.includes(described.id) && builtInSound(described.id);
+  const { durationMs, waveform } = kept || (await record(described, mix()));
+  manifest.push({ ...described, artist: 'SVS Originals', durationMs, waveform });
+}
+await writeFile(
+  MANIFEST_PATH,
+  `[\n${manifest.map((sound) => JSON.stringify(sound)).join(',\n')}\n]\n`,
+);

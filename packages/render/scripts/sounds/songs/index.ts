@@ -1,0 +1,3 @@
+import melaLights from './mela-lights';
+
+export const SONGS = [melaLights];
