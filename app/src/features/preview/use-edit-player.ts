@@ -13,8 +13,8 @@ export interface EditPlayer {
   playing: boolean;
   /** After `play`, it stands still until the picture really runs. */
   timeMs: SharedValue<number>;
-  /** The draft's edit, as last stored. */
-  edit: Edit;
+  /** What it plays, as last stored. */
+  draft: PreviewDraft;
   /** Loops the whole edit. */
   play(): void;
   pause(): void;
@@ -33,13 +33,11 @@ export interface EditPlayer {
 
 /** A player for `EditPreview`. It holds decoders only while its screen is in front. */
 export function useEditPlayer({ edit, sources, sounds }: PreviewDraft): EditPlayer {
-  const [engine] = useState(() => new PreviewEngine({ edit, sources, sounds }));
+  const draft = useMemo(() => ({ edit, sources, sounds }), [edit, sources, sounds]);
+  const [engine] = useState(() => new PreviewEngine(draft));
   const playing = useStore(engine.status, (status) => status.playing);
 
-  useLayoutEffect(
-    () => engine.setDraft({ edit, sources, sounds }),
-    [engine, edit, sources, sounds],
-  );
+  useLayoutEffect(() => engine.setDraft(draft), [engine, draft]);
 
   useFocusEffect(
     useCallback(() => {
@@ -58,6 +56,6 @@ export function useEditPlayer({ edit, sources, sounds }: PreviewDraft): EditPlay
   return useMemo(() => {
     const { timeMs, play, pause, seek, playRange, setMuted, showOriginal, tryEdit } = engine;
     const controls = { play, pause, seek, playRange, setMuted, showOriginal, tryEdit };
-    return { ...controls, playing, timeMs, edit, engine };
-  }, [engine, playing, edit]);
+    return { ...controls, playing, timeMs, draft, engine };
+  }, [engine, playing, draft]);
 }

@@ -1,6 +1,6 @@
 import type { TextFont } from '@svs/edit';
 
-const LATIN_FONTS = {
+export const LATIN_FONTS = {
   classic: 'poppins',
   rounded: 'baloo',
   serif: 'dm-serif',

@@ -1,5 +1,5 @@
-export { lineHeightOf, readsRightToLeft, type FontFile } from './font-choice';
+export { LATIN_FONTS, readsRightToLeft, type FontFile } from './font-choice';
 export type { FontedText, ReadFont } from './font-shelf';
 export * from './overlay-painter';
 export { SHAPE_DRAWINGS } from './shapes';
-export { inkOn, textPasses } from './text-passes';
+export { inkOn } from './text-passes';

@@ -1,4 +1,4 @@
-import { cueGain, FRAME_MS, type PlanSource, type SourceFacts } from '@svs/edit';
+import { cueGain, type PlanSource, type SourceFacts } from '@svs/edit';
 
 import type { Cue } from '../players/follower';
 import { lapsAhead, type Playhead } from './playhead';
@@ -19,14 +19,12 @@ const START_UP_MS = 30;
 export const playerKeyOf = (scene: Scene, segmentIndex: number, lap: number): string =>
   `${scene.appearances[segmentIndex]?.playerKey} ${lap}`;
 
-/**
- * Where a player stands to show a plan's source. A player shows the last frame that began before
- * its position, and the renderer the nearest one, hence nearly half a frame more.
- */
-export function standingMs(scene: Pick<Scene, 'edit' | 'sources'>, source: PlanSource): number {
-  const speed = scene.edit.segments[source.segmentIndex]?.speed ?? 1;
-  const lastMs = (scene.sources[source.uri]?.durationMs ?? Infinity) - 1;
-  return Math.max(0, Math.min(lastMs, source.sourceMs + 0.49 * FRAME_MS * speed));
+const LATE_FRAME_MS = 4;
+
+/** Where a player stands to show the very frame of a source that the renderer picks. */
+export function standingMs({ sources }: Pick<Scene, 'sources'>, source: PlanSource): number {
+  const lastMs = (sources[source.uri]?.durationMs ?? Infinity) - 1;
+  return Math.max(0, Math.min(lastMs, source.sourceMs + LATE_FRAME_MS));
 }
 
 /** The players that a paused frame needs. */

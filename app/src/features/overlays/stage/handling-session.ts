@@ -1,0 +1,70 @@
+import type { Overlay, Point } from '@svs/edit';
+
+import { knobHandling, snapped, UNHANDLED, type Handling, type Snaps } from './placing';
+
+export interface Grip {
+  index: number;
+  overlay: Overlay;
+  /** Where the corner knob was taken hold of, if it was. */
+  knob?: Point;
+}
+
+export interface Handled {
+  index: number;
+  overlay: Overlay;
+  snaps: Snaps;
+}
+
+type Finger = 'drag' | 'pinch' | 'turn';
+
+/** Joins a drag, a pinch and a turn, which begin and end apart, into one change to one overlay. */
+export class HandlingSession {
+  private grip: Grip | null = null;
+  private readonly active = new Set<Finger>();
+  /** What gestures that have already ended did, such as a first pinch before a second. */
+  private banked = UNHANDLED;
+  private current = UNHANDLED;
+
+  /** Notes what the first finger landed on. It cannot change once a gesture is under way. */
+  aimAt(grip: Grip | null): void {
+    if (this.active.size === 0) this.grip = grip;
+  }
+
+  /** Two fingers need not land on the selected overlay to handle it. */
+  begin(finger: Finger, selected: Grip | null): void {
+    if (finger !== 'drag') this.grip ??= selected;
+    this.active.add(finger);
+  }
+
+  update(change: Partial<Handling>): Handled | null {
+    this.current = { ...this.current, ...change };
+    return this.result();
+  }
+
+  /** Gives the outcome when the last gesture ends. */
+  end(finger: Finger): Handled | null {
+    const { banked, current } = this;
+    if (finger === 'pinch') {
+      this.banked = { ...banked, stretch: banked.stretch * current.stretch };
+      this.current = { ...current, stretch: 1 };
+    } else if (finger === 'turn') {
+      this.banked = { ...banked, turn: banked.turn + current.turn };
+      this.current = { ...current, turn: 0 };
+    }
+    if (!this.active.delete(finger) || this.active.size > 0) return null;
+    const outcome = this.result();
+    this.banked = this.current = UNHANDLED;
+    this.grip = null;
+    return outcome;
+  }
+
+  private result(): Handled | null {
+    if (!this.grip) return null;
+    const { index, overlay, knob } = this.grip;
+    const { dx, dy, stretch, turn } = this.current;
+    const handling = knob
+      ? knobHandling(overlay, knob, { x: dx, y: dy })
+      : { dx, dy, stretch: this.banked.stretch * stretch, turn: this.banked.turn + turn };
+    return { index, ...snapped(overlay, handling) };
+  }
+}

@@ -1,0 +1,79 @@
+import { FRAME_HEIGHT, FRAME_WIDTH, overlayLabel, type Overlay } from '@svs/edit';
+import { Platform, type AccessibilityActionEvent, type ViewProps } from 'react-native';
+
+import { handled, isCovered, UNHANDLED, type Handling } from './placing';
+
+const STEP = 0.05;
+const STRETCH_STEP = 1.15;
+const TURN_STEP_DEGREES = 15;
+
+/** Each gesture as steps: a screen reader's actions on phones, and keys in a browser. */
+const STEPS: { label: string; key: string; handling: Partial<Handling> }[] = [
+  { label: 'Move left', key: 'ArrowLeft', handling: { dx: -STEP * FRAME_WIDTH } },
+  { label: 'Move right', key: 'ArrowRight', handling: { dx: STEP * FRAME_WIDTH } },
+  { label: 'Move up', key: 'ArrowUp', handling: { dy: -STEP * FRAME_HEIGHT } },
+  { label: 'Move down', key: 'ArrowDown', handling: { dy: STEP * FRAME_HEIGHT } },
+  { label: 'Make bigger', key: '+', handling: { stretch: STRETCH_STEP } },
+  { label: 'Make smaller', key: '-', handling: { stretch: 1 / STRETCH_STEP } },
+  { label: 'Turn left', key: '[', handling: { turn: -TURN_STEP_DEGREES } },
+  { label: 'Turn right', key: ']', handling: { turn: TURN_STEP_DEGREES } },
+];
+
+export const nameOf = (overlay: Overlay): string =>
+  `${overlay.kind === 'text' ? 'Text' : 'Sticker'}: ${overlayLabel(overlay)}`;
+
+function placeInWords(overlay: Overlay): string {
+  const percent = (fraction: number) => `${Math.round(fraction * 100)}%`;
+  return [
+    `${percent(overlay.x)} across`,
+    `${percent(overlay.y)} down`,
+    `size ${percent(overlay.scale)}`,
+    ...(overlay.rotation === 0 ? [] : [`turned ${Math.round(overlay.rotation)} degrees`]),
+    ...(isCovered(overlay) ? ['under the feed’s controls'] : []),
+  ].join(', ');
+}
+
+interface StepHandlers {
+  onActivate: () => void;
+  onChange: (overlay: Overlay) => void;
+  onDelete: () => void;
+}
+
+export function stepActionProps(overlay: Overlay, handlers: StepHandlers): ViewProps {
+  const actions = [
+    ...STEPS.map(({ label, key, handling }) => ({
+      label,
+      key,
+      run: () => handlers.onChange(handled(overlay, { ...UNHANDLED, ...handling })),
+    })),
+    { label: 'Delete', key: 'Delete', run: handlers.onDelete },
+  ];
+  const named = {
+    accessible: true,
+    'aria-label': nameOf(overlay),
+    'aria-valuetext': placeInWords(overlay),
+  };
+
+  if (Platform.OS === 'web') {
+    const keys = [...actions, { key: 'Enter', run: handlers.onActivate }];
+    const onKeyDown = (event: KeyboardEvent) => {
+      const action = keys.find(({ key }) => key === event.key);
+      if (!action || event.ctrlKey || event.metaKey) return;
+      event.preventDefault();
+      action.run();
+    };
+    // As a slider it is given the arrow keys, which a screen reader would otherwise keep.
+    const shortcuts = { 'aria-keyshortcuts': keys.map(({ key }) => key).join(' '), onKeyDown };
+    return { ...named, ...shortcuts, role: 'slider', tabIndex: 0 };
+  }
+  return {
+    ...named,
+    role: 'button',
+    accessibilityActions: [
+      { name: 'activate' },
+      ...actions.map(({ label }) => ({ name: label, label })),
+    ],
+    onAccessibilityAction: ({ nativeEvent: { actionName } }: AccessibilityActionEvent) =>
+      (actions.find(({ label }) => label === actionName)?.run ?? handlers.onActivate)(),
+  };
+}

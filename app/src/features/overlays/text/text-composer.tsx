@@ -1,0 +1,194 @@
+import {
+  entranceFrameCount,
+  frameTimeMs,
+  TEXT_ALIGNMENTS,
+  type Overlay,
+  type TextOverlay,
+} from '@svs/edit';
+import { LATIN_FONTS } from '@svs/paint';
+import AlignCentre from 'lucide-react-native/icons/text-align-center';
+import AlignRight from 'lucide-react-native/icons/text-align-end';
+import AlignLeft from 'lucide-react-native/icons/text-align-start';
+import { useEffect, useRef, useState } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+  View,
+  type TextInput,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/app-text';
+import { IconButton } from '@/components/icon-button';
+import { Tappable } from '@/components/tappable';
+import { DARK, RADIUS, SCRIM, SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
+import { EditStill, type EditPlayer } from '@/features/preview';
+import { useColumnSize } from '@/hooks/use-column-size';
+import { AlwaysDark } from '@/hooks/use-palette';
+
+import { useNativeFonts } from '../use-native-fonts';
+import { blankText, rememberLook, withText } from './composing';
+import { TextControls } from './text-controls';
+import { TextProof } from './text-proof';
+import { useFontWarning } from './use-font-warning';
+import { WordsInput } from './words-input';
+
+interface TextComposerProps {
+  player: EditPlayer;
+  overlays: readonly Overlay[];
+  /** Of the text to change, or null for a new one. */
+  index: number | null;
+  /** The index is null if the text was left empty. */
+  onDone: (overlays: Overlay[], index: number | null) => void;
+}
+
+const ALIGNMENTS = {
+  center: { icon: AlignCentre, name: 'centre' },
+  left: { icon: AlignLeft, name: 'left' },
+  right: { icon: AlignRight, name: 'right' },
+};
+const ENTRANCE_LINGER_MS = 300;
+/** The picture behind is dimmed, so it is drawn small and enlarged. */
+const BACKDROP_ZOOM = 2;
+
+/** Types and styles a text on the frame at the playhead. Every way out keeps what was typed. */
+export function TextComposer({ player, overlays, index, onDone }: TextComposerProps) {
+  const insets = useSafeAreaInsets();
+  const { width } = useColumnSize();
+  const input = useRef<TextInput>(null);
+  const [opening] = useState(() => {
+    const existing = index === null ? undefined : overlays[index];
+    const overlay = existing?.kind === 'text' ? existing : blankText(overlays);
+    return { overlay, timeMs: player.timeMs.get() };
+  });
+  const [overlay, setOverlay] = useState(opening.overlay);
+  const [showing, setShowing] = useState<'input' | 'proof' | 'entrance'>('input');
+  const familyOf = useNativeFonts(Object.values(LATIN_FONTS));
+  const warning = useFontWarning(overlay);
+  const { pause } = player;
+  useEffect(pause, [pause]);
+
+  function restyle(fields: Partial<TextOverlay>) {
+    setOverlay((before) => ({ ...before, ...fields }));
+    setShowing(fields.entrance ? 'entrance' : 'proof');
+  }
+
+  function type(text: string) {
+    setOverlay((before) => ({ ...before, text }));
+    setShowing('input');
+  }
+
+  function finish() {
+    const result = withText(overlays, index, overlay);
+    onDone(result.overlays, result.index);
+    if (result.index === null) return;
+    rememberLook(overlay);
+    // Left in the middle of its entrance, it would look out of place.
+    const restsAtMs = overlay.startMs + frameTimeMs(entranceFrameCount(overlay));
+    if (opening.timeMs < restsAtMs && overlay.entrance !== 'none') {
+      player.playRange(
+        overlay.startMs,
+        Math.min(restsAtMs + ENTRANCE_LINGER_MS, (overlay.endMs ?? Infinity) - frameTimeMs(1)),
+      );
+    }
+  }
+
+  const nextAlign =
+    TEXT_ALIGNMENTS[(TEXT_ALIGNMENTS.indexOf(overlay.align) + 1) % TEXT_ALIGNMENTS.length];
+  const showsProof = showing !== 'input' && overlay.text.trim() !== '';
+  const others = overlays.filter((_, at) => at !== index);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label="Text"
+      onRequestClose={finish}
+      // Android ignores `autoFocus` until the modal's window exists.
+      onShow={() => input.current?.focus()}>
+      <AlwaysDark>
+        <GestureHandlerRootView style={styles.page}>
+          <KeyboardAvoidingView behavior="padding" style={[styles.column, { width }]}>
+            <View style={[styles.picture, { marginTop: insets.top }]}>
+              <View style={styles.backdrop}>
+                <EditStill
+                  draft={player.draft}
+                  edit={{ ...player.draft.edit, overlays: others }}
+                  timeMs={opening.timeMs}
+                  width={width / BACKDROP_ZOOM}
+                  style={{ transform: [{ scale: BACKDROP_ZOOM }] }}
+                />
+              </View>
+              <Pressable aria-hidden tabIndex={-1} style={styles.dimming} onPress={finish} />
+              <View style={styles.bar}>
+                <IconButton
+                  icon={ALIGNMENTS[overlay.align].icon}
+                  label={`Alignment: ${ALIGNMENTS[overlay.align].name}`}
+                  surface="video"
+                  size={40}
+                  onPress={() => restyle({ align: nextAlign })}
+                />
+                <Tappable aria-label="Done" style={styles.doneTarget} onPress={finish}>
+                  <AppText variant="label" style={styles.done}>
+                    Done
+                  </AppText>
+                </Tappable>
+              </View>
+              <View style={styles.words}>
+                <WordsInput
+                  ref={input}
+                  overlay={overlay}
+                  fontFamily={familyOf(LATIN_FONTS[overlay.font])}
+                  width={width}
+                  unseen={showsProof}
+                  onType={type}
+                  onTouch={() => setShowing('input')}
+                />
+                {showsProof && (
+                  <TextProof overlay={overlay} width={width} arrives={showing === 'entrance'} />
+                )}
+              </View>
+              {warning !== null && (
+                <AppText role="alert" variant="note" tone="warning" centred style={styles.warning}>
+                  {warning}
+                </AppText>
+              )}
+            </View>
+            <TextControls overlay={overlay} familyOf={familyOf} onChange={restyle} />
+          </KeyboardAvoidingView>
+          <View style={{ height: insets.bottom }} />
+        </GestureHandlerRootView>
+      </AlwaysDark>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', backgroundColor: DARK.ground },
+  column: { flex: 1 },
+  picture: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  backdrop: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  dimming: { ...StyleSheet.absoluteFill, backgroundColor: SCRIM.light },
+  bar: { flexDirection: 'row', justifyContent: 'space-between', padding: SPACE.sm, zIndex: 1 },
+  doneTarget: { minHeight: TOUCH_TARGET_PT, justifyContent: 'center' },
+  done: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.round,
+    color: DARK.ground,
+    backgroundColor: DARK.text,
+  },
+  words: {
+    flex: 1,
+    marginBottom: SPACE.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  warning: { padding: SPACE.sm, backgroundColor: DARK.card },
+});

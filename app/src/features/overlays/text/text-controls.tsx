@@ -1,0 +1,174 @@
+import {
+  ENTRANCES,
+  LARGEST_FONT_SIZE,
+  SMALLEST_FONT_SIZE,
+  TEXT_FONTS,
+  TEXT_STYLES,
+  type Entrance,
+  type TextFont,
+  type TextOverlay,
+  type TextStyleId,
+} from '@svs/edit';
+import { LATIN_FONTS } from '@svs/paint';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Chip, ChipStrip } from '@/components/chip';
+import { Slider } from '@/components/slider';
+import { Tappable } from '@/components/tappable';
+import { DARK, RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
+
+import { ColorStrip } from '../color-strip';
+
+interface TextControlsProps {
+  overlay: TextOverlay;
+  familyOf: (file: (typeof LATIN_FONTS)[TextFont]) => string | undefined;
+  onChange: (fields: Partial<TextOverlay>) => void;
+}
+
+const TABS = ['Font', 'Style', 'Colour', 'Size', 'Motion'] as const;
+
+const titled = (id: TextFont | TextStyleId) => id.charAt(0).toUpperCase() + id.slice(1);
+
+const ENTRANCE_NAMES: Record<Entrance, string> = {
+  none: 'None',
+  fade: 'Fade in',
+  pop: 'Pop',
+  rise: 'Rise',
+  slide: 'Slide in',
+  drop: 'Drop',
+  spin: 'Spin',
+  type: 'Type out',
+};
+
+function FontStrip({ overlay, familyOf, onChange }: TextControlsProps) {
+  return (
+    <ChipStrip>
+      {TEXT_FONTS.map((font) => (
+        <Tappable
+          key={font}
+          role="radio"
+          aria-label={titled(font)}
+          aria-checked={font === overlay.font}
+          style={styles.fontTarget}
+          onPress={() => onChange({ font })}>
+          <View style={[styles.fontChip, font === overlay.font && { backgroundColor: DARK.text }]}>
+            <AppText
+              variant="detail"
+              style={[
+                styles.fontName,
+                { fontFamily: familyOf(LATIN_FONTS[font]) },
+                font === overlay.font && { color: DARK.ground },
+              ]}>
+              {titled(font)}
+            </AppText>
+          </View>
+        </Tappable>
+      ))}
+    </ChipStrip>
+  );
+}
+
+function Choices({ tab, ...props }: TextControlsProps & { tab: (typeof TABS)[number] }) {
+  const { overlay, onChange } = props;
+  switch (tab) {
+    case 'Font':
+      return <FontStrip {...props} />;
+    case 'Style':
+      return (
+        <ChipStrip>
+          {TEXT_STYLES.map((style) => (
+            <Chip
+              key={style}
+              label={titled(style)}
+              selected={style === overlay.style}
+              onPress={() => onChange({ style })}
+            />
+          ))}
+        </ChipStrip>
+      );
+    case 'Colour':
+      return <ColorStrip color={overlay.color} onChoose={(color) => onChange({ color })} />;
+    case 'Size':
+      return (
+        <View style={styles.sliders}>
+          <Slider
+            label="Text size"
+            value={overlay.fontSize}
+            min={SMALLEST_FONT_SIZE}
+            max={LARGEST_FONT_SIZE}
+            step={2}
+            readout={`${overlay.fontSize}`}
+            onChange={(fontSize) => onChange({ fontSize })}
+          />
+          <Slider
+            label="Line width"
+            value={overlay.wrapWidth}
+            min={0.2}
+            step={0.02}
+            onChange={(wrapWidth) => onChange({ wrapWidth })}
+          />
+        </View>
+      );
+    case 'Motion':
+      return (
+        <ChipStrip>
+          {ENTRANCES.map((entrance) => (
+            <Chip
+              key={entrance}
+              label={ENTRANCE_NAMES[entrance]}
+              selected={entrance === overlay.entrance}
+              onPress={() => onChange({ entrance })}
+            />
+          ))}
+        </ChipStrip>
+      );
+  }
+}
+
+/** Two short rows, so that they fit above the keyboard on a small phone. */
+export function TextControls(props: TextControlsProps) {
+  const [tab, setTab] = useState<(typeof TABS)[number]>('Font');
+  return (
+    <View style={styles.controls}>
+      <Choices key={tab} tab={tab} {...props} />
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map((each) => (
+          <Tappable
+            key={each}
+            role="tab"
+            aria-selected={each === tab}
+            style={styles.tab}
+            onPress={() => setTab(each)}>
+            <AppText
+              variant="label"
+              tone={each === tab ? 'text' : 'muted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}>
+              {each}
+            </AppText>
+            <View style={[styles.tabMark, each === tab && { backgroundColor: DARK.accent }]} />
+          </Tappable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingTop: SPACE.sm },
+  sliders: { paddingHorizontal: SPACE.md },
+  fontTarget: { minHeight: TOUCH_TARGET_PT, justifyContent: 'center' },
+  fontChip: {
+    paddingHorizontal: 14,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: DARK.raised,
+  },
+  // Room for the script font's loops.
+  fontName: { lineHeight: 28 },
+  tabs: { flexDirection: 'row', paddingHorizontal: SPACE.xs },
+  tab: { flex: 1, height: TOUCH_TARGET_PT, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  tabMark: { width: 20, height: 2, borderRadius: RADIUS.round },
+});
