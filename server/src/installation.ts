@@ -1,19 +1,19 @@
-import path from 'node:path';
-
 import type { Logger } from 'pino';
 
-import { createDataFolder, holdDataFolder } from './operator/data-folder';
+import {
+  createDataFolder,
+  databaseFolderIn,
+  mediaFolderIn,
+  holdDataFolder,
+} from './operator/data-folder';
 import { answerCommand } from './operator/run-command';
 import { assembleServices, type Services } from './services';
 import type { Settings } from './settings';
 import { diskStorage } from './storage/disk';
 
-export const embeddedDatabaseFolder = (settings: Settings): string =>
-  path.join(settings.DATA_DIR, 'database');
-
 async function openStorage(settings: Settings) {
   if (settings.S3_BUCKET) return (await import('./storage/s3')).openS3Storage(settings);
-  return diskStorage(path.join(settings.DATA_DIR, 'media'));
+  return diskStorage(mediaFolderIn(settings.DATA_DIR));
 }
 
 /** Opens the database and the storage that the settings name, and brings the schema up to date. */
@@ -32,7 +32,7 @@ export async function openInstallation(settings: Settings, log: Logger): Promise
   );
   const opening: Promise<Services> = holding.then(async () => {
     const { openEmbeddedDatabase } = await import('./db/embedded');
-    const database = await openEmbeddedDatabase(embeddedDatabaseFolder(settings));
+    const database = await openEmbeddedDatabase(databaseFolderIn(settings.DATA_DIR));
     return assembleServices({ settings, log, database, storage });
   });
   const [letGo, services] = await Promise.all([holding, opening]);

@@ -1,5 +1,6 @@
 import type { Feature, OperatorCommand } from '../feature';
 import { accounts } from './accounts';
+import { backups } from './backups';
 import { libraryFeatures } from './library';
 import { operations } from './operations';
 import { socialFeatures } from './social';
@@ -13,6 +14,7 @@ export const FEATURES: Feature[] = [
   ...libraryFeatures,
   ...socialFeatures,
   operations,
+  backups,
 ];
 
 export const OPERATOR_COMMANDS = FEATURES.flatMap((feature) => feature.commands ?? []);

@@ -14,6 +14,7 @@ import type { Services } from '../services';
 import type { Settings } from '../settings';
 import type { Api } from './api';
 import { replyWithError } from './error-replies';
+import { registerOpenApi } from './openapi';
 import { registerRateLimits } from './rate-limits';
 import { inlineScriptHashes, registerWebApp } from './web-app';
 
@@ -112,6 +113,7 @@ export async function createApi(
   });
 
   await registerRateLimits(api, services);
+  await registerOpenApi(api);
   for (const feature of features) await feature.routes?.(api, services);
   await registerWebApp(api, webFolder);
   return api;

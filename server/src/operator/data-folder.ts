@@ -12,6 +12,9 @@ const SOCKET_NAME = 'control.sock';
 /** macOS allows 104 bytes, and silently cuts a longer path short. */
 const LONGEST_SOCKET_PATH = 100;
 
+export const databaseFolderIn = (folder: string): string => path.join(folder, 'database');
+export const mediaFolderIn = (folder: string): string => path.join(folder, 'media');
+
 export async function createDataFolder(folder: string): Promise<void> {
   await mkdir(folder, { recursive: true, mode: 0o700 }).catch((error) => {
     throw new OperatorError(`DATA_DIR ${folder} cannot be created (${errorCodeOf(error)}).`);

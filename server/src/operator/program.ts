@@ -1,18 +1,21 @@
 import { renderCommand } from '@svs/render/command';
 import { Command } from 'commander';
 
-import type { CommandInput } from '../feature';
+import type { CommandInput, OperatorCommand } from '../feature';
 import { commandName, OPERATOR_COMMANDS } from '../features';
 import { openInstallation } from '../installation';
 import { createLog } from '../log';
 import { readSettings, SETTING_NAMES } from '../settings';
 import { connectToHolder } from './data-folder';
+import { OperatorError } from './operator-error';
 import { askHolder, runCommand } from './run-command';
 
 /** Runs in the server if that holds the embedded database, and otherwise here. */
-async function runOperatorCommand(name: string, input: CommandInput): Promise<string> {
+async function runOperatorCommand(command: OperatorCommand, input: CommandInput): Promise<string> {
+  const name = commandName(command);
   const settings = readSettings(process.env);
   const holder = settings.DATABASE_URL ? null : await connectToHolder(settings.DATA_DIR);
+  if (holder && command.needsStoppedServer) throw new OperatorError('Stop the server first.');
   if (holder) return askHolder(holder, { name, input });
   const services = await openInstallation(settings, createLog('warn', process.stderr));
   return runCommand(services, { name, input }).finally(services.close);
@@ -44,7 +47,7 @@ export function createProgram(): Command {
     }
     command.action(async () => {
       const input = { args: command.args, options: command.opts(), cwd: process.cwd() };
-      console.log(await runOperatorCommand(commandName(each), input));
+      console.log(await runOperatorCommand(each, input));
     });
   }
   return program;

@@ -104,6 +104,12 @@ export async function startStandIn(options: StandInOptions = {}) {
     addUser,
     addVideo,
     dropAtOffset: dropSwitch.arm,
+    /** How many stored files have this id in their key. */
+    async storedUnder(id: string) {
+      let count = 0;
+      for await (const key of storage.keys()) if (key.includes(id)) count++;
+      return count;
+    },
     async runHourlyJobs() {
       for (const { hourly = {} } of features) {
         for (const job of Object.values(hourly)) await job(services);

@@ -2,6 +2,7 @@ import type { Edit } from '@svs/edit';
 import { eq } from 'drizzle-orm';
 
 import type { Services } from '../../services';
+import { tellOwner } from '../scoring/tell-owner';
 import { verdictOf } from '../scoring/verdict';
 import { releaseUploads } from '../uploads/release-uploads';
 import { attemptFolderKey } from '../videos/media-files';
@@ -31,6 +32,7 @@ export function publish(services: Services, lease: Lease, edit: Edit, pictureSco
       .set({ ...verdict, mediaKey: attemptFolderKey(video.id, lease.attemptId) })
       .where(eq(videos.id, video.id));
     await releaseUploads(tx, video.id);
+    await tellOwner(tx, video, verdict.status);
     return verdict.status;
   });
 }

@@ -5,6 +5,7 @@ import { theRow, type Db } from '../../db/database';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Services } from '../../services';
 import type { UserRow } from '../accounts/tables';
+import { tellOwner } from '../scoring/tell-owner';
 import { REVIEW_SCORE } from '../scoring/verdict';
 import { captionColumns } from './caption-columns';
 import { videos, type VideoRow } from './tables';
@@ -41,6 +42,7 @@ export function changeVideo(services: Services, user: UserRow, id: string, chang
         .where(eq(videos.id, id))
         .returning(),
     );
+    if (flagged) await tellOwner(tx, changed, review.status);
     return changed;
   });
 }

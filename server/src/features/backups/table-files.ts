@@ -1,0 +1,121 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { pipeline } from 'node:stream/promises';
+
+import { sql, type SQL } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+
+import { MIGRATIONS_FOLDER } from '../../assets';
+import { queryRows, type Db } from '../../db/database';
+import { OperatorError } from '../../operator/operator-error';
+import { tableShapes, type TableShape } from './table-shapes';
+
+const ROWS_AT_ONCE = 1000;
+
+/** What a dump holds: the schema that it has, as a number of migrations, and its rows by table. */
+export interface DumpContents {
+  migrations: number;
+  rows: Record<string, number>;
+}
+
+const migrations = () => readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER });
+
+/** A database may hold other programs' tables too, which are never read or dropped. */
+async function ownTables(db: Db): Promise<TableShape[]> {
+  const statements = migrations().flatMap((migration) => migration.sql);
+  const isOurs = (name: string) =>
+    statements.some((each) => each.includes(`TABLE "${name}"`) || each.includes(`TO "${name}"`));
+  return (await tableShapes(db)).filter(({ name }) => isOurs(name));
+}
+
+const fileOf = (folder: string, table: TableShape) => path.join(folder, `${table.name}.jsonl`);
+const listColumns = (table: TableShape, each: (name: SQL, type: SQL) => SQL) =>
+  sql.join(
+    table.columns.map(({ name, type }) => each(sql`${sql.identifier(name)}`, sql.raw(type))),
+    sql`, `,
+  );
+
+/**
+ * Writes every table as of one moment, a JSON line to a row. Values are in PostgreSQL's text form,
+ * which is exact for every type and the same in the embedded database and in a server.
+ */
+export async function dumpTables(db: Db, folder: string): Promise<DumpContents> {
+  await mkdir(folder, { recursive: true });
+  const rows: Record<string, number> = {};
+
+  async function* linesOf(tx: Db, table: TableShape) {
+    const asText = listColumns(table, (name) => sql`${name}::text`);
+    await tx.execute(
+      sql`declare dump cursor for select ${asText} from ${sql.identifier(table.name)}`,
+    );
+    for (let count = 0; ;) {
+      const batch = await queryRows(tx, sql.raw(`fetch ${ROWS_AT_ONCE} from dump`));
+      rows[table.name] = count += batch.length;
+      if (batch.length === 0) break;
+      yield batch.map((row) => `${JSON.stringify(row)}\n`).join('');
+    }
+    await tx.execute(sql`close dump`);
+  }
+
+  await db.transaction(
+    async (tx) => {
+      for (const table of await ownTables(tx)) {
+        await pipeline(linesOf(tx, table), createWriteStream(fileOf(folder, table)));
+      }
+    },
+    { isolationLevel: 'repeatable read', accessMode: 'read only' },
+  );
+  return { migrations: migrations().length, rows };
+}
+
+async function loadTable(tx: Db, table: TableShape, file: string): Promise<number> {
+  const name = sql.identifier(table.name);
+  const batch: string[] = [];
+  const insertBatch = () =>
+    tx.execute(sql`
+      insert into ${name} (${listColumns(table, (column) => column)}) overriding system value
+      select ${listColumns(table, (column, type) => sql`${column}::${type}`)}
+      from json_to_recordset(${`[${batch.splice(0).join()}]`}::text::json)
+        as line(${listColumns(table, (column) => sql`${column} text`)})`);
+
+  let count = 0;
+  for await (const line of createInterface(createReadStream(file))) {
+    count++;
+    if (batch.push(line) === ROWS_AT_ONCE) await insertBatch();
+  }
+  await insertBatch();
+  for (const { name: column, sequence } of table.columns) {
+    if (!sequence) continue;
+    await tx.execute(sql`select setval(${sequence}, max(${sql.identifier(column)})) from ${name}`);
+  }
+  return count;
+}
+
+/**
+ * Replaces every table with a dump, all or nothing. The schema is rebuilt as it was when the dump
+ * was made, and then migrated, so a dump from any earlier release loads.
+ */
+export async function loadTables(db: Db, folder: string, contents: DumpContents): Promise<void> {
+  const steps = migrations().map((migration) => migration.sql);
+  if (contents.migrations > steps.length) {
+    throw new OperatorError('That backup is from a later release. Upgrade first.');
+  }
+  await db.transaction(async (tx) => {
+    const apply = async (some: string[][]) => {
+      for (const statement of some.flat()) await tx.execute(sql.raw(statement));
+    };
+    for (const { name } of await ownTables(tx)) {
+      await tx.execute(sql`drop table ${sql.identifier(name)} cascade`);
+    }
+    await apply(steps.slice(0, contents.migrations));
+    for (const table of await ownTables(tx)) {
+      const file = fileOf(folder, table);
+      if ((await loadTable(tx, table, file)) !== contents.rows[table.name]) {
+        throw new OperatorError(`The backup is damaged: rows are missing from ${file}.`);
+      }
+    }
+    await apply(steps.slice(contents.migrations));
+  });
+}

@@ -1,0 +1,176 @@
+import { eq } from 'drizzle-orm';
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+
+import { secondsFromNow } from '../../db/columns';
+import { startWorker } from '../../jobs/worker';
+import { until } from '../../testing/client';
+import { copyingStudio } from '../../testing/copying-studio';
+import { startStandIn, type StandIn, type TestUser } from '../../testing/stand-in';
+import { dispatchRenders } from './dispatch';
+import { MOST_ATTEMPTS } from './leases';
+import { renders } from './tables';
+
+const studio = copyingStudio();
+const { render: copy } = copyingStudio();
+let server: StandIn;
+let user: TestUser;
+beforeAll(async () => {
+  server = await startStandIn({ studio, settings: { LOG_LEVEL: 'silent' } });
+  user = server.users.creator;
+});
+afterEach(() => vi.restoreAllMocks());
+afterAll(() => server.stop());
+
+const post = (details?, text = 'clip', by = user) => by.postVideo(Buffer.from(text), details);
+const outcomeOf = async (details?) => user.settled((await post(details)).id);
+const changeRender = (id, columns) =>
+  server.db.update(renders).set(columns).where(eq(renders.videoId, id));
+
+/** Makes the next render report half-way and wait there, until it is finished or aborted. */
+function holdNextRender() {
+  const held = { signal: undefined, finish: undefined };
+  const spy = vi.spyOn(studio, 'render').mockImplementationOnce(async (order, onEvent, signal) => {
+    onEvent({ progress: 0.5 });
+    await new Promise((resolve, reject) => {
+      Object.assign(held, { signal, finish: resolve });
+      signal.addEventListener('abort', reject);
+    });
+    return copy(order, onEvent, signal);
+  });
+  return { held, spy, started: () => until('the render to start', () => held.signal) };
+}
+
+describe('a render', () => {
+  it('reports its progress, and stops when the post is cancelled', async () => {
+    const { held } = holdNextRender();
+    const { id } = await post();
+    await until(
+      'progress',
+      async () => (await user.get(`/videos/${id}`)).body.renderProgress === 0.5,
+    );
+    await user.ok('DELETE', `/videos/${id}`);
+    await until('the render to be aborted', () => held.signal.aborted);
+    expect((await outcomeOf()).status).toBe('live');
+  });
+
+  it("of one user's first post goes before another's backlog", async () => {
+    const { held, spy, started } = holdNextRender();
+    const backlog = [];
+    for (const coverMs of [1, 2, 3, 4]) backlog.push(await post({ coverMs }));
+    await started();
+    await post({ coverMs: 99 }, 'clip', await server.addUser());
+    held.finish();
+    await user.settled(backlog.at(-1).id);
+    expect(spy.mock.calls.map(([order]) => order.coverMs)).toEqual([1, 99, 2, 3, 4]);
+  });
+
+  it('that is refused is tried once', async () => {
+    const spy = vi.spyOn(studio, 'render');
+    expect((await user.settled((await post({}, 'not a video')).id)).status).toBe('failed');
+    expect(spy).toHaveBeenCalledTimes(1);
+  });
+
+  it('that crashes is tried again, but not for ever', async () => {
+    const spy = vi.spyOn(studio, 'render').mockRejectedValueOnce(new Error('crash'));
+    expect((await outcomeOf()).status).toBe('live');
+
+    spy.mockClear().mockRejectedValue(new Error('crash in /secret/path'));
+    const { id } = await post();
+    await until('the attempts to run out', async () => {
+      // Skips the pause between attempts.
+      await server.db.execute(`update renders set lease_until = null where attempt_id is null`);
+      await dispatchRenders(server.services);
+      return (await user.get(`/videos/${id}`)).body.status === 'failed';
+    });
+    expect(spy).toHaveBeenCalledTimes(MOST_ATTEMPTS);
+    expect((await user.settled(id)).failureReason).toBe(
+      'The server could not process this video. Try again later.',
+    );
+  });
+
+  it('whose worker died is taken up again, and the first attempt cannot publish', async () => {
+    const { held, spy, started } = holdNextRender();
+    const { id } = await post();
+    await started();
+    await changeRender(id, { attemptId: 'of-a-dead-worker', leaseUntil: secondsFromNow(-1) });
+    held.finish();
+    expect((await user.settled(id)).status).toBe('live');
+    expect(spy).toHaveBeenCalledTimes(2);
+    await until('one set of files', async () => (await server.storedUnder(id)) === 4);
+  });
+
+  it('is handed back by a worker that shuts down, at no cost in attempts', async () => {
+    const busy = holdNextRender();
+    const first = await post();
+    await busy.started();
+    let began = false;
+    const endless = copyingStudio({
+      render: (_order, _onEvent, signal) =>
+        new Promise((_resolve, reject) => {
+          began = true;
+          signal.addEventListener('abort', reject);
+        }),
+    });
+    const shared = {
+      ...server.services,
+      database: { ...server.services.database, embedded: false },
+    };
+    const leaving = await startWorker(shared, { studios: [endless] });
+    const { id } = await post();
+    await until('the second worker to start it', () => began);
+    await leaving.stop();
+    expect(await server.db.select().from(renders).where(eq(renders.videoId, id))).toMatchObject([
+      { attempts: 0, leaseUntil: null },
+    ]);
+    busy.held.finish();
+    for (const each of [first.id, id]) expect((await user.settled(each)).status).toBe('live');
+  });
+});
+
+describe('the automated score', () => {
+  const noticesAbout = async (id) =>
+    (await user.ok('GET', '/notifications')).items.filter((each) => each.refId === id).length;
+
+  it.each([
+    [0.49, 'live', 0],
+    [0.5, 'underReview', 1],
+    [0.84, 'underReview', 1],
+    [0.85, 'removed', 1],
+  ])('of %f makes a video %s', async (score, status, notices) => {
+    vi.spyOn(studio, 'scoreFrame').mockResolvedValue(score);
+    const video = await outcomeOf();
+    expect(video).toMatchObject({ status, moderationScore: score });
+    expect(await noticesAbout(video.id)).toBe(notices);
+  });
+
+  it('leaves the video for review when scoring fails', async () => {
+    vi.spyOn(studio, 'scoreFrame').mockRejectedValue(new Error('no model'));
+    expect(await outcomeOf()).toMatchObject({ status: 'underReview', moderationScore: null });
+  });
+
+  it('sends words in a caption or an overlay to review, and no further', async () => {
+    const overlays = [{ kind: 'text', text: 'chutiya' }];
+    for (const details of [{ caption: 'fuck fuck fuck' }, { edit: { overlays } }]) {
+      expect(await outcomeOf(details)).toMatchObject({
+        status: 'underReview',
+        moderationScore: 0.5,
+      });
+    }
+  });
+
+  it('checks a caption that is changed during the render, or after it', async () => {
+    const { held, started } = holdNextRender();
+    const { id } = await post();
+    await started();
+    await user.ok('PATCH', `/videos/${id}`, { caption: '#porn' });
+    held.finish();
+    expect((await user.settled(id)).status).toBe('underReview');
+
+    const approved = await server.addVideo(user, { caption: 'porn talk', decidedAt: new Date() });
+    const change = (changes) => user.ok('PATCH', `/videos/${approved.id}`, changes);
+    expect((await change({ caption: 'porn talk', visibility: 'followers' })).status).toBe('live');
+    expect((await change({ caption: 'free porn' })).status).toBe('underReview');
+    expect(await noticesAbout(approved.id)).toBe(1);
+    expect((await change({ caption: 'all clean' })).status).toBe('underReview');
+  });
+});
