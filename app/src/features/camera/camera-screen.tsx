@@ -1,0 +1,43 @@
+import { useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+
+import { DarkStage } from '@/components/page';
+import { beginDraft, findDraft, useDraft } from '@/features/drafts';
+import { useShelf } from '@/features/drafts/draft-store';
+import { AccountGate } from '@/features/session';
+
+import { Studio } from './studio';
+import { recoverTakes } from './takes/recovery';
+
+type CameraParams = { draft?: string; retake?: string };
+
+function OwnCamera() {
+  const { draft: draftId = '', retake = null } = useLocalSearchParams<CameraParams>();
+  const draft = useDraft(draftId);
+  const ownerId = useShelf((shelf) => shelf.ownerId);
+  const navigation = useNavigation<{ setParams(params: CameraParams): void }>();
+  const needsDraft = useIsFocused() && draft === undefined;
+
+  // The draft's id goes into the address, so that a reload carries on with it.
+  useEffect(() => {
+    if (!needsDraft || ownerId === null) return;
+    let wanted = true;
+    // A draft whose first take was cut short by a crash exists only once that take is saved.
+    void recoverTakes(ownerId).then(() => {
+      if (wanted && !findDraft(draftId)) navigation.setParams({ draft: beginDraft().id });
+    });
+    return () => {
+      wanted = false;
+    };
+  }, [needsDraft, ownerId, draftId, navigation]);
+
+  return (
+    <DarkStage>{draft && <Studio key={draft.id} draft={draft} firstRetakeId={retake} />}</DarkStage>
+  );
+}
+
+export const CameraScreen = () => (
+  <AccountGate title="Create" purpose="make a video">
+    <OwnCamera />
+  </AccountGate>
+);

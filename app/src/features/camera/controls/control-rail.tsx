@@ -1,0 +1,121 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Ghost from 'lucide-react-native/icons/ghost';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import Timer from 'lucide-react-native/icons/timer';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import Zap from 'lucide-react-native/icons/zap';
+import ZapOff from 'lucide-react-native/icons/zap-off';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/design-tokens';
+
+import {
+  choose,
+  flipFacing,
+  SPEEDS,
+  stepThrough,
+  TIMER_SECONDS,
+  useCameraChoices,
+} from '../camera-choices';
+import type { CameraAbilities } from '../device/camera-types';
+import { RailButton, type RailButtonProps } from './rail-button';
+
+interface Switch {
+  on: boolean;
+  toggle(): void;
+}
+
+interface ControlRailProps {
+  abilities: CameraAbilities;
+  torch: Switch;
+  microphone: Switch;
+  locked: boolean;
+}
+
+/** Opening it names every control and adds the ones used least. */
+export function ControlRail({ abilities, torch, microphone, locked }: ControlRailProps) {
+  const [open, setOpen] = useState(false);
+  const { speed, timerSeconds, stabilise, grid, ghost } = useCameraChoices();
+
+  const controls: (RailButtonProps | false)[] = [
+    abilities.flip && { name: 'Flip camera', face: SwitchCamera, onPress: flipFacing },
+    abilities.torch && {
+      name: 'Torch',
+      face: torch.on ? Zap : ZapOff,
+      on: torch.on,
+      onPress: torch.toggle,
+    },
+    {
+      name: 'Speed',
+      face: `${speed}×`,
+      value: `${speed}×`,
+      lit: speed !== 1,
+      onPress: () => choose({ speed: stepThrough(SPEEDS, speed) }),
+    },
+    {
+      name: 'Timer',
+      face: timerSeconds > 0 ? `${timerSeconds}s` : Timer,
+      value: timerSeconds > 0 ? `${timerSeconds} seconds` : 'off',
+      lit: timerSeconds > 0,
+      onPress: () => choose({ timerSeconds: stepThrough(TIMER_SECONDS, timerSeconds) }),
+    },
+    abilities.microphone && {
+      name: 'Microphone',
+      face: microphone.on ? Mic : MicOff,
+      on: microphone.on,
+      lit: !microphone.on,
+      onPress: microphone.toggle,
+    },
+    open &&
+      abilities.stabilise && {
+        name: 'Stabilisation',
+        face: Vibrate,
+        on: stabilise,
+        onPress: () => choose({ stabilise: !stabilise }),
+      },
+    open && { name: 'Grid', face: Grid3x3, on: grid, onPress: () => choose({ grid: !grid }) },
+    open && {
+      name: 'Ghost of last frame',
+      face: Ghost,
+      on: ghost,
+      onPress: () => choose({ ghost: !ghost }),
+    },
+  ];
+
+  return (
+    <View style={styles.rail}>
+      <ScrollView style={styles.scroll} contentContainerStyle={styles.column} bounces={false}>
+        {controls
+          .filter((control) => control !== false)
+          .map((control) => (
+            <RailButton key={control.name} {...control} showName={open} disabled={locked} />
+          ))}
+      </ScrollView>
+      <RailButton
+        name={open ? 'Fewer controls' : 'More controls'}
+        face={open ? ChevronUp : ChevronDown}
+        disabled={locked}
+        onPress={() => setOpen(!open)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: SPACE.md,
+    alignItems: 'flex-end',
+    gap: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  scroll: { flexGrow: 0 },
+  column: { alignItems: 'flex-end', gap: SPACE.sm },
+});

@@ -1,0 +1,116 @@
+import { useRef } from 'react';
+import { Pressable, StyleSheet, type GestureResponderEvent } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+
+import { DARK, OPACITY, RADIUS } from '@/constants/design-tokens';
+
+import type { ZoomRange } from '../device/camera-types';
+import type { CaptureState, ShutterPress } from '../takes/capture-state';
+import { SHUTTER_PT } from './measures';
+
+const HOLD_MS = 250;
+const DISC_PT = 60;
+const SQUARE_PT = 30;
+const SLIDE_TO_DOUBLE_PT = 120;
+const SLIDE_SLOP_PT = 12;
+/** A held take goes on wherever the finger slides. */
+const ANYWHERE_PT = 2000;
+const MORPH = { duration: 160 };
+
+const LABELS: Record<CaptureState['phase'], string> = {
+  idle: 'Record',
+  countdown: 'Cancel timer',
+  starting: 'Stop recording',
+  recording: 'Stop recording',
+  stopping: 'Saving take',
+  saving: 'Saving take',
+};
+
+interface ShutterProps {
+  capture: CaptureState;
+  disabled: boolean;
+  zoom: SharedValue<number>;
+  zoomRange: ZoomRange;
+  onPress(trigger: ShutterPress['trigger']): void;
+  onRelease(): void;
+}
+
+/** Tap to start and stop, or hold to record and slide up to zoom. */
+export function Shutter({ capture, disabled, zoom, zoomRange, onPress, onRelease }: ShutterProps) {
+  const hold = useRef<{ y: number; zoom: number; slid: boolean; overTake: boolean } | null>(null);
+  const rolling = capture.phase === 'starting' || capture.phase === 'recording';
+  const square = rolling || capture.phase === 'countdown';
+  const held = rolling && capture.trigger === 'hold';
+
+  const ring = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(held ? 1.2 : 1, MORPH) }],
+  }));
+  const disc = useAnimatedStyle(() => ({
+    width: withTiming(square ? SQUARE_PT : DISC_PT, MORPH),
+    height: withTiming(square ? SQUARE_PT : DISC_PT, MORPH),
+    borderRadius: withTiming(square ? RADIUS.thumbnail : DISC_PT / 2, MORPH),
+  }));
+
+  function beginHold({ nativeEvent }: GestureResponderEvent) {
+    hold.current = { y: nativeEvent.pageY, zoom: zoom.get(), slid: false, overTake: rolling };
+    onPress('hold');
+  }
+
+  function slide({ nativeEvent }: GestureResponderEvent) {
+    if (!hold.current) return;
+    const upPt = hold.current.y - nativeEvent.pageY;
+    if (Math.abs(upPt) > SLIDE_SLOP_PT) hold.current.slid = true;
+    if (!hold.current.slid) return;
+    const wanted = hold.current.zoom * 2 ** (upPt / SLIDE_TO_DOUBLE_PT);
+    zoom.set(Math.min(zoomRange.most, Math.max(zoomRange.least, wanted)));
+  }
+
+  function letGo() {
+    if (!hold.current) return;
+    // Over a take that a tap began, a hold only zooms. Without a slide it was a slow tap.
+    const slowTap = hold.current.overTake && !hold.current.slid;
+    hold.current = null;
+    if (slowTap && rolling) onPress('tap');
+    else onRelease();
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={LABELS[capture.phase]}
+      disabled={disabled}
+      delayLongPress={HOLD_MS}
+      pressRetentionOffset={ANYWHERE_PT}
+      onPress={() => onPress('tap')}
+      onLongPress={beginHold}
+      onPressMove={slide}
+      onPressOut={letGo}
+      style={({ pressed }) => [
+        styles.shutter,
+        pressed && !held && styles.pressed,
+        disabled && styles.disabled,
+      ]}>
+      <Animated.View style={[styles.ring, ring]} />
+      <Animated.View style={[styles.disc, disc]} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  shutter: {
+    width: SHUTTER_PT,
+    height: SHUTTER_PT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    userSelect: 'none',
+  },
+  pressed: { transform: [{ scale: 0.94 }] },
+  disabled: { opacity: OPACITY.disabled },
+  ring: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: RADIUS.round,
+    borderWidth: 4,
+    borderColor: DARK.text,
+  },
+  disc: { backgroundColor: DARK.accent },
+});

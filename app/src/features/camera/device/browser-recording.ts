@@ -1,0 +1,47 @@
+import {
+  RECORDING_BITS_PER_SECOND,
+  type Recording,
+  type RecordingEnd,
+  type RecordingOrder,
+} from './camera-types';
+import { addTakePiece } from './take-files.web';
+
+/** A crash loses at most this much, and the editor's seeks decode at most this much. */
+const PIECE_MS = 1000;
+
+export async function recordStream(
+  stream: MediaStream,
+  { takeId, longestMs, mostBytes }: RecordingOrder,
+): Promise<Recording> {
+  const webm = `video/webm;codecs=${stream.getAudioTracks().length > 0 ? 'vp8,opus' : 'vp8'}`;
+  const options = {
+    mimeType: MediaRecorder.isTypeSupported(webm) ? webm : 'video/mp4',
+    videoBitsPerSecond: RECORDING_BITS_PER_SECOND,
+    videoKeyFrameIntervalDuration: PIECE_MS,
+  };
+  const recorder = new MediaRecorder(stream, options);
+  let end: RecordingEnd = 'stopped';
+  let bytes = 0;
+  const recordedMs = () => performance.now() - startedAt;
+
+  function stop(why: RecordingEnd) {
+    if (recorder.state === 'inactive') return;
+    end = why;
+    recorder.stop();
+  }
+
+  recorder.ondataavailable = ({ data }) => {
+    bytes += data.size;
+    addTakePiece(takeId, data).catch(() => stop('disk-full'));
+    if (bytes >= mostBytes) stop('disk-full');
+    if (recordedMs() >= longestMs) stop('stopped');
+  };
+  recorder.onerror = () => (end = 'failed');
+  const closed = new Promise<RecordingEnd>((resolve) => (recorder.onstop = () => resolve(end)));
+
+  // The file begins with the frame after this call. The `start` event waits for the encoder too.
+  recorder.start(PIECE_MS);
+  const startedAt = performance.now();
+  await Promise.race([closed, new Promise((resolve) => (recorder.onstart = resolve))]);
+  return { closed, recordedMs, stop: () => stop('stopped') };
+}

@@ -1,0 +1,153 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useReducer, useRef, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { showNotice } from '@/components/notice';
+
+import { choose, useCameraChoices } from '../camera-choices';
+import type { Ending } from '../takes/capture-state';
+import type { TakeRunner } from '../takes/take-runner';
+import { HEALTHY, nextHealth } from './camera-health';
+import type {
+  CameraAbilities,
+  CameraHandle,
+  CameraTrouble,
+  RecordingOrder,
+  Scene,
+  ViewfinderProps,
+  ViewPoint,
+} from './camera-types';
+
+const NO_ABILITIES: CameraAbilities = {
+  flip: false,
+  torch: false,
+  stabilise: false,
+  focus: false,
+  microphone: false,
+  zoom: { least: 1, normal: 1, most: 1 },
+  lenses: [],
+  needsMirroring: false,
+};
+
+const ENDINGS: Record<CameraTrouble, Ending> = {
+  'microphone-taken': 'call',
+  'camera-taken': 'camera-taken',
+  failed: 'failed',
+};
+
+/** Holds a value still during a take, since rebuilding the camera would lose the take. */
+function useSteady<Value extends number | boolean>(value: Value, rolling: boolean): Value {
+  const [held, setHeld] = useState(value);
+  if (!rolling && held !== value) setHeld(value);
+  return rolling ? held : value;
+}
+
+function onAppStateChange(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+interface RigNeeds {
+  runner: TakeRunner;
+  mayFilm: boolean;
+  mayListen: boolean;
+  /** Something else on the screen is playing, which takes iOS out of its recording mode. */
+  playingBack: boolean;
+  wantsScene: boolean;
+}
+
+/** Decides how the camera is set up at each moment, and revives it when it fails. */
+export function useCameraRig({ runner, mayFilm, mayListen, playingBack, wantsScene }: RigNeeds) {
+  const choices = useCameraChoices();
+  const camera = useRef<CameraHandle>(null);
+  const zoom = useSharedValue(1);
+  const [abilities, setAbilities] = useState(NO_ABILITIES);
+  const [ready, setReady] = useState(false);
+  const [torch, setTorch] = useState(false);
+  const [skiaFailed, setSkiaFailed] = useState(false);
+  const [scene, setScene] = useState<{ scene: Scene } | null>(null);
+  const [health, tellHealth] = useReducer(nextHealth, HEALTHY);
+  const focused = useIsFocused();
+  const inFront = useSyncExternalStore(
+    onAppStateChange,
+    () => AppState.currentState !== 'background',
+  );
+  const rolling = useStore(runner.progress, ({ capture }) =>
+    /starting|recording|stopping/.test(capture.phase),
+  );
+
+  const tryAgain = () => tellHealth({ type: 'try-again' });
+  // A call that has ended sends no word, so each return to the app is a fresh chance.
+  useEffect(() => {
+    if (inFront) tellHealth({ type: 'try-again' });
+  }, [inFront]);
+
+  const report = useCallback(
+    (trouble: CameraTrouble) => {
+      runner.send({ type: 'end', ending: ENDINGS[trouble] });
+      tellHealth({ type: trouble, atMs: Date.now() });
+    },
+    [runner],
+  );
+  const onAbilities = useCallback(
+    (found: CameraAbilities) => {
+      setAbilities(found);
+      zoom.set(found.zoom.normal);
+    },
+    [zoom],
+  );
+  const onScene = useCallback((seen: Scene) => setScene({ scene: seen }), []);
+
+  const listening = choices.microphone && mayListen && !health.microphoneTaken;
+  const wanted = mayFilm && focused && inFront && !playingBack && !health.gaveUp;
+  const viewfinder: ViewfinderProps = {
+    ref: camera,
+    active: useSteady(wanted, rolling),
+    microphone: useSteady(listening, rolling),
+    throughSkia: useSteady(!skiaFailed && (wantsScene || choices.filterId !== null), rolling),
+    facing: choices.facing,
+    stabilise: choices.stabilise,
+    filterId: choices.filterId,
+    torch,
+    zoom,
+    onScene: wantsScene ? onScene : null,
+    onAbilities,
+    onReadyChange: setReady,
+    onTrouble: report,
+    onSkiaFailure() {
+      setSkiaFailed(true);
+      showNotice(
+        "Filters can't be shown live on this device. The one you choose is still added to your clips.",
+      );
+    },
+  };
+
+  return {
+    viewfinder,
+    session: useSteady(health.session, rolling),
+    abilities: { ...abilities, microphone: abilities.microphone && mayListen },
+    ready,
+    gaveUp: health.gaveUp,
+    microphoneTaken: health.microphoneTaken,
+    scene: scene?.scene ?? null,
+    torch: { on: torch, toggle: () => setTorch(!torch) },
+    microphone: {
+      on: listening,
+      toggle() {
+        choose({ microphone: !listening });
+        tryAgain();
+      },
+    },
+    tryAgain,
+    report,
+    focusAt: (point: ViewPoint) => camera.current?.focusAt(point),
+    async record(order: RecordingOrder) {
+      if (!ready || !camera.current) throw new Error('The camera is not ready.');
+      return camera.current.record(order);
+    },
+  };
+}
+
+export type CameraRig = ReturnType<typeof useCameraRig>;

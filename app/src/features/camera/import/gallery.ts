@@ -1,0 +1,53 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+
+import { fileStore, UnusableFileError } from '@/features/media';
+
+import {
+  extensionOf,
+  mayBeTransparent,
+  PHOTO_QUALITY,
+  shrunkToFit,
+  type PickedFile,
+} from './picked-file';
+
+/** Redrawing a photo turns it upright, converts HEIC, and leaves its location behind. */
+async function keepPhoto({ uri, mimeType }: ImagePickerAsset): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  const whole = await context.renderAsync().catch((cause: unknown) => {
+    throw new UnusableFileError('is not a photo that can be read.', { cause });
+  });
+  const shrunk = await context.resize(shrunkToFit(whole)).renderAsync();
+  const format = mayBeTransparent(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+  const saved = await shrunk.saveAsync({ format, compress: PHOTO_QUALITY });
+  // A dozen 50-megapixel photos would fill the memory before the garbage collector ran.
+  for (const held of [whole, shrunk, context]) held.release();
+  return fileStore.keep(saved.uri, format, { move: true });
+}
+
+/** The system's picker needs no permission, and hands over copies that are ours to move. */
+export async function pickFromGallery(most: number): Promise<PickedFile[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: ['videos', 'images'],
+    allowsMultipleSelection: most > 1,
+    selectionLimit: most,
+    orderedSelection: true,
+    // Otherwise iOS first converts each clip whole, which takes minutes for a long one.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+    shouldDownloadFromNetwork: true,
+  });
+  return (assets ?? []).map((asset, index) => {
+    const name = asset.fileName ?? `Item ${index + 1}`;
+    return asset.type === 'image'
+      ? { name, kind: 'photo', keep: () => keepPhoto(asset) }
+      : {
+          name,
+          kind: 'video',
+          keep: () => fileStore.keep(asset.uri, extensionOf(asset.uri), { move: true }),
+        };
+  });
+}

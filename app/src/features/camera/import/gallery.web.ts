@@ -1,0 +1,47 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { fileStore, UnusableFileError } from '@/features/media';
+
+import {
+  extensionOf,
+  mayBeTransparent,
+  PHOTO_QUALITY,
+  shrunkToFit,
+  type PickedFile,
+} from './picked-file';
+
+const isHeic = (file: File) => /\.hei[cf]$/i.test(file.name);
+
+/** Redrawing a photo turns it upright, converts it to sRGB, and leaves its location behind. */
+async function keepPhoto(file: File): Promise<string> {
+  const photo = await createImageBitmap(file).catch((cause: unknown) => {
+    const why = isHeic(file)
+      ? "is a HEIC photo, which this browser can't open. Save it as a JPEG first."
+      : 'is not a photo that can be read.';
+    throw new UnusableFileError(why, { cause });
+  });
+  const { width, height } = shrunkToFit(photo);
+  const canvas = new OffscreenCanvas(width, height);
+  const pen = canvas.getContext('2d')!;
+  pen.imageSmoothingQuality = 'high';
+  pen.drawImage(photo, 0, 0, width, height);
+  photo.close();
+  const format = mayBeTransparent(file.type) ? 'png' : 'jpeg';
+  const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: PHOTO_QUALITY });
+  return fileStore.keep(blob, format);
+}
+
+/** Not expo-image-picker, which in a browser drops the whole choice over one file of unknown type. */
+export async function pickFromGallery(most: number): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({
+    type: ['video/*', 'image/*'],
+    multiple: most > 1,
+    base64: false,
+  });
+  return (assets ?? []).map(({ name, uri, file }) => {
+    URL.revokeObjectURL(uri);
+    return file!.type.startsWith('image/') || isHeic(file!)
+      ? { name, kind: 'photo', keep: () => keepPhoto(file!) }
+      : { name, kind: 'video', keep: () => fileStore.keep(file!, extensionOf(name)) };
+  });
+}

@@ -1,0 +1,22 @@
+export interface PickedFile {
+  /** As the creator knows it. */
+  name: string;
+  kind: 'video' | 'photo';
+  /** Copies or moves it into the app's store, and gives its uri. */
+  keep(): Promise<string>;
+}
+
+/** Twice the frame's height leaves room to crop and push in, at a fraction of a camera's size. */
+export const LONGEST_PHOTO_SIDE_PX = 2560;
+export const PHOTO_QUALITY = 0.92;
+
+/** Such a photo is kept as PNG, and any other as JPEG. */
+export const mayBeTransparent = (mimeType = ''): boolean => /png|gif|webp/.test(mimeType);
+
+export const extensionOf = (name: string): string => /\.(\w{1,5})$/.exec(name)?.[1] ?? 'mp4';
+
+export function shrunkToFit({ width, height }: { width: number; height: number }) {
+  const scale = Math.min(1, LONGEST_PHOTO_SIDE_PX / Math.max(width, height));
+  const shrunk = (px: number) => Math.max(1, Math.round(px * scale));
+  return { width: shrunk(width), height: shrunk(height) };
+}

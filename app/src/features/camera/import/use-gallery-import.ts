@@ -1,0 +1,40 @@
+import { appendSegments, editLengthMs, LONGEST_VIDEO_MS, MOST_SEGMENTS } from '@svs/edit';
+import { useState } from 'react';
+
+import { showNotice } from '@/components/notice';
+import { changeDraft, findDraft } from '@/features/drafts';
+
+import { pickClips, type ClipSource } from './pick-clips';
+import { pickSamples } from './sample-clips';
+
+async function importInto(draftId: string, source?: ClipSource): Promise<void> {
+  const edit = findDraft(draftId)?.edit;
+  if (!edit) return;
+  const room = {
+    roomMs: LONGEST_VIDEO_MS - editLengthMs(edit),
+    roomSegments: MOST_SEGMENTS - edit.segments.length,
+  };
+  const { clips, notices } = await pickClips(room, source);
+  if (notices.length > 0) showNotice(notices.join('\n'));
+  if (clips.length === 0) return;
+  const sources = Object.fromEntries(clips.map(({ segment, facts }) => [segment.uri, facts]));
+  const segments = clips.map(({ segment }) => segment);
+  // The drafts store itself reports a failure to save.
+  await changeDraft(draftId, (draft) => ({
+    ...draft,
+    edit: appendSegments(draft.edit, segments),
+    sources: { ...draft.sources, ...sources },
+  })).catch(() => {});
+}
+
+/** Adds picked clips and photos to the end of a draft. */
+export function useGalleryImport(draftId: string) {
+  const [busy, setBusy] = useState(false);
+  function run(source?: ClipSource) {
+    setBusy(true);
+    void importInto(draftId, source).finally(() => setBusy(false));
+  }
+  return { busy, pick: () => run(), addSamples: () => run(pickSamples) };
+}
+
+export type GalleryImport = ReturnType<typeof useGalleryImport>;

@@ -1,0 +1,108 @@
+import { segmentIndexOf } from '@svs/edit';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+
+import { OneTimeHint } from '@/components/one-time-hint';
+import { SPACE } from '@/constants/design-tokens';
+import type { Draft } from '@/features/drafts';
+
+import { ControlRail } from './controls/control-rail';
+import { LensChips } from './controls/lens-chips';
+import { PicturePill } from './controls/picture-pill';
+import { Shutter } from './controls/shutter';
+import { ShutterRow } from './controls/shutter-row';
+import type { CameraAbilities } from './device/camera-types';
+import type { CameraRig } from './device/use-camera-rig';
+import type { GalleryImport } from './import/use-gallery-import';
+import { FilterTray } from './looks/filter-tray';
+import type { CaptureState } from './takes/capture-state';
+import type { ShutterHandlers } from './takes/use-takes';
+
+export type Drawer = 'filters' | 'sounds' | null;
+
+function hintsFor({ flip, zoom }: CameraAbilities, clipCount: number): Record<string, string> {
+  return {
+    'camera-shutter': 'Tap to record, or hold and let go',
+    'camera-swipe': 'Swipe the picture to try filters',
+    ...(clipCount > 0 && { 'camera-strip': 'Tap a clip to review it. Hold to move or bin it' }),
+    ...(clipCount > 0 && flip && { 'camera-flip': 'Double-tap the picture to flip the camera' }),
+    ...(clipCount > 1 &&
+      zoom.most > zoom.least && { 'camera-zoom': 'Pinch, or slide up from the shutter, to zoom' }),
+  };
+}
+
+interface ShootingControlsProps {
+  draft: Draft;
+  rig: CameraRig;
+  capture: CaptureState;
+  shutter: ShutterHandlers;
+  gallery: GalleryImport;
+  drawer: Drawer;
+  retakeId: string | null;
+  /** The bin has taken the shutter's place. */
+  dragging: boolean;
+  onDrawerChange(drawer: Drawer): void;
+  onCancelRetake(): void;
+}
+
+/** Everything between the running total and the clip strip, while there is a picture. */
+export function ShootingControls(props: ShootingControlsProps) {
+  const { draft, rig, capture, gallery, drawer, retakeId, onDrawerChange } = props;
+  const { abilities, viewfinder } = rig;
+  const locked = capture.phase !== 'idle';
+  return (
+    <>
+      <View style={styles.middle}>
+        {retakeId === null ? null : (
+          <PicturePill
+            icon={X}
+            text={`Retaking clip ${segmentIndexOf(draft.edit, retakeId) + 1}`}
+            aria-label="Cancel retake"
+            disabled={locked}
+            onPress={props.onCancelRetake}
+          />
+        )}
+        <ControlRail
+          abilities={abilities}
+          torch={rig.torch}
+          microphone={rig.microphone}
+          locked={locked}
+        />
+        {rig.ready && !locked && !drawer && !props.dragging && (
+          <OneTimeHint
+            hints={hintsFor(abilities, draft.edit.segments.length)}
+            style={styles.hint}
+          />
+        )}
+      </View>
+      {drawer === 'filters' ? (
+        <FilterTray scene={rig.scene} onClose={() => onDrawerChange(null)} />
+      ) : (
+        <View style={[styles.bottom, props.dragging && styles.unseen]}>
+          {abilities.lenses.length > 0 && (
+            <LensChips lenses={abilities.lenses} zoom={viewfinder.zoom} locked={locked} />
+          )}
+          <ShutterRow
+            gallery={gallery}
+            locked={locked}
+            onOpenFilters={() => onDrawerChange('filters')}>
+            <Shutter
+              capture={capture}
+              disabled={!locked && (!rig.ready || gallery.busy)}
+              zoom={viewfinder.zoom}
+              zoomRange={abilities.zoom}
+              {...props.shutter}
+            />
+          </ShutterRow>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flex: 1, marginBottom: SPACE.sm, pointerEvents: 'box-none' },
+  hint: { position: 'absolute', bottom: SPACE.sm, maxWidth: '58%' },
+  bottom: { gap: SPACE.sm, pointerEvents: 'box-none' },
+  unseen: { opacity: 0 },
+});

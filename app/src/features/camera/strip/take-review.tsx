@@ -1,0 +1,114 @@
+import { editLengthMs, segmentIndexOf, segmentSpans } from '@svs/edit';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { VideoScrim } from '@/components/video-scrim';
+import { DARK, OPACITY, RADIUS, SPACE } from '@/constants/design-tokens';
+import type { Draft } from '@/features/drafts';
+import { EditPreview, useEditPlayer, type EditPlayer } from '@/features/preview';
+import { minutesAndSeconds } from '@/utils/readouts';
+
+import { deleteClip } from './clip-changes';
+
+interface TakeReviewProps {
+  draft: Draft;
+  segmentId: string;
+  /** A clip is being dragged over it. */
+  aside: boolean;
+  /** Null where there is no camera to do it with. */
+  onRetake: ((segmentId: string) => void) | null;
+  onClose(): void;
+}
+
+function Position({ player: { timeMs, edit } }: { player: EditPlayer }) {
+  const [second, setSecond] = useState(0);
+  useAnimatedReaction(
+    () => Math.floor(timeMs.get() / 1000),
+    (now, before) => {
+      if (now !== before) scheduleOnRN(setSecond, now);
+    },
+  );
+  return (
+    <VideoScrim style={styles.position}>
+      <AppText variant="note" tabular>
+        {minutesAndSeconds(second * 1000)} / {minutesAndSeconds(editLengthMs(edit))}
+      </AppText>
+    </VideoScrim>
+  );
+}
+
+/** Loops one clip as it will be posted, with its speed, its filter and the music. */
+export function TakeReview({ draft, segmentId, aside, onRetake, onClose }: TakeReviewProps) {
+  const player = useEditPlayer(draft);
+  const { playRange, playing } = player;
+  const { startMs = 0, endMs = 0 } =
+    segmentSpans(draft.edit)[segmentIndexOf(draft.edit, segmentId)] ?? {};
+  useEffect(() => playRange(startMs, endMs, { loop: true }), [playRange, startMs, endMs]);
+
+  return (
+    <View style={[styles.review, aside && styles.aside]}>
+      <EditPreview player={player}>
+        <Pressable
+          role="button"
+          aria-label={playing ? 'Pause' : 'Play'}
+          style={styles.picture}
+          onPress={() => (playing ? player.pause() : playRange(startMs, endMs, { loop: true }))}>
+          {!playing && <Play size={48} color={DARK.text} fill={DARK.text} />}
+        </Pressable>
+        <IconButton
+          icon={X}
+          label="Back to the camera"
+          surface="video"
+          size={32}
+          style={styles.close}
+          onPress={onClose}
+        />
+        <Position player={player} />
+      </EditPreview>
+      <View style={styles.actions}>
+        {onRetake && (
+          <Button
+            pill
+            kind="second"
+            icon={RotateCcw}
+            label="Retake"
+            onPress={() => onRetake(segmentId)}
+          />
+        )}
+        <Button
+          pill
+          kind="danger"
+          icon={Trash}
+          label="Delete"
+          onPress={() => deleteClip(draft.id, segmentId)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  review: { flex: 1, gap: SPACE.md, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm },
+  aside: { opacity: OPACITY.disabled },
+  picture: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  close: { position: 'absolute', top: SPACE.hair, left: SPACE.hair },
+  position: {
+    position: 'absolute',
+    bottom: SPACE.sm,
+    alignSelf: 'center',
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.round,
+    pointerEvents: 'none',
+  },
+  actions: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.sm },
+});

@@ -1,0 +1,181 @@
+import * as Haptics from 'expo-haptics';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable, {
+  type DragMoveParams,
+  type SortableGridDragEndParams,
+} from 'react-native-sortables';
+
+import { IconButton } from '@/components/icon-button';
+import { DARK, OPACITY, RADIUS, SCRIM, SPACE } from '@/constants/design-tokens';
+import type { Draft } from '@/features/drafts';
+
+import { SHUTTER_PT } from '../controls/measures';
+import { deleteClip, moveClip } from './clip-changes';
+import { ClipTile, TILE_HEIGHT_PT } from './clip-tile';
+
+const NEXT_PT = 48;
+const HEADROOM_PT = 200;
+/** The bin catches a drop this far from its centre. */
+const BIN_REACH_PT = 56;
+
+interface TakeStripProps {
+  draft: Draft;
+  /** The clip under review, or about to be retaken. */
+  markedId: string | null;
+  locked: boolean;
+  dragging: boolean;
+  onDraggingChange(dragging: boolean): void;
+  onOpen(segmentId: string): void;
+  onNext(): void;
+}
+
+/** Tap a clip to review it; hold and drag to reorder it, or to drop it in the bin. */
+export function TakeStrip({
+  draft,
+  markedId,
+  locked,
+  dragging,
+  onDraggingChange,
+  onOpen,
+  onNext,
+}: TakeStripProps) {
+  const { segments } = draft.edit;
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const bin = useRef<View>(null);
+  const drag = useRef({ binX: Infinity, binY: Infinity, overBin: false });
+  const [overBin, setOverBin] = useState(false);
+  // The grid keeps the order that a drag left it in, so a refused move needs a new grid.
+  const [refusedMoves, setRefusedMoves] = useState(0);
+  const shownCount = useRef(0);
+
+  useEffect(() => {
+    if (overBin) Haptics.selectionAsync().catch(() => {});
+  }, [overBin]);
+
+  function showNewClips() {
+    if (segments.length > shownCount.current) scroller.current?.scrollToEnd();
+    shownCount.current = segments.length;
+  }
+
+  function pickUp() {
+    onDraggingChange(true);
+    bin.current?.measure((_x, _y, width, height, pageX, pageY) => {
+      drag.current = { binX: pageX + width / 2, binY: pageY + height / 2, overBin: false };
+    });
+  }
+
+  function move({ touchData }: DragMoveParams) {
+    const { binX, binY } = drag.current;
+    drag.current.overBin =
+      Math.hypot(touchData.absoluteX - binX, touchData.absoluteY - binY) < BIN_REACH_PT;
+    setOverBin(drag.current.overBin);
+  }
+
+  async function drop({ key, fromIndex, toIndex }: SortableGridDragEndParams<unknown>) {
+    const binned = drag.current.overBin;
+    drag.current.overBin = false;
+    setOverBin(false);
+    onDraggingChange(false);
+    if (binned) return deleteClip(draft.id, key);
+    if (fromIndex === toIndex || (await moveClip(draft.id, key, toIndex))) return;
+    setRefusedMoves((count) => count + 1);
+  }
+
+  return (
+    <View style={styles.strip}>
+      <View ref={bin} collapsable={false} style={styles.binPlace}>
+        {dragging && (
+          <View aria-label="Drop here to delete" style={[styles.bin, overBin && styles.binOpen]}>
+            <Trash size={26} color={DARK.text} />
+          </View>
+        )}
+      </View>
+      <Animated.ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={[styles.scroller, locked && styles.locked, dragging && styles.raisedScroller]}
+        contentContainerStyle={[styles.clips, dragging && styles.raisedClips]}
+        onContentSizeChange={showNewClips}>
+        <Sortable.Grid
+          key={refusedMoves}
+          rows={1}
+          rowHeight={TILE_HEIGHT_PT}
+          columnGap={SPACE.sm}
+          data={segments}
+          keyExtractor={({ id }) => id}
+          sortEnabled={!locked}
+          scrollableRef={scroller}
+          autoScrollDirection="horizontal"
+          itemEntering={null}
+          itemExiting={null}
+          onDragStart={pickUp}
+          onDragMove={move}
+          onDragEnd={drop}
+          renderItem={({ item, index }) => (
+            <ClipTile
+              draft={draft}
+              segment={item}
+              index={index}
+              marked={item.id === markedId}
+              onPress={() => locked || onOpen(item.id)}
+            />
+          )}
+        />
+      </Animated.ScrollView>
+      <IconButton
+        icon={ArrowRight}
+        label="Next"
+        surface="accent"
+        size={NEXT_PT}
+        disabled={locked}
+        onPress={onNext}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    marginHorizontal: SPACE.md,
+    marginTop: SPACE.md,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: SCRIM.heavy,
+  },
+  scroller: { flex: 1 },
+  locked: { opacity: OPACITY.disabled },
+  clips: { paddingVertical: SPACE.sm },
+  // A scroll view clips its content, so it grows upwards for a clip to be dragged to the bin.
+  raisedScroller: { marginTop: -HEADROOM_PT },
+  raisedClips: { paddingTop: SPACE.sm + HEADROOM_PT },
+  // Exactly where the shutter is.
+  binPlace: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: -(SHUTTER_PT + SPACE.md),
+    height: SHUTTER_PT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  bin: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: DARK.text,
+    backgroundColor: SCRIM.heavy,
+  },
+  binOpen: { backgroundColor: DARK.accent, borderColor: DARK.accent, transform: [{ scale: 1.25 }] },
+});

@@ -1,0 +1,169 @@
+import { segmentIndexOf } from '@svs/edit';
+import { useKeepAwake } from 'expo-keep-awake';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/components/icon-button';
+import { LoadingState } from '@/components/screen-states';
+import { withSkia } from '@/components/with-skia';
+import { SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
+import type { Draft } from '@/features/drafts';
+
+import { Countdown } from './controls/countdown';
+import { LengthBar, RunningTotal } from './controls/length-meter';
+import { NoPicture } from './controls/no-picture';
+import { useCameraAccess } from './device/use-camera-access';
+import { useCameraRig } from './device/use-camera-rig';
+import { useGalleryImport } from './import/use-gallery-import';
+import { LivePicture } from './live-picture';
+import { ShootingControls, type Drawer } from './shooting-controls';
+import { TakeStrip } from './strip/take-strip';
+import { useMarkedAsOpen } from './takes/recovery';
+import { createTakeRunner } from './takes/take-runner';
+import { useTakes } from './takes/use-takes';
+import { useWaysOut } from './use-ways-out';
+
+const TakeReview = withSkia(
+  async () => (await import('./strip/take-review')).TakeReview,
+  <LoadingState />,
+);
+
+/** Holds the id of a clip, for as long as the draft has that clip. */
+function useClipId(draft: Draft, initial: string | null) {
+  const [id, setId] = useState(initial);
+  const gone = id !== null && segmentIndexOf(draft.edit, id) === -1;
+  if (gone) setId(null);
+  return [gone ? null : id, setId] as const;
+}
+
+export function Studio({ draft, firstRetakeId }: { draft: Draft; firstRetakeId: string | null }) {
+  const insets = useSafeAreaInsets();
+  const [runner] = useState(createTakeRunner);
+  const [drawer, setDrawer] = useState<Drawer>(null);
+  const [reviewId, setReviewId] = useClipId(draft, null);
+  const [retakeId, setRetakeId] = useClipId(draft, firstRetakeId);
+  const [dragging, setDragging] = useState(false);
+  const [silently, setSilently] = useState(false);
+  const capture = useStore(runner.progress, (progress) => progress.capture);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useMarkedAsOpen(draft);
+
+  const access = useCameraAccess();
+  const status = access.status === 'microphone-denied' && silently ? 'granted' : access.status;
+  const rig = useCameraRig({
+    runner,
+    mayFilm: status === 'granted',
+    mayListen: access.status === 'granted',
+    playingBack: reviewId !== null || drawer === 'sounds',
+    wantsScene: drawer === 'filters',
+  });
+  const shutter = useTakes({ runner, rig, draft, retakeId, onRetaken: () => setRetakeId(null) });
+  const gallery = useGalleryImport(draft.id);
+
+  function closeOverlays() {
+    setDrawer(null);
+    setReviewId(null);
+  }
+  const { close, next } = useWaysOut(draft, runner, drawer || reviewId ? closeOverlays : null);
+
+  const locked = capture.phase !== 'idle';
+  const obstacle = status === 'granted' && rig.gaveUp && !locked ? 'broken' : status;
+  const meter = { edit: draft.edit, retakeId, runner };
+
+  function middle() {
+    if (reviewId !== null) {
+      const retake = (segmentId: string) => {
+        setRetakeId(segmentId);
+        closeOverlays();
+      };
+      return (
+        <TakeReview
+          draft={draft}
+          segmentId={reviewId}
+          aside={dragging}
+          onRetake={obstacle === 'granted' ? retake : null}
+          onClose={closeOverlays}
+        />
+      );
+    }
+    if (obstacle === 'asking') return <LoadingState />;
+    if (obstacle !== 'granted') {
+      return (
+        <NoPicture
+          obstacle={obstacle}
+          access={access}
+          gallery={gallery}
+          onTryAgain={rig.tryAgain}
+          onRecordSilently={() => setSilently(true)}
+        />
+      );
+    }
+    return (
+      <ShootingControls
+        {...{ draft, rig, capture, shutter, gallery, drawer, retakeId, dragging }}
+        onDrawerChange={setDrawer}
+        onCancelRetake={() => setRetakeId(null)}
+      />
+    );
+  }
+
+  return (
+    <>
+      {obstacle === 'granted' && (
+        <LivePicture
+          rig={rig}
+          draft={draft}
+          retakeId={retakeId}
+          locked={locked}
+          rolling={locked && capture.phase !== 'countdown'}
+        />
+      )}
+      <View
+        style={[
+          styles.controls,
+          reviewId !== null && styles.covering,
+          { paddingTop: insets.top + SPACE.sm, paddingBottom: insets.bottom + SPACE.md },
+        ]}>
+        <LengthBar {...meter} />
+        <View style={styles.top}>
+          <IconButton icon={X} label="Close camera" surface="video" size={40} onPress={close} />
+          <RunningTotal {...meter} />
+          <View style={styles.counterweight} />
+        </View>
+        {middle()}
+        {draft.edit.segments.length > 0 && drawer !== 'filters' && (
+          <TakeStrip
+            draft={draft}
+            markedId={reviewId ?? retakeId}
+            locked={locked || gallery.busy}
+            dragging={dragging}
+            onDraggingChange={setDragging}
+            onOpen={setReviewId}
+            onNext={() => {
+              closeOverlays();
+              next();
+            }}
+          />
+        )}
+      </View>
+      <Countdown secondsLeft={capture.phase === 'countdown' ? capture.secondsLeft : null} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flex: 1, pointerEvents: 'box-none' },
+  covering: { backgroundColor: 'black', pointerEvents: 'auto' },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.xs,
+    pointerEvents: 'box-none',
+  },
+  counterweight: { width: TOUCH_TARGET_PT },
+});

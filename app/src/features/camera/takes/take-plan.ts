@@ -1,0 +1,69 @@
+import {
+  editLengthMs,
+  LONGEST_VIDEO_MS,
+  MOST_SEGMENTS,
+  playedLengthMs,
+  segmentSpans,
+  SHORTEST_SEGMENT_MS,
+  songTimeMs,
+  type Edit,
+  type SegmentInput,
+} from '@svs/edit';
+
+/** Where the next take goes. Times are in the finished video. */
+export interface TakeSlot {
+  /** The segment that a retake stands in for. */
+  replacesId: string | null;
+  atMs: number;
+  roomMs: number;
+  /** Where the song is at `atMs`, or null without music. */
+  songCueMs: number | null;
+}
+
+export interface TakePlan extends TakeSlot {
+  takeId: string;
+  speed: number;
+  filterId: string | null;
+  mirror: boolean;
+}
+
+/** Null when the video is full. */
+export function takeSlot(edit: Edit, retakeId: string | null): TakeSlot | null {
+  const hasMusic = edit.soundId !== null || edit.soundUri !== null;
+  const index = edit.segments.findIndex(({ id }) => id === retakeId);
+  const replaced = edit.segments[index];
+  const atMs = segmentSpans(edit)[index]?.startMs ?? editLengthMs(edit);
+  const freedMs = replaced ? playedLengthMs(replaced) : 0;
+  // A longer retake would push the takes after it off their place in the song.
+  const holdsLaterTakes =
+    replaced && hasMusic && edit.segments.slice(index + 1).some((s) => s.songMs !== undefined);
+  const spareMs = holdsLaterTakes ? 0 : Math.max(0, LONGEST_VIDEO_MS - editLengthMs(edit));
+  const roomMs = freedMs + spareMs;
+
+  if (!replaced && (roomMs < SHORTEST_SEGMENT_MS || edit.segments.length >= MOST_SEGMENTS)) {
+    return null;
+  }
+  const songCueMs = hasMusic ? songTimeMs(edit, atMs) : null;
+  return { replacesId: replaced?.id ?? null, atMs, roomMs, songCueMs };
+}
+
+/** The footage shot before the music reached its cue. Cutting it puts the take on the song. */
+export function leadInMs(plan: TakePlan, songMs: number | null): number {
+  if (plan.songCueMs === null || songMs === null) return 0;
+  return Math.max(0, (plan.songCueMs - songMs) * plan.speed);
+}
+
+/** Null when too little was recorded to make a clip. */
+export function segmentOfTake(
+  plan: TakePlan,
+  take: { uri: string; durationMs: number; songMs: number | null },
+): SegmentInput | null {
+  const { speed, filterId, mirror, songCueMs } = plan;
+  const startMs = Math.round(leadInMs(plan, take.songMs));
+  const endMs = Math.min(take.durationMs, startMs + plan.roomMs * speed);
+  if ((endMs - startMs) / speed < SHORTEST_SEGMENT_MS) return null;
+
+  // The microphone also heard the speaker, which would echo against the real track.
+  const toMusic = songCueMs !== null && { songMs: take.songMs ?? songCueMs, muted: true };
+  return { uri: take.uri, startMs, endMs, speed, filterId, mirror, fit: 'fill', ...toMusic };
+}

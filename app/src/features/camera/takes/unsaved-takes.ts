@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+
+const noteSchema = z.object({
+  version: z.literal(1),
+  ownerId: z.string(),
+  draftId: z.string(),
+  /** A draft with no clip is stored nowhere else, and may already have its music. */
+  emptyDraft: z.string().nullable(),
+  plan: z.object({
+    takeId: z.string(),
+    replacesId: z.string().nullable(),
+    atMs: z.number(),
+    roomMs: z.number(),
+    songCueMs: z.number().nullable(),
+    speed: z.number(),
+    filterId: z.string().nullable(),
+    mirror: z.boolean(),
+  }),
+  songMs: z.number().nullable(),
+  /** Set once the recorder's file is in the app's store. */
+  uri: z.string().nullable(),
+});
+
+/** Stored from before a take begins until it is in its draft, so that a crash leaves a trail. */
+export type TakeNote = z.output<typeof noteSchema>;
+
+const prefixOf = (ownerId: string) => `unsaved-take:${ownerId}:`;
+const keyOf = (note: TakeNote) => prefixOf(note.ownerId) + note.plan.takeId;
+
+/** A take can be shot and saved without its note, so a failure to store it stops nothing. */
+export const storeTakeNote = (note: TakeNote): Promise<void> =>
+  AsyncStorage.setItem(keyOf(note), JSON.stringify(note)).catch(() => {});
+
+export const dropTakeNote = (note: TakeNote): Promise<void> => AsyncStorage.removeItem(keyOf(note));
+
+export async function storedTakeNotes(ownerId: string): Promise<TakeNote[]> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(ownerId)));
+  const stored = await AsyncStorage.multiGet(keys);
+  return stored.flatMap(([, text]) => noteSchema.safeParse(JSON.parse(text ?? 'null')).data ?? []);
+}

@@ -1,0 +1,67 @@
+import * as Haptics from 'expo-haptics';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useLayoutEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { showNotice } from '@/components/notice';
+import type { Draft } from '@/features/drafts';
+import { useFileUrl } from '@/features/media';
+
+import { useCameraChoices } from '../camera-choices';
+import type { CameraRig } from '../device/use-camera-rig';
+import type { ShutterPress } from './capture-state';
+import { VIDEO_IS_FULL } from './take-notice';
+import { takeSlot } from './take-plan';
+import type { TakeRunner } from './take-runner';
+import { takeWorld } from './take-world';
+import { useSongPlayer } from './use-song-player';
+
+interface TakeSetting {
+  runner: TakeRunner;
+  rig: CameraRig;
+  draft: Draft;
+  retakeId: string | null;
+  onRetaken(): void;
+}
+
+/** Runs takes for a screen, and gives the shutter its two handlers. */
+export function useTakes({ runner, ...setting }: TakeSetting) {
+  const music = setting.draft.sounds[setting.draft.edit.soundId ?? ''];
+  const song = useSongPlayer(useFileUrl(music?.uri ?? null) ?? null, music?.durationMs ?? 0);
+  useLayoutEffect(() => runner.connect(takeWorld({ ...setting, song })));
+
+  useFocusEffect(useCallback(() => () => void runner.finish('left-screen'), [runner]));
+
+  useEffect(() => {
+    // By the time the app is in the background, iOS has already cut the recorder off.
+    const leaving = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') void runner.finish('left-app');
+    });
+    const unsubscribe = runner.progress.subscribe(({ capture }, before) => {
+      if (capture.phase === before.capture.phase) return;
+      // Just outside the take, where the buzz can neither shake it nor be heard in it.
+      if (capture.phase === 'starting' || capture.phase === 'saving') {
+        Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium).catch(() => {});
+      }
+    });
+    return () => {
+      leaving.remove();
+      unsubscribe();
+    };
+  }, [runner]);
+
+  return {
+    onPress(trigger: ShutterPress['trigger']) {
+      const idle = runner.progress.getState().capture.phase === 'idle';
+      if (idle && !takeSlot(setting.draft.edit, setting.retakeId)) return showNotice(VIDEO_IS_FULL);
+      runner.send({
+        type: 'press',
+        trigger,
+        timerSeconds: useCameraChoices.getState().timerSeconds,
+      });
+    },
+    onRelease: () => runner.send({ type: 'release' }),
+  };
+}
+
+export type ShutterHandlers = ReturnType<typeof useTakes>;

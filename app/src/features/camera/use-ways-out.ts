@@ -1,0 +1,52 @@
+import { editLengthMs, lengthNotice, SHORTEST_VIDEO_MS } from '@svs/edit';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { hideNotice, showNotice } from '@/components/notice';
+import { findDraft, type Draft } from '@/features/drafts';
+import { leaveScreen } from '@/utils/leave-screen';
+
+import type { TakeRunner } from './takes/take-runner';
+
+/** `stepBack` closes whatever is open over the camera, or is null when nothing is. */
+export function useWaysOut(draft: Draft, runner: TakeRunner, stepBack: (() => void) | null) {
+  const navigation = useNavigation();
+  const draftId = draft.id;
+
+  const cameFromEditor = useCallback(
+    () => navigation.getState()?.routes.at(-2)?.name.startsWith('editor') ?? false,
+    [navigation],
+  );
+
+  const close = useCallback(async () => {
+    await runner.finish('left-screen');
+    // A second tap while the take was being saved would close the screen beneath as well.
+    if (!navigation.isFocused()) return;
+    if (findDraft(draftId)?.edit.segments.length && !cameFromEditor())
+      showNotice('Saved to your drafts.');
+    leaveScreen();
+  }, [runner, navigation, draftId, cameFromEditor]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        void (stepBack ?? close)();
+        return true;
+      });
+      return () => back.remove();
+    }, [stepBack, close]),
+  );
+
+  function next() {
+    // A video that is too long goes on, since the editor is where it gets trimmed.
+    const tooShort = editLengthMs(draft.edit) < SHORTEST_VIDEO_MS && lengthNotice(draft.edit);
+    if (tooShort) return showNotice(tooShort);
+    hideNotice();
+    if (cameFromEditor()) router.back();
+    else router.navigate(`/editor/${draftId}`);
+  }
+
+  return { close, next };
+}
