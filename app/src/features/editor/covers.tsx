@@ -1,0 +1,60 @@
+import { addLaneItem } from '@svs/edit';
+import { router } from 'expo-router';
+import Camera from 'lucide-react-native/icons/camera';
+
+import { MenuSheet } from '@/components/menu-sheet';
+import { StickerSheet, TextComposer } from '@/features/overlays';
+
+import type { Desk } from './desk';
+
+/** What opens over the whole editor: typing, stickers, and where more clips come from. */
+export function Covers({ desk: { editing, focus, setFocus } }: { desk: Desk }) {
+  const { draft, player } = editing;
+  const { cover, selection } = focus;
+  const close = () => setFocus({ selection });
+  const selectOverlay = (index: number | null) =>
+    setFocus(index === null ? {} : { selection: { kind: 'item', lane: 'overlays', index } });
+  const clipChoices = (replacedId?: string) => [
+    {
+      label: 'Camera',
+      icon: Camera,
+      onPress: () =>
+        router.push({ pathname: '/camera', params: { draft: draft.id, retake: replacedId } }),
+    },
+  ];
+  return (
+    <>
+      {cover === 'text' && (
+        <TextComposer
+          player={player}
+          overlays={draft.edit.overlays}
+          index={selection?.kind === 'item' ? selection.index : null}
+          onDone={(overlays, index) => {
+            editing.apply((edit) => ({ ...edit, overlays }));
+            selectOverlay(index);
+          }}
+        />
+      )}
+      <StickerSheet
+        visible={cover === 'stickers'}
+        onClose={close}
+        onPick={(sticker) => {
+          editing.apply((edit) => addLaneItem(edit, 'overlays', sticker));
+          selectOverlay(draft.edit.overlays.length);
+        }}
+      />
+      <MenuSheet
+        visible={cover === 'addClips'}
+        title="Add clips"
+        choices={clipChoices()}
+        onClose={close}
+      />
+      <MenuSheet
+        visible={cover === 'replaceClip'}
+        title="Replace this clip"
+        choices={clipChoices(selection?.kind === 'clip' ? selection.id : undefined)}
+        onClose={close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { editProblem } from '@svs/edit';
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { showNotice } from '@/components/notice';
+import { SPACE } from '@/constants/design-tokens';
+import { changeDraft } from '@/features/drafts';
+import { leaveScreen } from '@/utils/leave-screen';
+
+import type { Editing } from './editing';
+
+function showDrafts() {
+  showNotice('Draft saved');
+  if (router.canDismiss()) router.dismissAll();
+  router.push('/drafts');
+}
+
+export function EditorHeader({ editing: { draft } }: { editing: Editing }) {
+  // The store reports a failed save itself, and then the editor stays open.
+  const save = () => changeDraft(draft.id, (saved) => saved).then(showDrafts, () => {});
+  return (
+    <View style={styles.header}>
+      <IconButton icon={ChevronLeft} label="Back" style={styles.back} onPress={leaveScreen} />
+      <Button pill kind="plain" label="Save draft" onPress={save} />
+      <IconButton
+        icon={ArrowRight}
+        label="Next"
+        surface="accent"
+        disabled={editProblem(draft.edit) !== null}
+        onPress={() =>
+          router.push({ pathname: '/publish/[draftId]', params: { draftId: draft.id } })
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+  },
+  back: { marginRight: 'auto' },
+});

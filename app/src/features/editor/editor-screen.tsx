@@ -1,0 +1,35 @@
+import { router, Stack, useLocalSearchParams } from 'expo-router';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+
+import { DarkStage, Page } from '@/components/page';
+import { EmptyState } from '@/components/screen-states';
+import { DraftGate } from '@/features/drafts';
+
+import { Workbench } from './workbench';
+
+export function EditorScreen() {
+  const { draftId } = useLocalSearchParams<{ draftId: string }>();
+  const openCamera = () => router.dismissTo({ pathname: '/camera', params: { draft: draftId } });
+  return (
+    <DraftGate draftId={draftId}>
+      {(draft) => (
+        <DarkStage>
+          {/* A swipe back would fight the timeline for every drag to the right. */}
+          <Stack.Screen options={{ gestureEnabled: false }} />
+          {draft.edit.segments.length > 0 ? (
+            <Workbench key={draft.id} draft={draft} />
+          ) : (
+            <Page title="Editor">
+              <EmptyState
+                icon={Clapperboard}
+                title="No clips yet"
+                message="Record or import a clip to start editing."
+                action={{ label: 'Open the camera', onPress: openCamera }}
+              />
+            </Page>
+          )}
+        </DarkStage>
+      )}
+    </DraftGate>
+  );
+}

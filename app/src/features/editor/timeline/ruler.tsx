@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { stepperProps } from '@/components/stepper-props';
+import { DARK, RADIUS, SPACE } from '@/constants/design-tokens';
+import type { EditPlayer } from '@/features/preview';
+import { minutesAndSeconds } from '@/utils/readouts';
+
+import { clockWithTenths } from '../time-readout';
+import { useStepped } from '../use-stepped';
+import { RULER_PT, wholeNumbers, type Scale } from './scale';
+
+const LABEL_PT = 56;
+const INTERVALS_MS = [100, 200, 500, 1000, 2000, 5000, 10_000, 20_000, 30_000];
+const PLAYHEAD_STEP_MS = 500;
+
+/** Times at round intervals, with a dot halfway between each two. */
+export function Ruler({ scale, videoMs }: { scale: Scale; videoMs: number }) {
+  const { ptPerMs, xOf, drawn } = scale;
+  const markMs = (INTERVALS_MS.find((ms) => ms * ptPerMs >= LABEL_PT) ?? 60_000) / 2;
+  const first = Math.ceil(Math.max(0, drawn.startMs) / markMs);
+  const last = Math.floor(Math.min(videoMs, drawn.endMs) / markMs);
+  const timeOf = markMs < 500 ? clockWithTenths : minutesAndSeconds;
+  return wholeNumbers(first, last).map((mark) => (
+    <AppText
+      key={mark}
+      aria-hidden
+      variant="tiny"
+      tone="muted"
+      centred
+      tabular
+      allowFontScaling={false}
+      style={[styles.mark, { left: xOf(mark * markMs) - LABEL_PT / 2 }]}>
+      {mark % 2 === 0 ? timeOf(mark * markMs) : '·'}
+    </AppText>
+  ));
+}
+
+export function Playhead({
+  player,
+  onStep,
+}: {
+  player: EditPlayer;
+  onStep: (byMs: number) => void;
+}) {
+  const positionMs = useStepped(player.timeMs, PLAYHEAD_STEP_MS);
+  return (
+    <View
+      {...stepperProps('Playhead', clockWithTenths(positionMs), (direction) =>
+        onStep(direction * PLAYHEAD_STEP_MS),
+      )}
+      style={styles.playhead}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { position: 'absolute', top: 0, width: LABEL_PT, fontWeight: '400', pointerEvents: 'none' },
+  playhead: {
+    position: 'absolute',
+    top: RULER_PT - SPACE.xs,
+    bottom: SPACE.sm,
+    left: '50%',
+    width: 2,
+    marginLeft: -1,
+    borderRadius: RADIUS.round,
+    backgroundColor: DARK.text,
+    boxShadow: '0 0 3px rgba(0,0,0,0.6)',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,37 @@
+import { editLengthMs, playedLengthMs, within, type Edit, type Stretch } from '@svs/edit';
+
+export const RULER_PT = 20;
+export const LANE_PITCH_PT = 36;
+export const LANE_BAR_PT = 30;
+
+/** At this zoom a frame is 20 points wide. */
+const CLOSEST_PT_PER_MS = 0.6;
+const CLOSEST_OPENING_PT_PER_MS = 0.15;
+/** Leaves a clip room for a thumb between its two cut buttons. */
+const COMFORTABLE_CLIP_PT = 88;
+
+/** How moments of the video map to the timeline, and which of them are near enough to draw. */
+export interface Scale {
+  ptPerMs: number;
+  xOf(videoMs: number): number;
+  drawn: Stretch;
+}
+
+export const isDrawn = ({ drawn }: Scale, { startMs, endMs }: Stretch): boolean =>
+  endMs >= drawn.startMs && startMs <= drawn.endMs;
+
+/** From the whole video beside the playhead, down to single frames. */
+export const boundedZoom = (ptPerMs: number, videoMs: number, width: number): number =>
+  within(ptPerMs, Math.min(width / 2.5 / videoMs, CLOSEST_OPENING_PT_PER_MS), CLOSEST_PT_PER_MS);
+
+/** About one screen for the whole video, or closer if its usual clip would be too small to tap. */
+export function openingZoom(edit: Edit, width: number): number {
+  const lengthsMs = edit.segments.map(playedLengthMs).sort((a, b) => a - b);
+  const usualMs = lengthsMs[Math.floor(lengthsMs.length / 2)] ?? 1;
+  const wanted = Math.max((0.8 * width) / editLengthMs(edit), COMFORTABLE_CLIP_PT / usualMs);
+  return Math.min(wanted, CLOSEST_OPENING_PT_PER_MS);
+}
+
+/** The whole numbers from `first` to `last`. */
+export const wholeNumbers = (first: number, last: number): number[] =>
+  Array.from({ length: Math.max(0, last - first + 1) }, (_, index) => first + index);

@@ -1,0 +1,108 @@
+import { FRAME_MS, nearestStopMs, within, type Edit, type PlanContext } from '@svs/edit';
+import { selectionAsync } from 'expo-haptics';
+import { useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { Editing } from '../editing';
+import { STEP_MS, type GripActions } from '../grip';
+import type { Drag, DragMaker } from './drags';
+import type { Scrub } from './use-scrub';
+
+const SNAP_REACH_PT = 7;
+/** A finger this near a side of the timeline scrolls it. */
+const SCROLL_BAND_PT = 24;
+const SCROLL_PT_PER_TICK = 8;
+
+interface Hold {
+  drag: Drag;
+  fromMs: number;
+  fromX: number;
+  x: number;
+  scrolledMs: number;
+  byMs: number;
+  ticker: ReturnType<typeof setInterval>;
+}
+
+/** The timeline as it looks with a finger still down. */
+interface Underway {
+  edit: Edit;
+  shiftMs: number;
+  snapped: boolean;
+}
+
+/** Runs any drag on the timeline: snapping, scrolling at the sides, and one undo step at its end. */
+export function useDrags(
+  editing: Editing,
+  context: PlanContext,
+  scrub: Scrub,
+  ptPerMs: number,
+  width: number,
+) {
+  const { draft, player } = editing;
+  const [underway, setUnderway] = useState<Underway | null>(null);
+  const hold = useRef<Hold>(null);
+  const centreX = useWindowDimensions().width / 2;
+  useEffect(() => () => clearInterval(hold.current?.ticker), []);
+
+  const dragNow = (make: DragMaker) =>
+    make({ edit: draft.edit, context, playheadMs: scrub.positionMs.get() });
+  const reachedMs = (held: Hold) => (held.x - held.fromX) / ptPerMs + held.scrolledMs;
+
+  const show = (held: Hold) => {
+    const { drag } = held;
+    const rawMs = Math.round(reachedMs(held));
+    const stopMs = nearestStopMs(rawMs, drag.stopsMs, SNAP_REACH_PT / ptPerMs);
+    const byMs = within(stopMs ?? rawMs, drag.leastMs, drag.mostMs);
+    if (byMs === held.byMs) return;
+    const snapped = byMs === stopMs;
+    if (snapped) void selectionAsync();
+    held.byMs = byMs;
+    const edit = drag.editAt(byMs);
+    setUnderway({ edit, shiftMs: drag.movesTimeline ? byMs : 0, snapped });
+    editing.tryOut(() => edit);
+    player.seek(drag.shownMs(byMs));
+  };
+
+  const scrollAtSides = () => {
+    const held = hold.current;
+    if (!held || Math.abs(held.x - centreX) < width / 2 - SCROLL_BAND_PT) return;
+    const direction = Math.sign(held.x - centreX);
+    const atLimit =
+      direction > 0 ? reachedMs(held) >= held.drag.mostMs : reachedMs(held) <= held.drag.leastMs;
+    if (atLimit || direction !== Math.sign(held.x - held.fromX)) return;
+    held.scrolledMs += (direction * SCROLL_PT_PER_TICK) / ptPerMs;
+    scrub.pinAt(held.fromMs + held.scrolledMs);
+    show(held);
+  };
+
+  const gripFor = (make: DragMaker): GripActions => ({
+    onBegin(x) {
+      if (hold.current) return;
+      player.pause();
+      const fromMs = scrub.positionMs.get();
+      const ticker = setInterval(scrollAtSides, FRAME_MS);
+      hold.current = { drag: dragNow(make), fromMs, fromX: x, x, scrolledMs: 0, byMs: 0, ticker };
+      scrub.pinAt(fromMs);
+    },
+    onMove(x) {
+      if (!hold.current) return;
+      hold.current.x = x;
+      show(hold.current);
+    },
+    onEnd() {
+      if (!hold.current) return;
+      const { drag, byMs, fromMs, scrolledMs, ticker } = hold.current;
+      hold.current = null;
+      clearInterval(ticker);
+      editing.apply((edit) => (byMs === 0 ? edit : drag.editAt(byMs)));
+      setUnderway(null);
+      scrub.releaseAt(Math.max(0, fromMs + scrolledMs - (drag.movesTimeline ? byMs : 0)));
+    },
+    onStep(direction) {
+      const drag = dragNow(make);
+      editing.apply(() => drag.editAt(within(direction * STEP_MS, drag.leastMs, drag.mostMs)));
+    },
+  });
+
+  return { underway, gripFor };
+}

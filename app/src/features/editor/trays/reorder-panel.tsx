@@ -1,0 +1,67 @@
+import { moveSegment, type EditSegment } from '@svs/edit';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { stepperProps } from '@/components/stepper-props';
+import { SPACE } from '@/constants/design-tokens';
+import { useColumnSize } from '@/hooks/use-column-size';
+
+import { ClipTile, TILE_WIDTH_PT } from '../clip-tile';
+import type { Desk } from '../desk';
+import { PanelNote } from './panel-parts';
+
+export function ReorderPanel({ desk }: { desk: Desk }) {
+  const { draft, apply } = desk.editing;
+  const { selection } = desk.focus;
+  const { segments } = draft.edit;
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const columns = Math.floor(
+    (useColumnSize().width - 2 * SPACE.md + SPACE.sm) / (TILE_WIDTH_PT + SPACE.sm),
+  );
+  // The grid keeps the order of a drop. If the change is then declined, it has to start afresh.
+  const [refusals, setRefusals] = useState(0);
+  const move = (id: string, toIndex: number) =>
+    apply(
+      (edit) => moveSegment(edit, id, toIndex),
+      () => setRefusals((count) => count + 1),
+    );
+  const renderTile = ({ item, index }: { item: EditSegment; index: number }) => (
+    <View
+      {...stepperProps(
+        `Position of clip ${index + 1}`,
+        `${index + 1} of ${segments.length}`,
+        (direction) => move(item.id, index + direction),
+      )}
+      style={styles.cell}>
+      <ClipTile
+        draft={draft}
+        clip={item}
+        number={index + 1}
+        marked={selection?.kind === 'clip' && selection.id === item.id}
+      />
+    </View>
+  );
+  return (
+    <Animated.ScrollView ref={scroller} contentContainerStyle={styles.content}>
+      <PanelNote>Hold a clip, then drag it to its new place.</PanelNote>
+      <Sortable.Grid
+        key={refusals}
+        columns={columns}
+        rowGap={SPACE.sm}
+        data={segments}
+        renderItem={renderTile}
+        scrollableRef={scroller}
+        autoScrollActivationOffset={SPACE.xl}
+        dragActivationDelay={120}
+        onDragEnd={({ data, toIndex }) => move(data[toIndex]!.id, toIndex)}
+      />
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.md, padding: SPACE.md, paddingTop: SPACE.xs },
+  cell: { alignItems: 'center' },
+});

@@ -1,0 +1,49 @@
+import {
+  FASTEST_SPEED,
+  fastestSpeedOf,
+  playedLengthMs,
+  setSegmentSpeed,
+  SLOWEST_SPEED,
+  type Edit,
+} from '@svs/edit';
+
+import { Chip } from '@/components/chip';
+import { tenthsOfSeconds } from '@/utils/readouts';
+
+import { EditSlider } from '../edit-slider';
+import { speedReadout } from '../time-readout';
+import { PanelBody, PanelNote, PanelRow, type ClipPanelProps } from './panel-parts';
+
+const USUAL_SPEEDS = [0.5, 1, 1.5, 2];
+
+/** The slider counts doublings, so that half speed is as far from normal as double is. */
+const speedAt = (doublings: number) => Math.round(2 ** doublings * 20) / 20;
+
+export function SpeedPanel({ editing, clip }: ClipPanelProps) {
+  const changeTo = (speed: number) => (edit: Edit) => setSegmentSpeed(edit, clip.id, speed);
+  return (
+    <PanelBody>
+      <PanelRow>
+        {USUAL_SPEEDS.map((speed) => (
+          <Chip
+            key={speed}
+            label={speedReadout(speed)}
+            selected={speed === clip.speed}
+            disabled={speed > fastestSpeedOf(clip)}
+            onPress={() => editing.apply(changeTo(speed))}
+          />
+        ))}
+      </PanelRow>
+      <EditSlider
+        editing={editing}
+        label="Speed"
+        min={Math.log2(SLOWEST_SPEED)}
+        max={Math.log2(FASTEST_SPEED)}
+        value={Math.log2(clip.speed)}
+        readoutOf={(doublings) => speedReadout(speedAt(doublings))}
+        changeTo={(doublings) => changeTo(speedAt(doublings))}
+      />
+      <PanelNote>This clip lasts {tenthsOfSeconds(playedLengthMs(clip))}</PanelNote>
+    </PanelBody>
+  );
+}

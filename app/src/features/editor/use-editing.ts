@@ -1,0 +1,83 @@
+import {
+  recordEdit,
+  redoEdit,
+  songPassages,
+  startHistory,
+  takesThrownOffSong,
+  undoEdit,
+  type Edit,
+  type EditHistory,
+} from '@svs/edit';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import { askFirst } from '@/components/ask-first';
+import { showNotice } from '@/components/notice';
+import { changeDraft, findDraft, type Draft } from '@/features/drafts';
+import { useEditPlayer, type EditPlayer } from '@/features/preview';
+import { countOf } from '@/utils/readouts';
+
+import type { EditChange, Editing } from './editing';
+
+const agreeToBreakSync = (takes: number) =>
+  askFirst({
+    title: 'Break lip-sync?',
+    message: `${countOf(takes, 'clip')} that you recorded to the music would no longer match it.`,
+    agreeLabel: 'Change anyway',
+  });
+
+function keepHistory(opened: Draft, tryEdit: EditPlayer['tryEdit']) {
+  const store = createStore(() => startHistory(opened.edit));
+  const savedEdit = () => findDraft(opened.id)?.edit ?? store.getState().present;
+  const travel = (step: (history: EditHistory) => EditHistory) => {
+    // Takes that the camera has added meanwhile become a step of their own.
+    const before = recordEdit(store.getState(), savedEdit());
+    const after = step(before);
+    store.setState(after);
+    if (after === before) tryEdit(null);
+    else void changeDraft(opened.id, (draft) => ({ ...draft, edit: after.present }));
+  };
+  const record = (edit: Edit) => travel((history) => recordEdit(history, edit));
+
+  const apply: Editing['apply'] = (change, onDeclined) => {
+    const before = savedEdit();
+    const after = change(before);
+    const thrown = takesThrownOffSong(before, after);
+    if (thrown.length > 0) {
+      void agreeToBreakSync(thrown.length).then((agreed) => {
+        record(agreed ? after : before);
+        if (!agreed) onDeclined?.();
+      });
+      return;
+    }
+    record(after);
+    if (songPassages(after).length > songPassages(before).length) {
+      showNotice('The song skips here too, so your clips stay in sync with it.');
+    }
+  };
+
+  return {
+    store,
+    apply,
+    tryOut: (change: EditChange) => tryEdit(change(savedEdit())),
+    undo: () => travel(undoEdit),
+    redo: () => travel(redoEdit),
+  };
+}
+
+/** Each is undefined when there is no step to take. */
+export interface Steps {
+  undo?: () => void;
+  redo?: () => void;
+}
+
+/** Opens a draft for editing. The draft holds the present edit, and this keeps its history. */
+export function useEditing(draft: Draft): { editing: Editing; steps: Steps } {
+  const player = useEditPlayer(draft);
+  const [{ store, apply, tryOut, undo, redo }] = useState(() => keepHistory(draft, player.tryEdit));
+  const { past, future } = recordEdit(useStore(store), draft.edit);
+  return {
+    editing: { draft, player, apply, tryOut },
+    steps: { undo: past.length > 0 ? undo : undefined, redo: future.length > 0 ? redo : undefined },
+  };
+}

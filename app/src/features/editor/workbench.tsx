@@ -1,0 +1,86 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DARK, RADIUS } from '@/constants/design-tokens';
+import type { Draft } from '@/features/drafts';
+import { useColumnSize } from '@/hooks/use-column-size';
+
+import { Covers } from './covers';
+import type { Desk } from './desk';
+import { EditorHeader } from './editor-header';
+import { focusWithin, type Focus } from './focus';
+import { PictureStage } from './picture-stage';
+import { openingZoom } from './timeline/scale';
+import { Timeline } from './timeline/timeline';
+import { ToolBar } from './tools/tool-bar';
+import { TransportBar } from './transport-bar';
+import { Tray } from './trays/tray';
+import { useEditing } from './use-editing';
+
+/** Heights for the shortest phones, for most phones, and for tablets. */
+function measuresFor(height: number) {
+  if (height < 700) return { timelinePt: 148, clipPt: 48, trayPt: 248, trayHidesHeader: true };
+  if (height < 1000) return { timelinePt: 176, clipPt: 56, trayPt: 284, trayHidesHeader: false };
+  return { timelinePt: 256, clipPt: 64, trayPt: 320, trayHidesHeader: false };
+}
+
+export function Workbench({ draft }: { draft: Draft }) {
+  const insets = useSafeAreaInsets();
+  const { width, height } = useColumnSize();
+  const { editing, steps } = useEditing(draft);
+  const [wanted, setFocus] = useState<Focus>({});
+  const [zoom, setZoom] = useState(() => openingZoom(draft.edit, width));
+  const focus = focusWithin(draft.edit, wanted);
+  if (focus !== wanted) setFocus(focus);
+  const desk: Desk = { editing, focus, setFocus };
+  const { timelinePt, clipPt, trayPt, trayHidesHeader } = measuresFor(height);
+
+  const isBusy = Object.values(focus).some(Boolean);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || !isBusy) return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        setFocus({});
+        return true;
+      });
+      return () => listener.remove();
+    }, [isBusy]),
+  );
+
+  return (
+    <>
+      <View style={[styles.bench, { paddingTop: insets.top }]} aria-hidden={focus.cover === 'text'}>
+        {!(focus.tray && trayHidesHeader) && <EditorHeader editing={editing} />}
+        <PictureStage desk={desk} />
+        <TransportBar desk={desk} steps={steps} />
+        {!focus.tray && (
+          <Timeline
+            desk={desk}
+            size={{ width, height: timelinePt, clipPt }}
+            zoom={zoom}
+            onZoom={setZoom}
+          />
+        )}
+        <View style={[styles.dock, { paddingBottom: insets.bottom }]}>
+          {focus.tray ? (
+            <Tray desk={desk} name={focus.tray} height={trayPt} />
+          ) : (
+            <ToolBar desk={desk} />
+          )}
+        </View>
+      </View>
+      <Covers desk={desk} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bench: { flex: 1 },
+  dock: {
+    backgroundColor: DARK.card,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { expect } from '@playwright/test';
+import { builtInSound } from '@svs/render/library';
+import { probeFile } from '@svs/render/testing';
+
+export const button = (scope, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true });
+export const slider = (scope, name: string) => scope.getByRole('slider', { name, exact: true });
+export const tray = (page) => page.getByTestId('tray');
+export const clipButton = (page, number: number) => button(page, new RegExp(`^Clip ${number},`));
+
+/** Presses a tool in the bar at the bottom, such as "Filters" or "Split". */
+export const pressTool = (page, name: string) => button(page.getByRole('toolbar'), name).click();
+export const closeTray = (page) => button(tray(page), 'Done').click();
+
+export async function editorIsReady(page) {
+  await expect(page.getByTestId('timeline')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Video preview' }).last()).toBeVisible();
+  await expect(page.getByLabel('Loading the preview')).toHaveCount(0);
+}
+
+/** The open draft, as it is stored. */
+export function storedDraft(page, id = new URL(page.url()).pathname.split('/').at(-1)) {
+  return page.evaluate((draftId) => {
+    const key = Object.keys(localStorage).find((name) => name.endsWith(`:${draftId}`));
+    return JSON.parse(localStorage[key]);
+  }, id);
+}
+export const storedEdit = async (page) => (await storedDraft(page)).edit;
+
+/** Moves the playhead with the keyboard, so `ms` must be a multiple of 500. */
+export async function movePlayheadTo(page, ms: number) {
+  const playhead = slider(page, 'Playhead');
+  const [, minutes, seconds] = /^(\d+):([\d.]+)/.exec(
+    await page.getByTestId('editor-clock').textContent(),
+  );
+  const back = Math.ceil((minutes * 60 + Number(seconds)) * 2) + 1;
+  for (let step = 0; step < back; step += 1) await playhead.press('ArrowLeft');
+  for (let step = 0; step < ms / 500; step += 1) await playhead.press('ArrowRight');
+  await playhead.blur();
+}
+
+export async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/**
+ * Real touches: each finger goes down at `from`, and slides by `by`. `whenHeld` is awaited before
+ * they move, and `whenMoved` before they lift.
+ */
+export async function touchDrag(page, fingers, { whenHeld, whenMoved } = {}) {
+  const STEPS = 10;
+  const device = await page.context().newCDPSession(page);
+  const touch = (type: string, part: number) =>
+    device.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: fingers.map(({ from, by: { x = 0, y = 0 } }, id) => ({
+        id,
+        x: from.x + x * part,
+        y: from.y + y * part,
+      })),
+    });
+  await touch('touchStart', 0);
+  await whenHeld?.();
+  for (let step = 1; step <= STEPS; step += 1) await touch('touchMove', step / STEPS);
+  await whenMoved?.();
+  await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await device.detach();
+}
+
+export const dragBy = async (locator, by, waits = {}) =>
+  touchDrag(locator.page(), [{ from: await centreOf(locator), by }], waits);
+
+/** Two fingers that start 60 points apart, and each move outwards by `spread`. */
+export async function pinchOpen(locator, spread: number) {
+  const { x, y } = await centreOf(locator);
+  const fingers = [-1, 1].map((side) => ({
+    from: { x: x + side * 30, y },
+    by: { x: side * spread },
+  }));
+  await touchDrag(locator.page(), fingers);
+}
+
+async function factsOf(file: string) {
+  const { format, video, audio } = await probeFile(file);
+  const kind = /\.(png|jpg)$/.test(file) ? 'photo' : video ? 'video' : 'audio';
+  const durationMs = kind === 'photo' ? 0 : Math.round(format.duration * 1000);
+  return {
+    kind,
+    durationMs,
+    width: video?.width ?? 0,
+    height: video?.height ?? 0,
+    hasAudio: Boolean(audio),
+  };
+}
+
+async function keepInBrowser(page, file: string) {
+  const uri = `${Date.now()}-${randomUUID().slice(0, 8)}${path.extname(file)}`;
+  await page.evaluate(
+    async ([key, base64]) => {
+      const opening = indexedDB.open('media');
+      opening.onupgradeneeded = () => opening.result.createObjectStore('files');
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      const writing = opening.result.transaction('files', 'readwrite');
+      writing
+        .objectStore('files')
+        .put(new Blob([Uint8Array.from(atob(base64), (c) => c.charCodeAt(0))]), key);
+      await new Promise((resolve) => (writing.oncomplete = resolve));
+    },
+    [uri, await readFile(file, 'base64')],
+  );
+  return uri;
+}
+
+/**
+ * Stores a draft in a signed-in page without going through the camera, and opens it in the editor.
+ * Each `uri` of the edit is a path on this machine, and its sounds are the built-in library's.
+ */
+export async function openDraftOf(page, creator, edit) {
+  const [uris, sources, sounds] = [{}, {}, {}];
+  for (const { uri: file } of [...edit.segments, ...(edit.voiceOvers ?? [])]) {
+    uris[file] ??= await keepInBrowser(page, file);
+    sources[uris[file]] ??= await factsOf(file);
+  }
+  for (const { soundId } of [edit, ...(edit.soundEffects ?? [])].filter((use) => use.soundId)) {
+    const sound = builtInSound(soundId);
+    sounds[soundId] ??= { ...sound, uri: await keepInBrowser(page, sound.path) };
+  }
+  const kept = (items = []) => items.map((item) => ({ ...item, uri: uris[item.uri] }));
+  const draft = {
+    version: 1,
+    id: randomUUID(),
+    ownerId: creator.id,
+    updatedAt: new Date().toISOString(),
+    edit: { ...edit, segments: kept(edit.segments), voiceOvers: kept(edit.voiceOvers) },
+    sources,
+    sounds,
+  };
+  await page.evaluate(
+    ([key, text]) => localStorage.setItem(key, text),
+    [`draft:${creator.id}:${draft.id}`, JSON.stringify(draft)],
+  );
+  await page.goto(`/editor/${draft.id}`);
+  await editorIsReady(page);
+  return draft.id;
+}
