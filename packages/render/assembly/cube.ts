@@ -4,9 +4,11 @@
 import { packed, yuvOfPixel } from './yuv';
 
 const LARGEST_SIDE = 33;
-const FILLED = 16;
-const CORNERS = FILLED + 65536;
-const ROWS = CORNERS + LARGEST_SIDE * LARGEST_SIDE * LARGEST_SIDE * 16 + 32;
+/** A table holds its cube's side, where its rows end, each pair's row or 0, the cube, the rows. */
+const ROWS_END = 4;
+const ROW_OF_PAIR = 16;
+const CORNERS = ROW_OF_PAIR + 65536 * 4;
+const ROWS = CORNERS + LARGEST_SIDE * LARGEST_SIDE * LARGEST_SIDE * 16 + 64;
 /** 256 lumas, then U and V for 128 brightnesses. The spare bytes spread rows over the cache. */
 const ROW_BYTES = 576;
 const ROW_CHROMA = 256;
@@ -19,7 +21,8 @@ export function cubeTableBytes(): i32 {
 export function loadCube(table: usize, rgba: usize, side: i32): void {
   if (side > LARGEST_SIDE) unreachable();
   store<i32>(table, side);
-  memory.fill(table + FILLED, 0, 65536);
+  store<usize>(table, (table + ROWS) & ~63, ROWS_END);
+  memory.fill(table + ROW_OF_PAIR, 0, 65536 * 4);
   for (let corner = 0; corner < side * side * side; corner++) {
     v128.store(table + CORNERS + corner * 16, yuvOfPixel(rgba + corner * 4));
   }
@@ -55,10 +58,11 @@ function lookUp(corners: usize, side: i32, place: v128): v128 {
   );
 }
 
-function fillRow(table: usize, pair: u32): void {
-  store<u8>(table + pair, 1, FILLED);
+function addRow(table: usize, pair: u32): void {
   const side = load<i32>(table);
-  const row = table + ROWS + pair * ROW_BYTES;
+  const row = load<usize>(table, ROWS_END);
+  store<usize>(table, row + ROW_BYTES, ROWS_END);
+  store<usize>(table + pair * 4, row, ROW_OF_PAIR);
   const u = (((pair >> 8) as f32) - 128) / 224;
   const v = (((pair & 255) as f32) - 128) / 224;
   const colour = f32x4(1.5748 * v, -0.1873 * u - 0.4681 * v, 1.8556 * u, 0);
@@ -80,29 +84,46 @@ function fillRow(table: usize, pair: u32): void {
   }
 }
 
-/** Recolours a frame of any even size. It may be done in place. */
-export function applyCube(to: usize, from: usize, width: i32, height: i32, table: usize): void {
-  const quarter = (width * height) >> 2;
-  const away = to - from;
-  const rows = table + ROWS;
-  let chroma = from + width * height;
+/**
+ * Recolours 2×2 groups from `group` on, along one pair of rows, until it meets a pair of U and V
+ * that has no row yet. It returns that group. A loop with no calls keeps its values in registers.
+ */
+function recolourKnown(
+  table: usize,
+  upper: usize,
+  us: usize,
+  vs: usize,
+  group: i32,
+  groups: i32,
+): i32 {
+  const lower = upper + groups * 2;
+  for (; group < groups; group++) {
+    const pair = ((load<u8>(us + group) as u32) << 8) | load<u8>(vs + group);
+    const results = load<usize>(table + pair * 4, ROW_OF_PAIR);
+    if (!results) break;
+    const a: u32 = load<u8>(upper + group * 2);
+    const b: u32 = load<u8>(upper + group * 2, 1);
+    const c: u32 = load<u8>(lower + group * 2);
+    const d: u32 = load<u8>(lower + group * 2, 1);
+    store<u16>(upper + group * 2, load<u8>(results + a) | ((load<u8>(results + b) as u32) << 8));
+    store<u16>(lower + group * 2, load<u8>(results + c) | ((load<u8>(results + d) as u32) << 8));
+    const colour: u32 = load<u16>(results + (((a + b + c + d) >> 2) & 254), ROW_CHROMA);
+    store<u8>(us + group, colour);
+    store<u8>(vs + group, colour >> 8);
+  }
+  return group;
+}
+
+/** Recolours a frame of any even size, in place. */
+export function applyCube(frame: usize, width: i32, height: i32, table: usize): void {
+  const groups = width >> 1;
   for (let row = 0; row < height; row += 2) {
-    for (let upper = from + row * width, end = upper + width; upper < end; upper += 2, chroma++) {
-      const pair = ((load<u8>(chroma) as u32) << 8) | load<u8>(chroma + quarter);
-      if (!load<u8>(table + pair, FILLED)) fillRow(table, pair);
-      const results = rows + pair * ROW_BYTES;
-      const lower = upper + width;
-      const a: u32 = load<u8>(upper);
-      const b: u32 = load<u8>(upper, 1);
-      const c: u32 = load<u8>(lower);
-      const d: u32 = load<u8>(lower, 1);
-      store<u8>(upper + away, load<u8>(results + a));
-      store<u8>(upper + away, load<u8>(results + b), 1);
-      store<u8>(lower + away, load<u8>(results + c));
-      store<u8>(lower + away, load<u8>(results + d), 1);
-      const colour: u32 = load<u16>(results + (((a + b + c + d) >> 2) & 254), ROW_CHROMA);
-      store<u8>(chroma + away, colour);
-      store<u8>(chroma + away + quarter, colour >> 8);
+    const us = frame + width * height + (row >> 1) * groups;
+    const vs = us + (height >> 1) * groups;
+    for (let group = 0; ;) {
+      group = recolourKnown(table, frame + row * width, us, vs, group, groups);
+      if (group === groups) break;
+      addRow(table, ((load<u8>(us + group) as u32) << 8) | load<u8>(vs + group));
     }
   }
 }

@@ -1,5 +1,5 @@
-// Kernels on planes of bytes. The host owns the memory from `heapStart()` up, and leaves 64 spare
-// bytes after every plane, since a kernel reads and rewrites whole vectors.
+// Kernels on planes of bytes. The host owns the memory from `heapStart()` up, and leaves spare
+// bytes after every plane, since a kernel touches whole vectors and may read two rows too far.
 
 export { blurPlane } from './blur';
 export { convertColour } from './convert-colour';
@@ -9,7 +9,7 @@ export { screen, takeChannels } from './light';
 export { mixByMask, mixEvenly } from './mix';
 export { mosaicPlane } from './mosaic';
 export { readFrom } from './sample';
-export { addCorner, beginArea, bendPlane, fillArea, tintArea } from './warp';
+export { addCorner, beginArea, bendPlanes, fillArea, tintArea } from './warp';
 
 export function heapStart(): usize {
   return __heap_base;

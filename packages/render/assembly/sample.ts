@@ -84,37 +84,60 @@ function picksFrom(start: i32, first: v128, second: v128): v128 {
   return pairPicks(i16x8.narrow_i32x4_s(i32x4.sub(first, starts), i32x4.sub(second, starts)));
 }
 
-/** Reads `count` pixels, from anywhere, at `placesX` and `placesY`. */
-export function samplePlaces(line: usize, count: i32): void {
-  const plane = source;
-  const below = plane + width;
-  const stride = i32x4.splat(width);
+/** Turns places along one axis into whole pixels, as 16-bit lanes, followed by their fractions. */
+function splitPlaces(places: usize, count: i32, size: i32, last: i32): void {
+  const sizes = i32x4.splat(size << 16);
+  const lasts = i32x4.splat(last);
   const half = i32x4.splat(0x8000);
-  const sizeX = i32x4.splat(width << 16);
-  const sizeY = i32x4.splat(height << 16);
-  const lastX = i32x4.splat((width - 1) << 16);
+  for (let at = places, end = places + count * 4; at < end; at += 32) {
+    const first = inside(v128.load(at), sizes, half, lasts);
+    const second = inside(v128.load(at, 16), sizes, half, lasts);
+    v128.store(at, wholeParts(first, second));
+    v128.store(at, fractions(first, second), 16);
+  }
+}
+
+/** Readies `samplePlaces` to read `count` pixels, from anywhere, at `placesX` and `placesY`. */
+export function fixPlaces(count: i32): void {
+  splitPlaces(placesX, count, width, (width - 1) << 16);
   // A hair above the last row, so that the row below is always one of the plane's.
-  const lastY = i32x4.splat(max(0, ((height - 1) << 16) - 1));
+  splitPlaces(placesY, count, height, max(0, ((height - 1) << 16) - 1));
+}
+
+/** Reads the fixed places from the source, or from a plane like it that lies `away` bytes on. */
+export function samplePlaces(line: usize, count: i32, away: i32): void {
+  const plane = source + away;
+  const stride = width;
+  const strides = i16x8.splat(stride as i16);
   for (let at = 0; at < count; at += 8) {
-    const x0 = inside(v128.load(placesX + at * 4), sizeX, half, lastX);
-    const x1 = inside(v128.load(placesX + at * 4, 16), sizeX, half, lastX);
-    const y0 = inside(v128.load(placesY + at * 4), sizeY, half, lastY);
-    const y1 = inside(v128.load(placesY + at * 4, 16), sizeY, half, lastY);
-    const first = i32x4.add(i32x4.dot_i16x8_s(i32x4.shr_u(y0, 16), stride), i32x4.shr_u(x0, 16));
-    const second = i32x4.add(i32x4.dot_i16x8_s(i32x4.shr_u(y1, 16), stride), i32x4.shr_u(x1, 16));
-    const start = commonStart(first, second);
+    const xs = v128.load(placesX + at * 4);
+    const ys = v128.load(placesY + at * 4);
+    const left = min(load<u16>(placesX + at * 4), load<u16>(placesX + at * 4, 14)) as i32;
+    const top = min(load<u16>(placesY + at * 4), load<u16>(placesY + at * 4, 14)) as i32;
+    const columns = i16x8.sub(xs, i16x8.splat(left as i16));
+    const rows = i16x8.sub(ys, i16x8.splat(top as i16));
+    // Mostly all eight lie within 15 columns and two rows, which three loads hold.
+    const excess = v128.or(i16x8.sub_sat_u(columns, i16x8.splat(14)), i16x8.shr_u(rows, 1));
     let upper: v128;
     let lower: v128;
-    if (start === SCATTERED) {
+    if (v128.any_true(excess)) {
+      const first = i32x4.add(i32x4.extmul_low_i16x8_u(ys, strides), i32x4.extend_low_i16x8_u(xs));
+      const second = i32x4.add(
+        i32x4.extmul_high_i16x8_u(ys, strides),
+        i32x4.extend_high_i16x8_u(xs),
+      );
       upper = gatherPairs(plane, first, second);
-      lower = gatherPairs(below, first, second);
+      lower = gatherPairs(plane + stride, first, second);
     } else {
-      const picks = picksFrom(start, first, second);
-      upper = i8x16.swizzle(v128.load(plane + start), picks);
-      lower = i8x16.swizzle(v128.load(below + start), picks);
+      const corner = plane + top * stride + left;
+      const picks = pairPicks(columns);
+      const middle = i8x16.swizzle(v128.load(corner + stride), picks);
+      const further = i16x8.neg(rows);
+      upper = v128.bitselect(middle, i8x16.swizzle(v128.load(corner), picks), further);
+      lower = v128.bitselect(i8x16.swizzle(v128.load(corner + stride * 2), picks), middle, further);
     }
-    const across = fractions(x0, x1);
-    const down = fractions(y0, y1);
+    const across = v128.load(placesX + at * 4, 16);
+    const down = v128.load(placesY + at * 4, 16);
     const levels = towards(betweenPairs(upper, across), betweenPairs(lower, across), down);
     storeNarrowed(line + at, rounded(levels));
   }

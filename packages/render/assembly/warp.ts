@@ -1,7 +1,15 @@
 // Fills convex areas and grids from the plane that `readFrom` names.
 
 import { bytesTowards, evenBytes, firstBytes, oddBytes, times } from './lanes';
-import { fixColumns, LONGEST_ROW, placesX, placesY, sampleLevelRow, samplePlaces } from './sample';
+import {
+  fixColumns,
+  fixPlaces,
+  LONGEST_ROW,
+  placesX,
+  placesY,
+  sampleLevelRow,
+  samplePlaces,
+} from './sample';
 
 const MOST_CORNERS = 16;
 const corners = memory.data(MOST_CORNERS * 16, 8);
@@ -115,7 +123,8 @@ function scanArea(plane: usize, width: i32, height: i32, tint: i32, opacity: f32
     } else {
       writePlaces(placesX, count, a * (start + 0.5) + c * y + e, a);
       writePlaces(placesY, count, b * (start + 0.5) + d * y + f, b);
-      samplePlaces(line, count);
+      fixPlaces(count);
+      samplePlaces(line, count, 0);
     }
     const span = plane + row * width + start;
     if (tint === NO_TINT) copySpan(span, sampled, count);
@@ -143,29 +152,36 @@ function writeGridPlaces(
   scale: f32,
 ): void {
   const downs = f32x4.splat(down);
-  const toFixed = f32x4.splat(scale * 65536);
+  const scales = f32x4.splat(scale);
+  // Added to a place, this leaves 256ths of a pixel in the low bits: far quicker than converting.
+  const rounder = f32x4.splat(49152);
   const step = f32x4.splat(4 / (cell as f32));
   const firstAcross = f32x4.div(f32x4(0.5, 1.5, 2.5, 3.5), f32x4.splat(cell as f32));
   for (let column = 0; column < cells; column++, upper += 8, lower += 8, places += cell * 4) {
-    const topLeft = f32x4.mul(v128.load32_splat(upper), toFixed);
-    const topRight = f32x4.mul(v128.load32_splat(upper, 8), toFixed);
-    const bottomLeft = f32x4.mul(v128.load32_splat(lower), toFixed);
-    const bottomRight = f32x4.mul(v128.load32_splat(lower, 8), toFixed);
-    const start = f32x4.add(topLeft, f32x4.mul(f32x4.sub(bottomLeft, topLeft), downs));
+    const topLeft = f32x4.mul(v128.load32_splat(upper), scales);
+    const topRight = f32x4.mul(v128.load32_splat(upper, 8), scales);
+    const bottomLeft = f32x4.mul(v128.load32_splat(lower), scales);
+    const bottomRight = f32x4.mul(v128.load32_splat(lower, 8), scales);
+    const edge = f32x4.add(topLeft, f32x4.mul(f32x4.sub(bottomLeft, topLeft), downs));
+    const start = f32x4.add(edge, rounder);
     const bottomSlope = f32x4.sub(bottomRight, bottomLeft);
     const twist = f32x4.sub(f32x4.sub(topRight, topLeft), bottomSlope);
     let across = firstAcross;
     for (let at = 0; at < cell; at += 4, across = f32x4.add(across, step)) {
       const pastDiagonal = f32x4.pmax(f32x4.sub(across, downs), f32x4.splat(0));
       const along = f32x4.add(f32x4.mul(bottomSlope, across), f32x4.mul(twist, pastDiagonal));
-      v128.store(places + at * 4, i32x4.trunc_sat_f32x4_s(f32x4.add(start, along)));
+      v128.store(places + at * 4, i32x4.shl(i32x4.sub(f32x4.add(start, along), rounder), 8));
     }
   }
 }
 
-/** Fills a plane through a grid of x and y samples, which `scale` turns into the source's pixels. */
-export function bendPlane(
+/**
+ * Fills `count` planes that follow each other, from as many at the source, through a grid of x and
+ * y samples that `scale` turns into the source's pixels.
+ */
+export function bendPlanes(
   plane: usize,
+  count: i32,
   width: i32,
   height: i32,
   samples: usize,
@@ -180,6 +196,9 @@ export function bendPlane(
     const down = (((row % cell) as f32) + 0.5) / (cell as f32);
     writeGridPlaces(placesX, upper, lower, cells, cell, down, scale);
     writeGridPlaces(placesY, upper + 4, lower + 4, cells, cell, down, scale);
-    samplePlaces(plane + row * width, width);
+    fixPlaces(width);
+    for (let away = 0; away < count * width * height; away += width * height) {
+      samplePlaces(plane + away + row * width, width, away);
+    }
   }
 }

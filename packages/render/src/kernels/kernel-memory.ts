@@ -9,7 +9,7 @@ export type Kernels = Record<
   | 'addCorner'
   | 'applyCube'
   | 'beginArea'
-  | 'bendPlane'
+  | 'bendPlanes'
   | 'blendLayer'
   | 'blurPlane'
   | 'convertColour'
@@ -29,8 +29,10 @@ export type Kernels = Record<
 const PAGE_BYTES = 65_536;
 /** Room for the kernels' own tables, below the heap. */
 const FIRST_PAGES = 4;
-/** Kernels touch whole vectors, so a little past the end of what they are given. */
-const SPARE_BYTES = 64;
+/** Kernels touch whole vectors, and read up to two rows past the end of what they are given. */
+const SPARE_BYTES = 2048;
+/** Keeps frames that are read side by side from competing for the same lines of the cache. */
+const STAGGER_BYTES = 320;
 
 /** The kernels and their memory. Blocks are reused by size, so memory follows the busiest frame. */
 export class KernelMemory {
@@ -58,7 +60,7 @@ export class KernelMemory {
 
   take(bytes: number): number {
     // Rounding up costs nothing: pages that are never touched are never resident.
-    const size = 2 ** Math.ceil(Math.log2(bytes + SPARE_BYTES)) + SPARE_BYTES * 5;
+    const size = 2 ** Math.ceil(Math.log2(bytes + SPARE_BYTES)) + STAGGER_BYTES;
     const reused = this.unused.get(size)?.pop();
     if (reused !== undefined) return reused;
     const at = this.end;

@@ -72,7 +72,8 @@ export function runPicture(
       case 'wash':
         return drawWash(memory, to, picture.bitmap);
       case 'cube':
-        return kernels.applyCube(to.at, first.at, width, height, cubes.tableFor(picture.cube));
+        startFromFirst();
+        return kernels.applyCube(to.at, width, height, cubes.tableFor(picture.cube));
       case 'move':
         return drawPiece(kernels, planesOf(to), first, wholePiece(picture.move));
       case 'warp':

@@ -73,11 +73,22 @@ export function drawGrid(
   const { kernels } = memory;
   const targets = planesOf(frame);
   memory.borrow(new Uint8Array(grid.samples.buffer), (samples) =>
-    planesOf(input).forEach(({ at, width, height }, number) => {
-      const scale = width / FRAME_WIDTH;
-      kernels.readFrom(at, width, height, CLAMPED);
-      kernels.bendPlane(targets[number]!.at, width, height, samples, grid.cell * scale, scale);
-    }),
+    // U and V share their places, so they go together.
+    planesOf(input)
+      .slice(0, 2)
+      .forEach(({ at, width, height }, number) => {
+        const scale = width / FRAME_WIDTH;
+        kernels.readFrom(at, width, height, CLAMPED);
+        kernels.bendPlanes(
+          targets[number]!.at,
+          number + 1,
+          width,
+          height,
+          samples,
+          grid.cell * scale,
+          scale,
+        );
+      }),
   );
 }
 
