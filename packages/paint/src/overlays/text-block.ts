@@ -18,7 +18,7 @@ const RIGHT_TO_LEFT: TextDirection = 0;
 const LEFT_TO_RIGHT: TextDirection = 1;
 
 const TALLEST_BLOCK = FRAME_HEIGHT * 0.9;
-const SHRINK_STEP = 0.88;
+const LEAST_SHRINK = 0.94;
 const MOST_SHRINK_STEPS = 24;
 
 export type Typesetting = Pick<TextOverlay, 'align' | 'fontSize' | 'wrapWidth'>;
@@ -73,8 +73,9 @@ export function typeset(
   let fontSize = wantedSize;
   let paragraph = setAt(fontSize);
   for (let step = 0; paragraph.getHeight() > TALLEST_BLOCK && step < MOST_SHRINK_STEPS; step++) {
+    // Wrapped text shrinks both ways, so its height goes with the square of its size.
+    fontSize *= Math.min(LEAST_SHRINK, Math.sqrt(TALLEST_BLOCK / paragraph.getHeight()));
     paragraph.dispose();
-    fontSize *= SHRINK_STEP;
     paragraph = setAt(fontSize);
   }
 
