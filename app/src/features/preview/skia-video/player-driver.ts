@@ -55,7 +55,7 @@ export class PlayerDriver implements VideoDriver {
     this.standingAtMs = null;
     const driftMs = (this.frame?.atMs ?? 0) + this.frameMs / 2 - fileMs;
     const isAtEnd = fileMs >= this.video.duration() - this.frameMs;
-    if (this.seeking) return Math.abs(driftMs) < OUT_OF_STEP_MS;
+    if (this.seeking) return false;
 
     const isLate = driftMs < -JUMP_FROM_MS - this.frameMs / 2 && !isAtEnd;
     if (isLate && this.hasJustJumped) {
@@ -73,7 +73,7 @@ export class PlayerDriver implements VideoDriver {
       this.video.play();
       this.isRunning = true;
     }
-    return Math.abs(driftMs) < OUT_OF_STEP_MS || (isAtEnd && driftMs < 0);
+    return !isLate && driftMs < OUT_OF_STEP_MS;
   }
 
   private seek(fileMs: number, now: number): void {

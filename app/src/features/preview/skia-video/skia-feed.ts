@@ -13,7 +13,7 @@ import type { VideoDriver } from './video-driver';
 const PATIENCE_MS = 2000;
 /** Time out of step during playback, less a share of the time in step, that shows it too slow. */
 const MOST_LATENESS_MS = 700;
-const FORGIVEN_SHARE = 0.25;
+const FORGIVEN_SHARE = 0.1;
 /** A longer gap between ticks is the app's own stall or rest, and not the decoder's. */
 const LONGEST_TICK_MS = 100;
 
