@@ -5,9 +5,12 @@ import path from 'node:path';
 import { expect } from '@playwright/test';
 import { builtInSound } from '@svs/render/library';
 import { probeFile } from '@svs/render/testing';
+import sharp from 'sharp';
 
-export const button = (scope, name: string | RegExp) =>
-  scope.getByRole('button', { name, exact: true });
+import { button, storedDraft } from './camera';
+
+export { button, storedDraft };
+
 export const slider = (scope, name: string) => scope.getByRole('slider', { name, exact: true });
 export const tray = (page) => page.getByTestId('tray');
 export const clipButton = (page, number: number) => button(page, new RegExp(`^Clip ${number},`));
@@ -22,13 +25,6 @@ export async function editorIsReady(page) {
   await expect(page.getByLabel('Loading the preview')).toHaveCount(0);
 }
 
-/** The open draft, as it is stored. */
-export function storedDraft(page, id = new URL(page.url()).pathname.split('/').at(-1)) {
-  return page.evaluate((draftId) => {
-    const key = Object.keys(localStorage).find((name) => name.endsWith(`:${draftId}`));
-    return JSON.parse(localStorage[key]);
-  }, id);
-}
 export const storedEdit = async (page) => (await storedDraft(page)).edit;
 
 /** Moves the playhead with the keyboard, so `ms` must be a multiple of 500. */
@@ -41,6 +37,14 @@ export async function movePlayheadTo(page, ms: number) {
   for (let step = 0; step < back; step += 1) await playhead.press('ArrowLeft');
   for (let step = 0; step < ms / 500; step += 1) await playhead.press('ArrowRight');
   await playhead.blur();
+}
+
+/** A screenshot of the picture, shrunk, in the form that `readFrames` gives a video's frames. */
+export async function previewFrame(page, { width = 36, height = 64 } = {}) {
+  const clip = await page.getByTestId('edit-preview').last().boundingBox();
+  const shot = sharp(await page.screenshot({ clip }));
+  const rgb = await shot.resize(width, height, { fit: 'fill' }).removeAlpha().raw().toBuffer();
+  return { width, height, rgb };
 }
 
 export async function centreOf(locator) {

@@ -1,16 +1,27 @@
 import { addLaneItem } from '@svs/edit';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MenuSheet } from '@/components/menu-sheet';
+import { LoadingState } from '@/components/screen-states';
+import { SCRIM } from '@/constants/design-tokens';
 import { StickerSheet, TextComposer } from '@/features/overlays';
 
 import type { Desk } from './desk';
+import { importFromGallery } from './gallery-clips';
 
 /** What opens over the whole editor: typing, stickers, and where more clips come from. */
 export function Covers({ desk: { editing, focus, setFocus } }: { desk: Desk }) {
   const { draft, player } = editing;
   const { cover, selection } = focus;
+  const [importing, setImporting] = useState(false);
+  const openGallery = (replacedId?: string) => {
+    setImporting(true);
+    void importFromGallery(editing, replacedId).finally(() => setImporting(false));
+  };
   const close = () => setFocus({ selection });
   const selectOverlay = (index: number | null) =>
     setFocus(index === null ? {} : { selection: { kind: 'item', lane: 'overlays', index } });
@@ -21,6 +32,7 @@ export function Covers({ desk: { editing, focus, setFocus } }: { desk: Desk }) {
       onPress: () =>
         router.push({ pathname: '/camera', params: { draft: draft.id, retake: replacedId } }),
     },
+    { label: 'Gallery', icon: Images, onPress: () => openGallery(replacedId) },
   ];
   return (
     <>
@@ -55,6 +67,15 @@ export function Covers({ desk: { editing, focus, setFocus } }: { desk: Desk }) {
         choices={clipChoices(selection?.kind === 'clip' ? selection.id : undefined)}
         onClose={close}
       />
+      {importing && (
+        <View style={styles.wait}>
+          <LoadingState />
+        </View>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  wait: { position: 'absolute', inset: 0, backgroundColor: SCRIM.heavy },
+});

@@ -1,9 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 import { stepperProps } from '@/components/stepper-props';
+
+import { useGestureMemory } from './use-gesture-memory';
 
 const SLOP_PT = 3;
 /** How far a screen reader's swipe or an arrow key moves an edge. */
@@ -26,15 +27,15 @@ interface GripProps extends PropsWithChildren {
 
 /** Something dragged sideways, which a screen reader or the arrow keys move in steps. */
 export function Grip({ label, readout, actions, style, children }: GripProps) {
-  const touchedX = useSharedValue(0);
+  const touchedX = useGestureMemory(0);
   const drag = Gesture.Pan()
     .withTestId(label)
     .runOnJS(true)
     .maxPointers(1)
     .activeOffsetX([-SLOP_PT, SLOP_PT])
-    .onBegin(({ absoluteX }) => touchedX.set(absoluteX))
+    .onBegin(({ absoluteX }) => touchedX.keep(absoluteX))
     .onStart(({ absoluteX }) => {
-      actions.onBegin(touchedX.get());
+      actions.onBegin(touchedX.recall());
       actions.onMove(absoluteX);
     })
     .onUpdate(({ absoluteX }) => actions.onMove(absoluteX))

@@ -3,7 +3,6 @@ import { selectionAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/app-text';
 import { DARK, SPACE } from '@/constants/design-tokens';
@@ -11,6 +10,7 @@ import type { Draft } from '@/features/drafts';
 
 import { ClipTile, TILE_HEIGHT_PT, TILE_WIDTH_PT } from '../clip-tile';
 import { focusClip, type Desk } from '../desk';
+import { useGestureMemory } from '../use-gesture-memory';
 import { RULER_PT, type Scale } from './scale';
 
 const HOLD_MS = 350;
@@ -31,7 +31,7 @@ export function useClipHold(desk: Desk, scale: Scale) {
   const { draft, player, apply } = desk.editing;
   const { segments } = draft.edit;
   const [held, setHeld] = useState<Held | null>(null);
-  const pickedUp = useSharedValue({ index: 0, fromX: 0 });
+  const pickedUp = useGestureMemory({ index: 0, fromX: 0 });
   const hold = Gesture.Pan()
     .withTestId('clip hold')
     .enabled(segments.length > 1)
@@ -46,12 +46,12 @@ export function useClipHold(desk: Desk, scale: Scale) {
       };
       player.pause();
       void selectionAsync();
-      pickedUp.set(start);
+      pickedUp.keep(start);
       setHeld({ ...start, x: absoluteX });
     })
     .onUpdate(({ absoluteX }) => setHeld((before) => before && { ...before, x: absoluteX }))
     .onEnd(({ absoluteX }, lifted) => {
-      const { index, fromX } = pickedUp.get();
+      const { index, fromX } = pickedUp.recall();
       const place = placeOf({ index, fromX, x: absoluteX }, segments.length);
       setHeld(null);
       if (!lifted) return;
