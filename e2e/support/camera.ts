@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
 
 export const button = (page, name) =>
   page.getByRole('button', { name, exact: typeof name === 'string' });
@@ -66,3 +67,19 @@ export const storedDraft = (page) =>
     );
     return key && JSON.parse(localStorage.getItem(key));
   });
+
+/** Copies one of the app's own files out of the browser. */
+export async function saveKeptFile(page, uri, file) {
+  const dataUrl = await page.evaluate(async (key) => {
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('media'));
+    const blob = await done(database.transaction('files').objectStore('files').get(key));
+    const reader = new FileReader();
+    reader.readAsDataURL(blob);
+    await new Promise((resolve) => (reader.onload = resolve));
+    return reader.result;
+  }, uri);
+  await writeFile(file, dataUrl.slice(dataUrl.lastIndexOf(',') + 1), 'base64');
+  return file;
+}

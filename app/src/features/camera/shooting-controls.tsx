@@ -15,6 +15,7 @@ import type { CameraAbilities } from './device/camera-types';
 import type { CameraRig } from './device/use-camera-rig';
 import type { GalleryImport } from './import/use-gallery-import';
 import { FilterTray } from './looks/filter-tray';
+import { STRIP_SPACE_PT } from './strip/take-strip';
 import type { CaptureState } from './takes/capture-state';
 import type { ShutterHandlers } from './takes/use-takes';
 
@@ -22,7 +23,7 @@ export type Drawer = 'filters' | 'sounds' | null;
 
 function hintsFor({ flip, zoom }: CameraAbilities, clipCount: number): Record<string, string> {
   return {
-    'camera-shutter': 'Tap to record, or hold and let go',
+    ...(clipCount === 0 && { 'camera-shutter': 'Tap to record, or hold and let go' }),
     'camera-swipe': 'Swipe the picture to try filters',
     ...(clipCount > 0 && { 'camera-strip': 'Tap a clip to review it. Hold to move or bin it' }),
     ...(clipCount > 0 && flip && { 'camera-flip': 'Double-tap the picture to flip the camera' }),
@@ -49,6 +50,7 @@ interface ShootingControlsProps {
 export function ShootingControls(props: ShootingControlsProps) {
   const { draft, rig, capture, gallery, drawer, retakeId, onDrawerChange } = props;
   const { abilities, viewfinder } = rig;
+  const clipCount = draft.edit.segments.length;
   const locked = capture.phase !== 'idle';
   return (
     <>
@@ -69,16 +71,18 @@ export function ShootingControls(props: ShootingControlsProps) {
           locked={locked}
         />
         {rig.ready && !locked && !drawer && !props.dragging && (
-          <OneTimeHint
-            hints={hintsFor(abilities, draft.edit.segments.length)}
-            style={styles.hint}
-          />
+          <OneTimeHint hints={hintsFor(abilities, clipCount)} style={styles.hint} />
         )}
       </View>
       {drawer === 'filters' ? (
         <FilterTray scene={rig.scene} onClose={() => onDrawerChange(null)} />
       ) : (
-        <View style={[styles.bottom, props.dragging && styles.unseen]}>
+        <View
+          style={[
+            styles.bottom,
+            clipCount === 0 && styles.aboveStrip,
+            props.dragging && styles.unseen,
+          ]}>
           {abilities.lenses.length > 0 && (
             <LensChips lenses={abilities.lenses} zoom={viewfinder.zoom} locked={locked} />
           )}
@@ -104,5 +108,7 @@ const styles = StyleSheet.create({
   middle: { flex: 1, marginBottom: SPACE.sm, pointerEvents: 'box-none' },
   hint: { position: 'absolute', bottom: SPACE.sm, maxWidth: '58%' },
   bottom: { gap: SPACE.sm, pointerEvents: 'box-none' },
+  // The shutter stays under the thumb when the strip appears.
+  aboveStrip: { marginBottom: STRIP_SPACE_PT },
   unseen: { opacity: 0 },
 });

@@ -10,6 +10,7 @@ import { shareTime } from './share-time';
 
 const PHOTO_MS = 3_000;
 const MOST_FAULTS_NAMED = 3;
+const OLDER_FORMAT = /\.(avi|wmv|flv|mpe?g|vob)$/i;
 
 /** What the video has left. */
 export interface Room {
@@ -37,6 +38,14 @@ async function takeIn(file: PickedFile): Promise<{ uri: string; facts: SourceFac
     await fileStore.remove(uri);
     throw error;
   }
+}
+
+function faultOf({ name }: PickedFile, error: unknown): string {
+  if (!(error instanceof UnusableFileError))
+    return `${name} couldn't be copied. This device may be full.`;
+  return OLDER_FORMAT.test(name)
+    ? `${name} is in an older format that the app can't open. Convert it to MP4 first.`
+    : `${name} ${error.message}`;
 }
 
 function sharingNotice(wantedMs: number[], sharesMs: number[], roomMs: number): string[] {
@@ -70,11 +79,7 @@ export async function pickClips(
     try {
       kept.push(await takeIn(file));
     } catch (error) {
-      const why =
-        error instanceof UnusableFileError
-          ? error.message
-          : "couldn't be copied. This device may be full.";
-      faults.push(`${file.name} ${why}`);
+      faults.push(faultOf(file, error));
     }
   }
 

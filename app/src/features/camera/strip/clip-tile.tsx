@@ -1,8 +1,8 @@
 import { playedLengthMs, type EditSegment } from '@svs/edit';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { AppText } from '@/components/app-text';
+import { Tappable } from '@/components/tappable';
 import { DARK, RADIUS, SCRIM, SPACE } from '@/constants/design-tokens';
 import type { Draft } from '@/features/drafts';
 import { tenthsOfSeconds } from '@/utils/readouts';
@@ -16,7 +16,6 @@ const BADGE_PT = 18;
 
 /** What dragging does, for those who cannot drag. */
 const ACTIONS = [
-  { name: 'activate' },
   { name: 'earlier', label: 'Move earlier' },
   { name: 'later', label: 'Move later' },
   { name: 'delete', label: 'Delete' },
@@ -34,20 +33,17 @@ export function ClipTile({ draft, segment, index, marked, onPress }: ClipTilePro
   const length = tenthsOfSeconds(playedLengthMs(segment));
 
   function act({ nativeEvent: { actionName } }: AccessibilityActionEvent) {
-    if (actionName === 'activate') onPress();
-    else if (actionName === 'delete') deleteClip(draft.id, segment.id);
+    if (actionName === 'delete') deleteClip(draft.id, segment.id);
     else void moveClip(draft.id, segment.id, index + (actionName === 'later' ? 1 : -1));
   }
 
   return (
-    <Sortable.Touchable
-      accessible
-      role="button"
+    <Tappable
       aria-label={`Clip ${index + 1}, ${length}`}
       accessibilityActions={ACTIONS}
       style={styles.tile}
       onAccessibilityAction={act}
-      onTap={onPress}>
+      onPress={onPress}>
       <SegmentFrame segment={segment} facts={draft.sources[segment.uri]} edge="first" />
       <View style={[styles.outline, marked && styles.marked]}>
         <View style={[styles.label, styles.number]}>
@@ -61,7 +57,7 @@ export function ClipTile({ draft, segment, index, marked, onPress }: ClipTilePro
           </AppText>
         </View>
       </View>
-    </Sortable.Touchable>
+    </Tappable>
   );
 }
 

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useAnimatedReaction } from 'react-native-reanimated';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/app-text';
@@ -14,7 +14,7 @@ import { IconButton } from '@/components/icon-button';
 import { VideoScrim } from '@/components/video-scrim';
 import { DARK, OPACITY, RADIUS, SPACE } from '@/constants/design-tokens';
 import type { Draft } from '@/features/drafts';
-import { EditPreview, useEditPlayer, type EditPlayer } from '@/features/preview';
+import { EditPreview, useEditPlayer } from '@/features/preview';
 import { minutesAndSeconds } from '@/utils/readouts';
 
 import { deleteClip } from './clip-changes';
@@ -29,7 +29,7 @@ interface TakeReviewProps {
   onClose(): void;
 }
 
-function Position({ player: { timeMs, edit } }: { player: EditPlayer }) {
+function Position({ timeMs, totalMs }: { timeMs: SharedValue<number>; totalMs: number }) {
   const [second, setSecond] = useState(0);
   useAnimatedReaction(
     () => Math.floor(timeMs.get() / 1000),
@@ -40,7 +40,7 @@ function Position({ player: { timeMs, edit } }: { player: EditPlayer }) {
   return (
     <VideoScrim style={styles.position}>
       <AppText variant="note" tabular>
-        {minutesAndSeconds(second * 1000)} / {minutesAndSeconds(editLengthMs(edit))}
+        {minutesAndSeconds(second * 1000)} / {minutesAndSeconds(totalMs)}
       </AppText>
     </VideoScrim>
   );
@@ -72,7 +72,7 @@ export function TakeReview({ draft, segmentId, aside, onRetake, onClose }: TakeR
           style={styles.close}
           onPress={onClose}
         />
-        <Position player={player} />
+        <Position timeMs={player.timeMs} totalMs={editLengthMs(draft.edit)} />
       </EditPreview>
       <View style={styles.actions}>
         {onRetake && (

@@ -17,8 +17,11 @@ import { SHUTTER_PT } from '../controls/measures';
 import { deleteClip, moveClip } from './clip-changes';
 import { ClipTile, TILE_HEIGHT_PT } from './clip-tile';
 
+export const STRIP_SPACE_PT = SPACE.md + TILE_HEIGHT_PT + 2 * SPACE.sm;
 const NEXT_PT = 48;
 const HEADROOM_PT = 200;
+/** A mouse clicks the clip that it has just dropped. */
+const AFTER_DROP_MS = 300;
 /** The bin catches a drop this far from its centre. */
 const BIN_REACH_PT = 56;
 
@@ -51,6 +54,7 @@ export function TakeStrip({
   // The grid keeps the order that a drag left it in, so a refused move needs a new grid.
   const [refusedMoves, setRefusedMoves] = useState(0);
   const shownCount = useRef(0);
+  const droppedAt = useRef(0);
 
   useEffect(() => {
     if (overBin) Haptics.selectionAsync().catch(() => {});
@@ -59,6 +63,10 @@ export function TakeStrip({
   function showNewClips() {
     if (segments.length > shownCount.current) scroller.current?.scrollToEnd();
     shownCount.current = segments.length;
+  }
+
+  function open(segmentId: string) {
+    if (!locked && !dragging && Date.now() - droppedAt.current > AFTER_DROP_MS) onOpen(segmentId);
   }
 
   function pickUp() {
@@ -76,6 +84,7 @@ export function TakeStrip({
   }
 
   async function drop({ key, fromIndex, toIndex }: SortableGridDragEndParams<unknown>) {
+    droppedAt.current = Date.now();
     const binned = drag.current.overBin;
     drag.current.overBin = false;
     setOverBin(false);
@@ -122,7 +131,7 @@ export function TakeStrip({
               segment={item}
               index={index}
               marked={item.id === markedId}
-              onPress={() => locked || onOpen(item.id)}
+              onPress={() => open(item.id)}
             />
           )}
         />
