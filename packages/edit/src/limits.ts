@@ -2,6 +2,8 @@ export const FRAME_WIDTH = 720;
 export const FRAME_HEIGHT = 1280;
 export const FRAMES_PER_SECOND = 30;
 export const FRAME_MS = 1000 / FRAMES_PER_SECOND;
+/** Files round their timestamps, so a source frame this late still counts as on time. */
+export const LATE_FRAME_MS = 4;
 
 export const SHORTEST_VIDEO_MS = 3_000;
 export const LONGEST_VIDEO_MS = 60_000;

@@ -22,7 +22,8 @@ function tenBits(at: usize): u32 {
 /**
  * Turns a 10-bit 4:2:0 frame into an 8-bit one in other colours. Each pixel's luma goes through
  * `greys` (1024 floats). Each 2×2 block is then looked up once in `cube`, whose 33³ nodes hold
- * what to add to that luma, then U and V. Luma varies fastest in it, and V slowest.
+ * what to add to that luma, then U and V. Luma varies fastest in it, and V slowest. `places`
+ * gives each chroma level's place among the nodes, in 256ths of a node, as 1024 16-bit numbers.
  */
 export function convertColour(
   target: usize,
@@ -31,6 +32,7 @@ export function convertColour(
   height: usize,
   greys: usize,
   cube: usize,
+  places: usize,
 ): void {
   const lumaSamples = width * height;
   const chromaSamples = lumaSamples >> 2;
@@ -43,13 +45,13 @@ export function convertColour(
       const y2 = tenBits(source + 2 * bottom);
       const y3 = tenBits(source + 2 * bottom + 2);
       const y = y0 + y1 + y2 + y3;
-      const u = tenBits(source + 2 * chroma);
-      const v = tenBits(source + 2 * (chroma + chromaSamples));
+      const u = load<u16>(places + 2 * tenBits(source + 2 * chroma)) as u32;
+      const v = load<u16>(places + 2 * tenBits(source + 2 * (chroma + chromaSamples))) as u32;
 
-      const node = cube + (y >> 7) * NODE_BYTES + (u >> 5) * U_STRIDE + (v >> 5) * V_STRIDE;
+      const node = cube + (y >> 7) * NODE_BYTES + (u >> 8) * U_STRIDE + (v >> 8) * V_STRIDE;
       const alongY = f32x4.mul(f32x4.convert_i32x4_s(i32x4.splat(y & 127)), f32x4.splat(1.0 / 128));
-      const alongU = f32x4.mul(f32x4.convert_i32x4_s(i32x4.splat(u & 31)), f32x4.splat(1.0 / 32));
-      const alongV = f32x4.mul(f32x4.convert_i32x4_s(i32x4.splat(v & 31)), f32x4.splat(1.0 / 32));
+      const alongU = f32x4.mul(f32x4.convert_i32x4_s(i32x4.splat(u & 255)), f32x4.splat(1.0 / 256));
+      const alongV = f32x4.mul(f32x4.convert_i32x4_s(i32x4.splat(v & 255)), f32x4.splat(1.0 / 256));
       const found = between(
         acrossLumaAndU(node, alongY, alongU),
         acrossLumaAndU(node + V_STRIDE, alongY, alongU),

@@ -5,29 +5,44 @@ import { toStandardColour } from './to-standard';
 
 const TEN_BIT_LEVELS = 1024;
 const NODES = 33;
-/** On the 8-bit scale. */
-const NODE_SPACING = 256 / (NODES - 1);
+/** Levels here are on the 8-bit scale. */
+const LUMA_SPACING = 256 / (NODES - 1);
+/** Close together near grey, since HDR packs every natural colour into a narrow range there. */
+const CHROMA_NODES = Array.from({ length: NODES }, (_, node) => {
+  const fromGrey = (2 * node) / (NODES - 1) - 1;
+  return 128 + 128 * (0.2 * fromGrey + 0.8 * fromGrey ** 3);
+});
 
 export interface ColourConverter {
   /** Writes a 10-bit frame in a source's colours into `target`, as 8-bit BT.709. */
   convert(frame: YuvFrame, colour: SourceColour, target: Uint8Array): void;
 }
 
-/** The two tables that `assembly/convert-colour.ts` describes. */
-function tablesFor(colour: SourceColour): Float32Array[] {
+function placeAmongChromaNodes(level: number): number {
+  const node = CHROMA_NODES.findLastIndex((nodeLevel) => nodeLevel <= level);
+  const below = CHROMA_NODES[node]!;
+  return node + (level - below) / (CHROMA_NODES[node + 1]! - below);
+}
+
+/** The three tables that `assembly/convert-colour.ts` describes. */
+function tablesFor(colour: SourceColour): (Float32Array | Uint16Array)[] {
   const greys = Float32Array.from(
     { length: TEN_BIT_LEVELS + 1 },
     (_, level) => toStandardColour(level / 4, 128, 128, colour)[0],
   );
   const cube = new Float32Array(4 * NODES ** 3);
   for (let node = 0; node < NODES ** 3; node++) {
-    const y = (node % NODES) * NODE_SPACING;
-    const u = (Math.floor(node / NODES) % NODES) * NODE_SPACING;
-    const v = Math.floor(node / NODES ** 2) * NODE_SPACING;
+    const y = (node % NODES) * LUMA_SPACING;
+    const u = CHROMA_NODES[Math.floor(node / NODES) % NODES]!;
+    const v = CHROMA_NODES[Math.floor(node / NODES ** 2)]!;
     cube.set(toStandardColour(y, u, v, colour), 4 * node);
     cube[4 * node]! -= greys[4 * y]!;
   }
-  return [greys, cube];
+  const places = Uint16Array.from(
+    { length: TEN_BIT_LEVELS },
+    (_, level) => 256 * placeAmongChromaNodes(level / 4),
+  );
+  return [greys, cube, places];
 }
 
 /** Tone mapping and changes of matrix or primaries, none of which every ffmpeg build does well. */

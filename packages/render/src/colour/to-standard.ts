@@ -6,7 +6,7 @@ const WHITE_NITS = 203;
 /** HLG's nominal peak, and what phones master PQ to. Anything brighter becomes white. */
 const PEAK = 1000 / WHITE_NITS;
 /** Light below this is kept as it is, and the rest is rolled off. */
-const KNEE = 0.4;
+const KNEE = 0.25;
 const DISPLAY_GAMMA = 2.4;
 
 const TO_BT709: Record<'p3' | 'bt2020', [Triple, Triple, Triple]> = {
@@ -56,13 +56,12 @@ function rolledOff(light: number): number {
   return Math.min(1, KNEE + ((1 - KNEE) * over * (1 + over / top ** 2)) / (1 + over));
 }
 
-/** Scaling all three alike keeps the hue. The brightest colours pale, as they do on film. */
+/** Scaling all three alike keeps the hue: rolled off one by one, a blue sky turns cyan. */
 function toneMapped(light: Triple): Triple {
   const brightest = Math.max(...light);
   if (brightest <= KNEE) return light;
   const gain = rolledOff(brightest) / brightest;
-  const paling = 1 - gain;
-  return each(light, (value) => value * gain * (1 - paling) + rolledOff(value) * paling);
+  return each(light, (value) => value * gain);
 }
 
 /** One limited-range colour of a source, on the 8-bit scale, as standard-range BT.709. */

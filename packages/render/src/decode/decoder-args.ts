@@ -31,24 +31,25 @@ function windowFilters({ orientation, colour }: PictureTrack, pass: Pass): strin
 }
 
 /** Each thread holds frames of its own, so only a picture that is slow to decode gets many. */
-const threadsFor = ({ pixels }: PictureTrack) =>
-  Math.min(availableParallelism(), pixels > FULL_HD_PIXELS ? 4 : 2);
+const threadsFor = ({ width, height }: PictureTrack) =>
+  Math.min(availableParallelism(), width * height > FULL_HD_PIXELS ? 4 : 2);
 
 /** Has ffmpeg print a pass's frames, raw. They end early if the footage does. */
 export function decoderArgs(source: Source, picture: PictureTrack, pass: Pass): string[] {
   const seekMs = Math.max(0, Math.min(pass.timesMs[0]!, picture.endMs - 1) - source.seekSlackMs);
   const filters = [
-    ...(picture.interlaced ? ['yadif=deint=interlaced'] : []),
     ...framePicker(pass.timesMs.map((time) => time - seekMs)),
+    // Free unless the size changes midway, which would otherwise restart the filters.
+    `scale=${picture.width}:${picture.height}`,
+    ...(picture.interlaced ? ['yadif=deint=interlaced'] : []),
     ...windowFilters(picture, pass),
   ];
   return [
-    ...['-filter_threads', '1', '-threads', String(threadsFor(picture))],
+    ...['-filter_threads', '1', '-reinit_filter', '0', '-threads', String(threadsFor(picture))],
     // The frame on show at the first time may have begun before it, so keep what precedes it.
     ...['-noautorotate', '-noaccurate_seek', ...seekArgs(seekMs), ...inputArgs(source.path)],
     ...['-map', `0:${picture.index}`, '-vf', filters.join(',')],
-    // A change of size midway restarts the filters, and `vfr` drops the frames that they repeat.
-    ...['-fps_mode', 'vfr', '-frames:v', String(pass.timesMs.length)],
+    ...['-fps_mode', 'passthrough', '-frames:v', String(pass.timesMs.length)],
     ...['-threads', '1', '-avioflags', 'direct', '-f', 'rawvideo', 'pipe:1'],
   ];
 }

@@ -1,7 +1,10 @@
-import { FRAMES_PER_SECOND } from '@svs/edit';
+import { FRAME_MS, FRAMES_PER_SECOND, LATE_FRAME_MS } from '@svs/edit';
 
-/** Containers round timestamps and cameras jitter, so a frame this late still counts as on time. */
-const LATE_FRAME_MS = 4;
+/**
+ * A frame may be later still, by this share of a step, if it directly follows the last one shown.
+ * Uneven timestamps that hover around the wanted times would otherwise repeat and skip by turns.
+ */
+const STEADYING_SLACK = 0.4;
 const SAME_STEP_MS = 1e-6;
 
 interface Run {
@@ -35,14 +38,20 @@ function sumOf(terms: string[]): string {
  * it; `fps` then keeps the last frame of each number, and repeats it over numbers that are missing.
  */
 export function framePicker(timesMs: readonly number[]): string[] {
-  const earlierTimes = evenRuns(timesMs).map(
-    ({ firstMs, stepMs, count }) =>
-      `clip(ceil((T*1000-${firstMs + LATE_FRAME_MS})/${stepMs}),0,${count})`,
-  );
+  const runs = evenRuns(timesMs);
+  const timesBefore = (slack: number) =>
+    sumOf(
+      runs.map(({ firstMs, stepMs, count }) => {
+        const lateMs = LATE_FRAME_MS + (count > 1 ? slack * Math.min(stepMs, FRAME_MS) : 0);
+        return `clip(ceil((T*1000-${firstMs + lateMs})/${stepMs}),0,${count})`;
+      }),
+    );
+  const next = `floor(PREV_OUTT*${FRAMES_PER_SECOND})+1`;
+  const number = `if(eq(${timesBefore(STEADYING_SLACK)},${next}),${next},${timesBefore(0)})`;
   return [
     'settb=AVTB',
     // The half makes the end of the file round up, so that its last frame is never dropped.
-    `setpts='(${sumOf(earlierTimes)}+0.5)/${FRAMES_PER_SECOND}/TB'`,
+    `setpts='(${number}+0.5)/${FRAMES_PER_SECOND}/TB'`,
     `fps=${FRAMES_PER_SECOND}:start_time=0:round=down:eof_action=pass`,
   ];
 }

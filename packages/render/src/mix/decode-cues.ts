@@ -7,7 +7,8 @@ import { inputArgs, seekArgs } from '../ffmpeg/input-args';
 import type { SoundTrack } from '../probe/source';
 import { refusalOf, type NamedFile } from '../render-refusal';
 import { entriesIn, SAMPLE_RATE } from './samples';
-import { SPLICE_MARGIN_MS } from './splice';
+import { bridgedBackBy, SPLICE_MARGIN_MS } from './splice';
+import { tempoFilters, tempoLeadMs } from './tempo';
 
 /** Decoders need a run-up before their output is right. */
 const RUN_UP_MS = 200;
@@ -36,15 +37,18 @@ interface Tools {
   signal: AbortSignal;
 }
 
+const lastUsedMs = ({ fileMs, startMs, endMs, speed }: SoundCue) =>
+  fileMs + (endMs - startMs + SPLICE_MARGIN_MS) * speed;
+
 /** Groups cues into reads, and keeps their order. */
 function readsFor(cues: readonly SoundCue[], fileOf: (cue: SoundCue) => SoundFile): Read[] {
   const reads: Read[] = [];
   for (const cue of cues) {
     const { speed, fileMs } = cue;
     const file = fileOf(cue);
-    const usedMs = (cue.endMs - cue.startMs + SPLICE_MARGIN_MS) * speed;
+
     const fromMs = Math.max(0, Math.floor(Math.min(fileMs, file.sound.endMs) - RUN_UP_MS));
-    const toMs = fileMs + usedMs + RUN_OUT_MS;
+    const toMs = lastUsedMs(cue) + RUN_OUT_MS;
     const last = reads.at(-1);
     if (
       last?.file.path === file.path &&
@@ -59,13 +63,6 @@ function readsFor(cues: readonly SoundCue[], fileOf: (cue: SoundCue) => SoundFil
     } else reads.push({ file, speed, fromMs, toMs, cues: [cue] });
   }
   return reads;
-}
-
-/** One `atempo` does well only between half and double speed. */
-function tempoFilters(speed: number): string[] {
-  if (speed === 1) return [];
-  const stages = speed < 0.5 || speed > 2 ? 2 : 1;
-  return ['apad=pad_dur=0.2', ...Array<string>(stages).fill(`atempo=${speed ** (1 / stages)}`)];
 }
 
 function soundFilters({ file, speed }: Read): string[] {
@@ -101,6 +98,15 @@ async function decodeToFiles(reads: Read[], tools: Tools): Promise<void> {
   }
 }
 
+function soundOfCue(cue: SoundCue, { file, speed, fromMs }: Read, wave: Float32Array) {
+  const entryAt = (fileMs: number) => entriesIn((fileMs - fromMs) / speed - tempoLeadMs(speed));
+  const start = entryAt(cue.fileMs);
+  // An encoder pads the end of a track with silence, which is no part of the sound.
+  const end = Math.min(entryAt(file.sound.endMs), entryAt(lastUsedMs(cue)) + 2);
+  const sound = wave.subarray(Math.max(0, start), Math.max(0, end));
+  return start < 0 ? bridgedBackBy(-start, sound) : sound;
+}
+
 /** Gives each cue in turn with its sound, from its start to a little past its end if there is any. */
 export async function* decodeCues(
   cues: readonly SoundCue[],
@@ -111,14 +117,11 @@ export async function* decodeCues(
   for (let first = 0; first < reads.length; first += READS_PER_PROCESS) {
     const batch = reads.slice(first, first + READS_PER_PROCESS);
     await decodeToFiles(batch, tools);
-    for (const [index, { file, speed, fromMs, cues: served }] of batch.entries()) {
+    for (const [index, read] of batch.entries()) {
       const bytes = await readFile(rawFile(tools.scratchDir, index));
       await rm(rawFile(tools.scratchDir, index));
       const wave = new Float32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4);
-      const entryAt = (fileMs: number) => entriesIn(Math.max(0, fileMs - fromMs) / speed);
-      // An encoder pads the end of a track with silence, which is no part of the sound.
-      for (const cue of served)
-        yield [cue, wave.subarray(entryAt(cue.fileMs), entryAt(file.sound.endMs))];
+      for (const cue of read.cues) yield [cue, soundOfCue(cue, read, wave)];
     }
   }
 }

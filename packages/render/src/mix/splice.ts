@@ -6,7 +6,7 @@ const LONGEST_SLIP_MS = 5;
 /** Below this, two waves are different sounds, and there is no step to meet. */
 const SAME_SOUND = 0.8;
 /** A phone's sound often stops a frame or two before its picture. A longer gap is real silence. */
-const LONGEST_BRIDGE_MS = 70;
+const LONGEST_BRIDGE_MS = 90;
 const PERIOD_MS = { shortest: 2.5, longest: 20 };
 
 export const FADE_ENTRIES = entriesIn(FADE_MS);
@@ -54,6 +54,10 @@ export function bridgedTo(length: number, wave: Float32Array): Float32Array {
   }
   return whole;
 }
+
+/** A copy of a wave that starts `entries` sooner, bridged in the same way. */
+export const bridgedBackBy = (entries: number, wave: Float32Array): Float32Array =>
+  bridgedTo(wave.length + entries, wave.toReversed()).reverse();
 
 /** How many entries of `wave` to skip so that it starts in step with `tail`. */
 export function slipToMeet(tail: Float32Array, wave: Float32Array): number {

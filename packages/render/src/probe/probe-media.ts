@@ -67,7 +67,8 @@ async function describeMedia(file: NamedFile, signal: AbortSignal): Promise<Sour
     },
     picture: picture && {
       index: picture.index,
-      pixels: pixelsOf(picture),
+      width: picture.width!,
+      height: picture.height!,
       orientation,
       colour: colourOfTrack(picture),
       interlaced: ['tt', 'bb', 'tb', 'bt'].includes(picture.field_order ?? ''),

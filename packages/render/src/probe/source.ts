@@ -7,7 +7,8 @@ import type { Orientation } from './orientation';
 export interface PictureTrack {
   index: number;
   /** As stored, before any turning. */
-  pixels: number;
+  width: number;
+  height: number;
   orientation: Orientation;
   colour: SourceColour;
   interlaced: boolean;
