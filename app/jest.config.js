@@ -22,4 +22,8 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: '<rootDir>/src/testing/stand-in-server.js',
+  testTimeout: 120_000,
+};

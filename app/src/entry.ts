@@ -1,1 +1,7 @@
 import 'expo-router/entry';
+
+import { defineWakeUp } from '@/features/posting/background/wake-up-task';
+import { outboxIdle } from '@/features/posting/outbox';
+import { startUp } from '@/features/shell/start-up';
+
+defineWakeUp(() => startUp().then(outboxIdle));

@@ -3,13 +3,19 @@ import { Alert } from 'react-native';
 import type { Question } from './question';
 
 /** Asks a yes-or-no question, and resolves to whether the user agreed. */
-export const askFirst = ({ title, message, agreeLabel, destructive }: Question): Promise<boolean> =>
+export const askFirst = ({
+  title,
+  message,
+  agreeLabel,
+  refuseLabel = 'Cancel',
+  destructive,
+}: Question): Promise<boolean> =>
   new Promise((answer) => {
     Alert.alert(
       title,
       message,
       [
-        { text: 'Cancel', style: 'cancel', onPress: () => answer(false) },
+        { text: refuseLabel, style: 'cancel', onPress: () => answer(false) },
         {
           text: agreeLabel,
           style: destructive ? 'destructive' : 'default',

@@ -37,7 +37,11 @@ export function QuestionOutlet() {
           kind={question.destructive ? 'danger' : 'main'}
           onPress={() => answer(true)}
         />
-        <Button label="Cancel" kind="plain" onPress={() => answer(false)} />
+        <Button
+          label={question.refuseLabel ?? 'Cancel'}
+          kind="plain"
+          onPress={() => answer(false)}
+        />
       </View>
     </Sheet>
   );

@@ -3,5 +3,7 @@ export interface Question {
   message: string;
   /** Names what agreeing does, such as "Delete". */
   agreeLabel: string;
+  /** Defaults to "Cancel". */
+  refuseLabel?: string;
   destructive?: boolean;
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 const DRAFT_FORMAT_VERSION = 1;
 
-export const sourceFactsSchema: z.ZodType<SourceFacts> = z.object({
+const sourceFactsSchema: z.ZodType<SourceFacts> = z.object({
   kind: z.enum(['video', 'photo', 'audio']),
   durationMs: z.number(),
   width: z.number(),
@@ -26,7 +26,7 @@ const keptSoundSchema = soundSchema
   })
   .extend({ uri: z.string() });
 
-const draftSchema = z.object({
+export const draftSchema = z.object({
   version: z.literal(DRAFT_FORMAT_VERSION),
   id: z.string(),
   ownerId: z.string(),
@@ -83,12 +83,3 @@ export function filesOfDraft(draft: Draft): string[] {
 /** Throws rather than give a text that would not open again. */
 export const draftToText = (draft: Draft): string =>
   JSON.stringify(draftSchema.parse(withoutLeftovers(draft)));
-
-/** Null for a damaged draft, or one from a later release. */
-export function draftFromText(text: string): Draft | null {
-  try {
-    return draftSchema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}

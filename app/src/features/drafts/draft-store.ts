@@ -5,8 +5,9 @@ import { create } from 'zustand';
 
 import { showNotice } from '@/components/notice';
 import { currentSession } from '@/features/session';
+import { readStoredUnder } from '@/utils/stored-records';
 
-import { draftFrom, draftFromText, draftToText, type Draft } from './draft-format';
+import { draftFrom, draftSchema, draftToText, type Draft } from './draft-format';
 
 interface Shelf {
   /** Whose drafts these are. */
@@ -21,15 +22,13 @@ export const useShelf = create<Shelf>(() => ({ ownerId: null, drafts: {}, damage
 const keyOf = (ownerId: string | null, id: string) => `draft:${ownerId}:${id}`;
 
 export async function loadDrafts(ownerId: string | null): Promise<void> {
-  const prefix = keyOf(ownerId, '');
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const shelf: Shelf = { ownerId, drafts: {}, damagedIds: [] };
-  for (const [key, text] of await AsyncStorage.multiGet(keys)) {
-    const draft = draftFromText(text ?? '');
-    if (draft) shelf.drafts[draft.id] = draft;
-    else shelf.damagedIds.push(key.slice(prefix.length));
-  }
-  if (ownerId === (currentSession()?.user.id ?? null)) useShelf.setState(shelf);
+  const { whole, damagedIds } = await readStoredUnder(keyOf(ownerId, ''), draftSchema);
+  if (ownerId !== (currentSession()?.user.id ?? null)) return;
+  useShelf.setState({
+    ownerId,
+    damagedIds,
+    drafts: Object.fromEntries(whole.map((draft) => [draft.id, draft])),
+  });
 }
 
 export const findDraft = (id: string): Draft | undefined => useShelf.getState().drafts[id];

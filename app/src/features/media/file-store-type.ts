@@ -48,3 +48,6 @@ export const newFileUri = (extension: string): string =>
   `${Date.now()}-${randomUUID().slice(0, 8)}.${extension.toLowerCase().replace(/[^a-z0-9]/g, '')}`;
 
 export const keptAtMs = (uri: string): number => Number.parseInt(uri, 10);
+
+export const fileUrisIn = (text: string): Set<string> =>
+  new Set(text.match(/\d{13}-[0-9a-f]{8}\.[a-z0-9]*/g));

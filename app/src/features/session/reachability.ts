@@ -9,12 +9,8 @@ import { api } from './api-client';
 const HEALTH_PATH = '/health';
 const RECHECK_MS = 2_000;
 
-// Left alone, NetInfo asks Google whether the internet is there. Only our own server matters.
-NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
-
 let recheck: ReturnType<typeof setTimeout> | undefined;
 let checkUnderWay: Promise<boolean> | null = null;
-let watching = false;
 
 /** Asks the server whether it is there, and goes on asking for as long as it is not. */
 export function checkServer(): Promise<boolean> {
@@ -27,30 +23,25 @@ export function checkServer(): Promise<boolean> {
     .then((reached) => {
       checkUnderWay = null;
       clearTimeout(recheck);
-      if (!reached && watching) recheck = setTimeout(checkServer, RECHECK_MS);
+      if (!reached) recheck = setTimeout(checkServer, RECHECK_MS);
       onlineManager.setOnline(reached);
       return reached;
     });
   return checkUnderWay;
 }
 
-/** Keeps react-query's `onlineManager` meaning "our server answers". Returns how to stop. */
-export function watchReachability(): () => void {
-  watching = true;
+/** Keeps react-query's `onlineManager` meaning "our server answers". */
+export function watchReachability(): void {
+  // Left alone, NetInfo asks Google whether the internet is there. Only our own server matters.
+  NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
   onlineManager.setEventListener(() => undefined);
-  const interceptor = api.interceptors.response.use(undefined, (error: unknown) => {
+  api.interceptors.response.use(undefined, (error: unknown) => {
     if (error instanceof CallFailure && error.code === 'offline') void checkServer();
     throw error;
   });
-  const stopListening = NetInfo.addEventListener(({ isConnected }) => {
+  NetInfo.addEventListener(({ isConnected }) => {
     if (isConnected !== onlineManager.isOnline()) void checkServer();
   });
-  return () => {
-    watching = false;
-    clearTimeout(recheck);
-    stopListening();
-    api.interceptors.response.eject(interceptor);
-  };
 }
 
 const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);

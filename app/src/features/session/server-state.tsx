@@ -5,7 +5,6 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { useEffect, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 
-import { watchReachability } from './reachability';
 import { onAccountChange } from './session-store';
 
 const CACHE_MS = 7 * 24 * 60 * 60 * 1000;
@@ -32,7 +31,6 @@ export function forgetServerState(): void {
 }
 
 export function ServerStateProvider({ children }: PropsWithChildren) {
-  useEffect(watchReachability, []);
   useEffect(() => onAccountChange(forgetServerState), []);
   useEffect(() => {
     const listener = AppState.addEventListener('change', (state) =>

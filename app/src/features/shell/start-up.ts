@@ -1,15 +1,25 @@
+import { sweepFiles } from '@/features/drafts/clear-files';
 import { loadDrafts } from '@/features/drafts/draft-store';
+import { openOutbox } from '@/features/posting/outbox';
+import { watchReachability } from '@/features/session/reachability';
 import { loadServerAddress } from '@/features/session/server-address';
 import { onAccountChange, readStoredSession, useSession } from '@/features/session/session-store';
 
-/** Reads what the device has stored. It needs no network and no screen. */
+async function openAccount(userId: string | null): Promise<void> {
+  await loadDrafts(userId);
+  await openOutbox(userId);
+}
+
+/** Reads what the device has stored, and takes up unfinished posts. It needs no network or screen. */
 async function restore(): Promise<void> {
   await loadServerAddress();
+  watchReachability();
   // Android cannot decrypt a keystore that a backup brought from another phone.
   const session = await readStoredSession().catch(() => null);
   useSession.setState({ session });
-  await loadDrafts(session?.user.id ?? null);
-  onAccountChange((userId) => void loadDrafts(userId));
+  onAccountChange((userId) => void openAccount(userId));
+  await openAccount(session?.user.id ?? null);
+  void sweepFiles();
 }
 
 let restored: Promise<void> | undefined;

@@ -1,0 +1,101 @@
+import { editLengthMs } from '@svs/edit';
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { IconButton } from '@/components/icon-button';
+import { ProgressCircle } from '@/components/progress';
+import { Tappable } from '@/components/tappable';
+import { RADIUS, SCRIM, SPACE } from '@/constants/design-tokens';
+import { usePostOfDraft } from '@/features/posting/outbox';
+import { overallFraction, stageLabel } from '@/features/posting/post-wording';
+import { usePalette } from '@/hooks/use-palette';
+import { countOf, dayOrTime, megabytes, minutesAndSeconds } from '@/utils/readouts';
+
+import { deleteWithUndo, draftTitle } from './draft-actions';
+import { DraftCover } from './draft-cover';
+import type { Draft } from './draft-format';
+import { SwipeToDelete } from './swipe-to-delete';
+import { useDraftFiles } from './use-draft-files';
+
+export function DraftRow({ draft, onMenu }: { draft: Draft; onMenu: () => void }) {
+  const palette = usePalette();
+  const files = useDraftFiles(draft);
+  const progress = usePostOfDraft(draft.id);
+  const title = draftTitle(draft);
+  const failure = progress?.post.failure;
+  const missing = files?.missing.length ?? 0;
+  const facts = [
+    countOf(draft.edit.segments.length, 'clip'),
+    minutesAndSeconds(editLengthMs(draft.edit)),
+    dayOrTime(new Date(draft.updatedAt)),
+  ];
+  const status = progress
+    ? [stageLabel(progress), failure]
+    : [draft.postedVideoId && 'Posted', files && megabytes(files.bytes)];
+  return (
+    <SwipeToDelete testId={`swipe ${title}`} onDelete={() => deleteWithUndo(draft)}>
+      {(wasSwiped) => (
+        <View style={[styles.row, { backgroundColor: palette.card }]}>
+          <Tappable
+            style={styles.main}
+            onPress={() => !wasSwiped() && router.push(`/editor/${draft.id}`)}>
+            <View>
+              <DraftCover draft={draft} />
+              {progress && !failure && (
+                <View style={styles.overCover}>
+                  <ProgressCircle
+                    size={30}
+                    label="Posting progress"
+                    fraction={overallFraction(progress)}
+                  />
+                </View>
+              )}
+            </View>
+            <View style={styles.words}>
+              <AppText variant="strong" numberOfLines={1}>
+                {title}
+              </AppText>
+              <AppText variant="note" tone="muted">
+                {facts.join(' · ')}
+              </AppText>
+              <AppText variant="note" tone={failure ? 'danger' : 'muted'} tabular>
+                {status.filter(Boolean).join(' · ')}
+              </AppText>
+              {missing > 0 && (
+                <AppText variant="note" tone="warning">
+                  {countOf(missing, 'file')} no longer on this device. The rest can still be edited.
+                </AppText>
+              )}
+            </View>
+          </Tappable>
+          <IconButton
+            icon={Ellipsis}
+            label={`More for ${title}`}
+            iconColor={palette.muted}
+            onPress={() => !wasSwiped() && onMenu()}
+          />
+        </View>
+      )}
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.card,
+    paddingRight: SPACE.xs,
+  },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.sm },
+  words: { flex: 1 },
+  overCover: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.thumbnail,
+    backgroundColor: SCRIM.heavy,
+  },
+});

@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Copy from 'lucide-react-native/icons/copy';
+import FileWarning from 'lucide-react-native/icons/file-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { askFirst } from '@/components/ask-first';
+import { IconButton } from '@/components/icon-button';
+import { ListRow, RowCard } from '@/components/list-row';
+import { MenuSheet, type MenuChoice } from '@/components/menu-sheet';
+import { Page } from '@/components/page';
+import { EmptyState } from '@/components/screen-states';
+import { SPACE } from '@/constants/design-tokens';
+import { AccountGate } from '@/features/session';
+
+import { deleteWithUndo, draftTitle, duplicateDraft } from './draft-actions';
+import type { Draft } from './draft-format';
+import { DraftRow } from './draft-row';
+import { discardDraft, useShelf } from './draft-store';
+import { RenameSheet } from './rename-sheet';
+
+const openCamera = () => router.push('/camera');
+
+function DamagedDraft({ id }: { id: string }) {
+  const askToDelete = async () => {
+    const message = 'Its clips are deleted too, and this cannot be undone.';
+    if (
+      await askFirst({
+        title: 'Delete this draft?',
+        message,
+        agreeLabel: 'Delete',
+        destructive: true,
+      })
+    ) {
+      await discardDraft(id);
+    }
+  };
+  return (
+    <RowCard>
+      <ListRow
+        icon={FileWarning}
+        label="This draft can't be opened"
+        detail="It is damaged, or needs a newer version of the app. Tap to delete it."
+        onPress={askToDelete}
+      />
+    </RowCard>
+  );
+}
+
+function DraftList() {
+  const { drafts, damagedIds } = useShelf();
+  const [chosen, setChosen] = useState<{ draft: Draft; showing: 'menu' | 'rename' | null }>();
+  const listed = Object.values(drafts)
+    .filter((draft) => draft.edit.segments.length > 0)
+    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
+  const close = () => setChosen((current) => current && { ...current, showing: null });
+  const choicesFor = (draft: Draft): MenuChoice[] => [
+    { label: 'Rename', icon: Pencil, onPress: () => setChosen({ draft, showing: 'rename' }) },
+    { label: 'Duplicate', icon: Copy, onPress: () => void duplicateDraft(draft) },
+    { label: 'Delete', icon: Trash, destructive: true, onPress: () => void deleteWithUndo(draft) },
+  ];
+  return (
+    <Page
+      actions={
+        <IconButton icon={Plus} label="New video" surface="accent" size={36} onPress={openCamera} />
+      }>
+      <AppText role="heading" variant="display" style={styles.title}>
+        Drafts
+      </AppText>
+      <FlatList
+        data={listed}
+        contentContainerStyle={styles.list}
+        renderItem={({ item }) => (
+          <DraftRow draft={item} onMenu={() => setChosen({ draft: item, showing: 'menu' })} />
+        )}
+        ListFooterComponentStyle={styles.damaged}
+        ListFooterComponent={
+          <>
+            {damagedIds.map((id) => (
+              <DamagedDraft key={id} id={id} />
+            ))}
+          </>
+        }
+        ListEmptyComponent={
+          damagedIds.length > 0 ? undefined : (
+            <EmptyState
+              icon={Clapperboard}
+              title="No drafts yet"
+              message="Everything you record is kept here until you delete it."
+              action={{ label: 'Record a video', onPress: openCamera }}
+            />
+          )
+        }
+      />
+      {chosen && (
+        <MenuSheet
+          visible={chosen.showing === 'menu'}
+          title={draftTitle(chosen.draft)}
+          choices={choicesFor(chosen.draft)}
+          onClose={close}
+        />
+      )}
+      {chosen?.showing === 'rename' && <RenameSheet draft={chosen.draft} onClose={close} />}
+    </Page>
+  );
+}
+
+export function DraftsScreen() {
+  return (
+    <AccountGate title="Drafts" purpose="open your drafts">
+      <DraftList />
+    </AccountGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: SPACE.md },
+  list: { flexGrow: 1, gap: SPACE.sm, padding: SPACE.md },
+  damaged: { gap: SPACE.sm },
+});

@@ -1,0 +1,1 @@
+export { showNotice as tellCreator } from '@/components/notice';

@@ -1,0 +1,87 @@
+import type { PostProgress } from '@svs/api/posting';
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { askFirst } from '@/components/ask-first';
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { ProgressBar } from '@/components/progress';
+import { RADIUS, SPACE } from '@/constants/design-tokens';
+import { useDraft } from '@/features/drafts';
+import { DraftCover } from '@/features/drafts/draft-cover';
+import { usePalette } from '@/hooks/use-palette';
+
+import { cancelPost, retryPost, useOutbox } from './outbox';
+import { overallFraction, stageLabel } from './post-wording';
+
+async function askToCancel(id: string): Promise<void> {
+  const agreed = await askFirst({
+    title: 'Cancel this post?',
+    message: 'Nothing will be posted. Your draft stays as it is.',
+    agreeLabel: 'Cancel post',
+    refuseLabel: 'Keep it',
+    destructive: true,
+  });
+  if (agreed) await cancelPost(id);
+}
+
+function PendingPost({ progress }: { progress: PostProgress }) {
+  const palette = usePalette();
+  const { id, draftId, details, stage, failure } = progress.post;
+  const draft = useDraft(draftId);
+  const failed = stage === 'failed';
+  return (
+    <View style={[styles.card, { backgroundColor: palette.card }]}>
+      <View style={styles.line}>
+        <DraftCover draft={draft} />
+        <View style={styles.words}>
+          <AppText variant="label" tone={failed ? 'danger' : 'text'} tabular>
+            {stageLabel(progress)}
+          </AppText>
+          <AppText
+            role={failed ? 'alert' : undefined}
+            variant="note"
+            tone="muted"
+            numberOfLines={failed ? undefined : 1}>
+            {failure ?? (details.caption || 'Your new video')}
+          </AppText>
+          {!failed && <ProgressBar label="Posting progress" fraction={overallFraction(progress)} />}
+        </View>
+        <IconButton
+          icon={X}
+          label="Cancel this post"
+          iconColor={palette.muted}
+          onPress={() => askToCancel(id)}
+        />
+      </View>
+      {failed && (
+        <View style={styles.actions}>
+          {draft && (
+            <Button
+              pill
+              kind="second"
+              label="Open draft"
+              onPress={() => router.push(`/editor/${draftId}`)}
+            />
+          )}
+          <Button pill label="Retry" onPress={() => retryPost(id)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The posts that are on their way, for the top of the creator's own profile. */
+export function PendingPosts() {
+  const posts = useOutbox((outbox) => outbox.posts);
+  return posts.map((progress) => <PendingPost key={progress.post.id} progress={progress} />);
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADIUS.card, padding: SPACE.sm, gap: SPACE.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flex: 1, gap: SPACE.xs },
+  actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACE.sm },
+});

@@ -1,0 +1,27 @@
+import type { Video } from '@svs/api';
+import type { PostProgress } from '@svs/api/posting';
+
+/** Where a post is, in a few words. */
+export function stageLabel({ post, waitingForNetwork, fraction }: PostProgress): string {
+  const percent = `${Math.floor(fraction * 100)}%`;
+  if (post.stage === 'failed') return 'Failed';
+  if (waitingForNetwork) return 'Waiting for network';
+  if (post.stage === 'preparing') return 'Preparing';
+  if (post.stage === 'uploading') return `Uploading ${percent}`;
+  return fraction > 0 ? `Processing ${percent}` : 'Processing';
+}
+
+/** One bar for the whole journey, which never runs backwards from one stage to the next. */
+export function overallFraction({ post, fraction }: PostProgress): number {
+  const UPLOAD_SHARE = 0.7;
+  return post.stage === 'processing'
+    ? UPLOAD_SHARE + fraction * (1 - UPLOAD_SHARE)
+    : fraction * UPLOAD_SHARE;
+}
+
+export function outcomeMessage({ status }: Video): string {
+  if (status === 'live') return 'Your video is live.';
+  return status === 'underReview'
+    ? 'Your video is waiting for review.'
+    : 'Your video was removed. Your inbox says why.';
+}

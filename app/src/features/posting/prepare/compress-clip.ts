@@ -1,0 +1,51 @@
+import { FRAME_MS, type EditSegment } from '@svs/edit';
+import { Video } from 'react-native-compressor';
+
+import { fileStore, readFacts } from '@/features/media';
+import { movingPicture, withContainer } from '@/features/media/container';
+
+import { compressionTarget } from './compression-target';
+
+const LENGTH_SLACK_MS = 3 * FRAME_MS;
+const SHAPE_SLACK = 0.01;
+
+/** Resolves to a lighter copy of a heavy clip, or to the clip itself. */
+export async function compressClip(
+  uri: string,
+  segments: readonly EditSegment[],
+  signal: AbortSignal,
+): Promise<string> {
+  const facts = await readFacts(uri, 'video');
+  const bytes = (await fileStore.sizeOf(uri)) ?? 0;
+  const target = await withContainer(uri, async (input) => {
+    const track = (await movingPicture(input))?.track;
+    if (track === undefined) return null;
+    const [highDynamicRange, mirrored] = await Promise.all([
+      track.hasHighDynamicRange(),
+      track.getFlip(),
+    ]);
+    return compressionTarget({ ...facts, bytes, highDynamicRange, mirrored }, segments);
+  });
+  if (target === null) return uri;
+
+  const url = await fileStore.urlOf(uri);
+  const made = await Video.compress(url, {
+    compressionMethod: 'manual',
+    maxSize: target.longestSidePx,
+    bitrate: target.bitsPerSecond,
+    getCancellationId: (id) => signal.addEventListener('abort', () => Video.cancelCompression(id)),
+  });
+  // Where it declines the work, it gives back the very file, which must stay where it is.
+  if (made.endsWith(uri)) return uri;
+  const copy = await fileStore.keep(made, 'mp4', { move: true });
+
+  // Phones' encoders drop tracks and frames without a word, so the copy has to prove itself.
+  const copied = await readFacts(copy, 'video');
+  const faithful =
+    copied.hasAudio === facts.hasAudio &&
+    Math.abs(copied.durationMs - facts.durationMs) <= LENGTH_SLACK_MS &&
+    Math.abs(copied.width / copied.height / (facts.width / facts.height) - 1) <= SHAPE_SLACK;
+  if (faithful && ((await fileStore.sizeOf(copy)) ?? bytes) < bytes) return copy;
+  await fileStore.remove(copy);
+  return uri;
+}

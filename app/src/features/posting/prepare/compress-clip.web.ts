@@ -1,0 +1,2 @@
+/** A browser encodes more slowly than most links upload. */
+export const compressClip = async (uri: string): Promise<string> => uri;

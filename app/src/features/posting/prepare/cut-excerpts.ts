@@ -1,0 +1,101 @@
+import { joinedFootage, type Excerpt, type Footage } from '@svs/edit';
+import {
+  Conversion,
+  EncodedPacketSink,
+  MkvOutputFormat,
+  MatroskaInputFormat,
+  Mp4OutputFormat,
+  Output,
+  StreamTarget,
+  type Input,
+  type InputTrack,
+  type StreamTargetChunk,
+} from 'mediabunny';
+
+import { fileStore } from '@/features/media';
+import { movingPicture, withContainer } from '@/features/media/container';
+
+/** When more of a file than this is used, cutting saves too little to be worth the wait. */
+const WORTHWHILE_SHARE = 0.85;
+const WRITE_BYTES = 4 * 1024 * 1024;
+
+/** The picture and the sound that a renderer would use. The first leads the cut. */
+async function usedTracks(input: Input, soundOnly: boolean): Promise<InputTrack[]> {
+  const picture = soundOnly ? undefined : (await movingPicture(input))?.track;
+  const sounds = await input.getAudioTracks();
+  const codecs = await Promise.all(sounds.map((track) => track.getCodec()));
+  // iPhones add a spatial track that nothing else decodes.
+  const sound = sounds.find((_, index) => codecs[index] !== null) ?? sounds[0];
+  return [picture, sound].filter((track) => track !== undefined);
+}
+
+async function fromKeyframe(track: InputTrack, stretch: Footage): Promise<Footage> {
+  const keyframe = await new EncodedPacketSink(track).getKeyPacket(stretch.startMs / 1000, {
+    verifyKeyPackets: true,
+  });
+  const startMs = Math.min(stretch.startMs, Math.max(0, keyframe?.timestamp ?? 0) * 1000);
+  return { ...stretch, startMs };
+}
+
+async function copyStretch(
+  input: Input,
+  tracks: InputTrack[],
+  { startMs, endMs }: Footage,
+): Promise<string> {
+  const isMatroska = (await input.getFormat()) instanceof MatroskaInputFormat;
+  const file = fileStore.create(isMatroska ? 'mkv' : 'mp4');
+  const writable = new WritableStream<StreamTargetChunk>({
+    write: ({ position, data }) => file.write(position, data),
+  });
+  const keepIfUsed = (track: InputTrack) => ({ discard: !tracks.includes(track) });
+  try {
+    const conversion = await Conversion.init({
+      input,
+      output: new Output({
+        format: isMatroska ? new MkvOutputFormat() : new Mp4OutputFormat(),
+        target: new StreamTarget(writable, { chunked: true, chunkSize: WRITE_BYTES }),
+      }),
+      video: keepIfUsed,
+      audio: keepIfUsed,
+      trim: { start: startMs / 1000, end: endMs / 1000 },
+      copy: { mode: 'forced' },
+      // Leaves out the location and device tags.
+      tags: {},
+      showWarnings: false,
+    });
+    if (!tracks.every((track) => conversion.utilizedTracks.includes(track))) {
+      throw new Error('A track cannot be copied.');
+    }
+    await conversion.execute();
+  } catch (error) {
+    await fileStore.remove(await file.finish());
+    throw error;
+  }
+  return file.finish();
+}
+
+/** Copies the used stretches of one file, from keyframes and without decoding. None means all of it. */
+export function cutExcerpts(
+  uri: string,
+  used: readonly Footage[],
+  soundOnly: boolean,
+): Promise<Excerpt[]> {
+  return withContainer(uri, async (input) => {
+    const tracks = await usedTracks(input, soundOnly);
+    const [leader] = tracks;
+    if (leader === undefined) return [];
+    const stretches = joinedFootage(
+      await Promise.all(used.map((stretch) => fromKeyframe(leader, stretch))),
+    );
+    const lengthMs = (await leader.computeDuration()) * 1000;
+    const usedMs = stretches.reduce(
+      (sum, { startMs, endMs }) => sum + Math.min(lengthMs, endMs) - startMs,
+      0,
+    );
+    if (usedMs > lengthMs * WORTHWHILE_SHARE) return [];
+    const excerpts: Excerpt[] = [];
+    for (const stretch of stretches)
+      excerpts.push({ ...stretch, excerptUri: await copyStretch(input, tracks, stretch) });
+    return excerpts;
+  });
+}
