@@ -34,13 +34,22 @@ const config: ExpoConfig = {
     },
     // A backup would carry drafts to a cloud account, and without their clips.
     allowBackup: false,
-    permissions: ['CAMERA', 'RECORD_AUDIO', 'FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_DATA_SYNC', 'POST_NOTIFICATIONS'],
+    permissions: [
+      'CAMERA',
+      'RECORD_AUDIO',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_DATA_SYNC',
+      'POST_NOTIFICATIONS',
+    ],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
-    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: BLACK }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 120, backgroundColor: BLACK },
+    ],
     'expo-video',
     'expo-background-task',
     // Plugins change a file in the reverse of this order, so this one comes first to act last.
@@ -48,7 +57,11 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/icon-notification.png' }],
     [
       'expo-media-library',
-      { photosPermission: PHOTOS_REASON, savePhotosPermission: SAVING_REASON, granularPermissions: [] },
+      {
+        photosPermission: PHOTOS_REASON,
+        savePhotosPermission: SAVING_REASON,
+        granularPermissions: [],
+      },
     ],
     './plugins/upload-service',
     './plugins/network-security',

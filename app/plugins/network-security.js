@@ -22,7 +22,12 @@ const BY_SOURCE_SET = { main: RELEASE, debug: DEBUG, debugOptimized: DEBUG };
 
 async function writeConfigs(config) {
   for (const [sourceSet, xml] of Object.entries(BY_SOURCE_SET)) {
-    const folder = path.join(config.modRequest.platformProjectRoot, 'app/src', sourceSet, 'res/xml');
+    const folder = path.join(
+      config.modRequest.platformProjectRoot,
+      'app/src',
+      sourceSet,
+      'res/xml',
+    );
     await mkdir(folder, { recursive: true });
     await writeFile(path.join(folder, 'network_security_config.xml'), xml);
   }

@@ -9,7 +9,9 @@ const SERVICE = {
 module.exports = (config) =>
   withAndroidManifest(config, (withManifest) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(withManifest.modResults);
-    const others = (application.service ?? []).filter(({ $ }) => $['android:name'] !== SERVICE['android:name']);
+    const others = (application.service ?? []).filter(
+      ({ $ }) => $['android:name'] !== SERVICE['android:name'],
+    );
     application.service = [...others, { $: SERVICE }];
     return withManifest;
   });

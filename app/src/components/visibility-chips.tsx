@@ -12,13 +12,24 @@ const WORDS: Record<Visibility, { label: string; help: string }> = {
   private: { label: 'Private', help: 'Only you can watch it.' },
 };
 
-export function VisibilityChips({ value, onChange }: { value: Visibility; onChange: (value: Visibility) => void }) {
+export function VisibilityChips({
+  value,
+  onChange,
+}: {
+  value: Visibility;
+  onChange: (value: Visibility) => void;
+}) {
   return (
     <View style={{ gap: SPACE.xs }}>
       <FieldLabel label="Who can watch" />
       <ChipCloud>
         {VISIBILITIES.map((visibility) => (
-          <Chip key={visibility} label={WORDS[visibility].label} selected={visibility === value} onPress={() => onChange(visibility)} />
+          <Chip
+            key={visibility}
+            label={WORDS[visibility].label}
+            selected={visibility === value}
+            onPress={() => onChange(visibility)}
+          />
         ))}
       </ChipCloud>
       <FieldNote help={WORDS[value].help} />

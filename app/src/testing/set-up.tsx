@@ -25,4 +25,8 @@ jest.mock('@/features/preview/drawing/read-font', () => ({
     ),
 }));
 
-beforeAll(() => require('@/features/session/server-address').useServerAddress.setState({ origin: process.env.STAND_IN_URL }));
+beforeAll(() =>
+  require('@/features/session/server-address').useServerAddress.setState({
+    origin: process.env.STAND_IN_URL,
+  }),
+);

@@ -1,3 +1,5 @@
 import { withSkia } from '@/components/with-skia';
 
-export default withSkia(() => import('@/features/posting/publish/publish-screen').then((loaded) => loaded.PublishScreen));
+export default withSkia(() =>
+  import('@/features/posting/publish/publish-screen').then((loaded) => loaded.PublishScreen),
+);

@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, router, Stack, ThemeProvider, usePathname } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { QuestionOutlet } from '@/components/ask-first';
 import { NoticeOutlet } from '@/components/notice';
+import { useServerAddress } from '@/features/session/server-address';
 import { ServerStateProvider } from '@/features/session/server-state';
 import { useColumnSize } from '@/hooks/use-column-size';
 import { usePalette } from '@/hooks/use-palette';
@@ -20,7 +21,9 @@ const hasOwnSwipes = (routeName: string) => /^(camera|editor|publish)/.test(rout
 
 export function AppFrame() {
   const palette = usePalette();
+  const pathname = usePathname();
   const { width } = useColumnSize();
+  const hasServer = useServerAddress(({ origin }) => origin !== null);
   const [started, setStarted] = useState(false);
   useEffect(() => {
     void startUp().finally(() => {
@@ -28,6 +31,9 @@ export function AppFrame() {
       SplashScreen.hide();
     });
   }, []);
+  useEffect(() => {
+    if (started && !hasServer && pathname !== '/connect') router.push('/connect');
+  }, [started, hasServer, pathname]);
   if (!started) return null;
 
   const dark = palette.scheme === 'dark';

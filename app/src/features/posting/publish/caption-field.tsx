@@ -21,7 +21,11 @@ export function CaptionField({ value, error, onChange }: CaptionFieldProps) {
   return (
     <View style={styles.field}>
       <FieldLabel label="Caption" counter={`${characterCount(value)}/${LONGEST_CAPTION}`} />
-      <View style={[styles.box, { backgroundColor: palette.card, borderColor: error ? palette.danger : palette.line }]}>
+      <View
+        style={[
+          styles.box,
+          { backgroundColor: palette.card, borderColor: error ? palette.danger : palette.line },
+        ]}>
         <Text aria-hidden textBreakStrategy="simple" style={[styles.text, styles.copy]}>
           {captionParts(value).map(({ text, hashtag }, index) =>
             hashtag === undefined ? (
@@ -56,7 +60,18 @@ export function CaptionField({ value, error, onChange }: CaptionFieldProps) {
 const styles = StyleSheet.create({
   field: { gap: SPACE.sm },
   box: { borderRadius: RADIUS.control, borderWidth: StyleSheet.hairlineWidth },
-  text: { ...TYPE_SCALE.body, minHeight: 72, paddingHorizontal: SPACE.md, paddingTop: 12, paddingBottom: 12 },
+  text: {
+    ...TYPE_SCALE.body,
+    minHeight: 72,
+    paddingHorizontal: SPACE.md,
+    paddingTop: 12,
+    paddingBottom: 12,
+  },
   copy: { color: 'transparent' },
-  input: { ...StyleSheet.absoluteFill, borderRadius: RADIUS.control, overflow: 'hidden', textAlignVertical: 'top' },
+  input: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+    textAlignVertical: 'top',
+  },
 });

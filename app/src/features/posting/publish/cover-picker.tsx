@@ -31,7 +31,8 @@ export function CoverPicker({ draft, coverMs, onMove, onChoose }: CoverPickerPro
   const lastFrame = Math.max(1, editFrameCount(draft.edit) - 1);
   const tileWidth = width / TILES;
   const travel = Math.max(1, width - tileWidth);
-  const timeOf = (frame: number) => Math.round(frameTimeMs(Math.min(lastFrame, Math.max(0, Math.round(frame)))));
+  const timeOf = (frame: number) =>
+    Math.round(frameTimeMs(Math.min(lastFrame, Math.max(0, Math.round(frame)))));
   const timeUnder = ({ x }: { x: number }) => timeOf(((x - tileWidth / 2) / travel) * lastFrame);
   const choose = (touch: { x: number }) => {
     setDraggedMs(null);
@@ -48,7 +49,8 @@ export function CoverPicker({ draft, coverMs, onMove, onChoose }: CoverPickerPro
     .onEnd(choose);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(SLOP_PT).onEnd(choose);
   const shownMs = draggedMs ?? coverMs;
-  const step = (direction: number) => onChoose(timeOf(nearestFrame(coverMs) + direction * STEP_FRAMES));
+  const step = (direction: number) =>
+    onChoose(timeOf(nearestFrame(coverMs) + direction * STEP_FRAMES));
   return (
     <View style={styles.field}>
       <FieldLabel label="Cover" counter={tenthsOfSeconds(shownMs)} />
@@ -56,14 +58,28 @@ export function CoverPicker({ draft, coverMs, onMove, onChoose }: CoverPickerPro
         <View
           {...stepperProps('Cover frame', tenthsOfSeconds(shownMs), step)}
           style={{ aspectRatio: TILES * VIDEO_ASPECT }}
-          onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}>
+          onLayout={({ nativeEvent }) =>
+            nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
+          }>
           <View style={styles.strip}>
             {Array.from({ length: TILES }, (_, tile) => (
-              <EditStill key={tile} draft={draft} width={tileWidth} timeMs={timeOf((tile * lastFrame) / (TILES - 1))} />
+              <EditStill
+                key={tile}
+                draft={draft}
+                width={tileWidth}
+                timeMs={timeOf((tile * lastFrame) / (TILES - 1))}
+              />
             ))}
           </View>
           <View
-            style={[styles.frame, { width: tileWidth, left: (nearestFrame(shownMs) / lastFrame) * travel, borderColor: palette.accent }]}
+            style={[
+              styles.frame,
+              {
+                width: tileWidth,
+                left: (nearestFrame(shownMs) / lastFrame) * travel,
+                borderColor: palette.accent,
+              },
+            ]}
           />
         </View>
       </GestureDetector>
@@ -73,6 +89,18 @@ export function CoverPicker({ draft, coverMs, onMove, onChoose }: CoverPickerPro
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.sm },
-  strip: { flexDirection: 'row', borderRadius: RADIUS.thumbnail, overflow: 'hidden', pointerEvents: 'none' },
-  frame: { position: 'absolute', top: -3, bottom: -3, borderWidth: 3, borderRadius: RADIUS.thumbnail, pointerEvents: 'none' },
+  strip: {
+    flexDirection: 'row',
+    borderRadius: RADIUS.thumbnail,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  frame: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    borderWidth: 3,
+    borderRadius: RADIUS.thumbnail,
+    pointerEvents: 'none',
+  },
 });

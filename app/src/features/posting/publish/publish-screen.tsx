@@ -45,7 +45,13 @@ function PublishForm({ draft }: { draft: Draft }) {
       <FieldNote error={obstacle ?? errors.category?.message ?? errors.caption?.message} />
       <View style={styles.buttons}>
         <Button kind="second" label="Save draft" onPress={saveDraft} />
-        <Button label="Post" style={styles.post} busy={busy} disabled={obstacle !== null} onPress={post} />
+        <Button
+          label="Post"
+          style={styles.post}
+          busy={busy}
+          disabled={obstacle !== null}
+          onPress={post}
+        />
       </View>
     </>
   );
@@ -53,7 +59,10 @@ function PublishForm({ draft }: { draft: Draft }) {
     <Page title="New post" scrolls footer={footer}>
       <View style={{ height: Math.round(height * PREVIEW_SHARE_OF_HEIGHT) }}>
         <EditPreview player={player}>
-          <Tappable aria-label={playing ? 'Pause' : 'Play'} style={styles.overPicture} onPress={playing ? pause : player.play}>
+          <Tappable
+            aria-label={playing ? 'Pause' : 'Play'}
+            style={styles.overPicture}
+            onPress={playing ? pause : player.play}>
             <VideoScrim style={styles.badge}>
               <Glyph size={12} color={DARK.text} fill={DARK.text} />
               <AppText variant="tiny" tabular>
@@ -72,16 +81,30 @@ function PublishForm({ draft }: { draft: Draft }) {
           change('coverMs', chosenMs);
         }}
       />
-      <CaptionField value={details.caption} error={errors.caption?.message} onChange={(caption) => change('caption', caption)} />
+      <CaptionField
+        value={details.caption}
+        error={errors.caption?.message}
+        onChange={(caption) => change('caption', caption)}
+      />
       <View style={styles.field}>
         <FieldLabel label="Category" counter="Required" />
         <ChipCloud>
-          <CategoryChips selected={details.category ? [details.category] : []} onPress={(category) => change('category', category)} />
+          <CategoryChips
+            selected={details.category ? [details.category] : []}
+            onPress={(category) => change('category', category)}
+          />
         </ChipCloud>
       </View>
-      <VisibilityChips value={details.visibility} onChange={(visibility) => change('visibility', visibility)} />
+      <VisibilityChips
+        value={details.visibility}
+        onChange={(visibility) => change('visibility', visibility)}
+      />
       <RowCard>
-        <SwitchRow label="Allow comments" value={details.commentsEnabled} onChange={(allowed) => change('commentsEnabled', allowed)} />
+        <SwitchRow
+          label="Allow comments"
+          value={details.commentsEnabled}
+          onChange={(allowed) => change('commentsEnabled', allowed)}
+        />
       </RowCard>
     </Page>
   );
@@ -100,7 +123,12 @@ const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
   post: { flex: 1 },
-  overPicture: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'flex-end', padding: SPACE.sm },
+  overPicture: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: SPACE.sm,
+  },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { postDetailsSchema } from '@svs/api';
+import { postDetailsSchema, type PostDetails } from '@svs/api';
 import { editFrameCount, editProblem, frameTimeMs } from '@svs/edit';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
+import type { z } from 'zod';
 
 import { askFirst } from '@/components/ask-first';
 import { showNotice } from '@/components/notice';
@@ -25,14 +26,23 @@ const POST_AGAIN = {
 
 /** The Publish form. Each change goes into the draft too, so leaving loses nothing. */
 export function usePublishForm(draft: Draft) {
-  const form = useForm({ resolver: zodResolver(postDetailsSchema), defaultValues: draft.details });
+  const form = useForm<z.input<typeof postDetailsSchema>, unknown, PostDetails>({ resolver: zodResolver(postDetailsSchema), defaultValues: draft.details });
   const underWay = usePostOfDraft(draft.id)?.post;
   // The video may have been shortened since its cover was chosen.
-  const coverMs = Math.min(draft.details.coverMs, frameTimeMs(Math.max(0, editFrameCount(draft.edit) - 1)));
+  const coverMs = Math.min(
+    draft.details.coverMs,
+    frameTimeMs(Math.max(0, editFrameCount(draft.edit) - 1)),
+  );
 
-  const change = <Name extends keyof Draft['details']>(name: Name, value: Draft['details'][Name]) => {
+  const change = <Name extends keyof Draft['details']>(
+    name: Name,
+    value: Draft['details'][Name],
+  ) => {
     form.setValue<keyof Draft['details']>(name, value, { shouldValidate: true });
-    void changeDraft(draft.id, (current) => ({ ...current, details: { ...current.details, [name]: value } }));
+    void changeDraft(draft.id, (current) => ({
+      ...current,
+      details: { ...current.details, [name]: value },
+    }));
   };
 
   const posting = useMutation({
@@ -58,7 +68,10 @@ export function usePublishForm(draft: Draft) {
     details: { ...draft.details, coverMs },
     errors: form.formState.errors,
     /** Why it cannot be posted as it is. */
-    obstacle: underWay && underWay.stage !== 'failed' ? 'This draft is being posted now.' : editProblem(draft.edit),
+    obstacle:
+      underWay && underWay.stage !== 'failed'
+        ? 'This draft is being posted now.'
+        : editProblem(draft.edit),
     busy: posting.isPending,
     change,
     post: () => posting.mutate(undefined),

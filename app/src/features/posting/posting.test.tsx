@@ -1,0 +1,199 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { registeredTasks } from 'expo-background-task';
+import { File } from 'expo-file-system';
+import { gallery } from 'expo-media-library';
+import { shared } from 'expo-sharing';
+import { Alert, AppState, Platform } from 'react-native';
+import { service } from 'react-native-background-actions';
+import { compressor } from 'react-native-compressor';
+
+import { findDraft } from '@/features/drafts';
+import { fileStore, readFacts } from '@/features/media';
+import { apiGet, currentSession } from '@/features/session';
+import { useServerAddress } from '@/features/session/server-address';
+import { storeSession } from '@/features/session/session-store';
+import { signInForTest, standIn } from '@/testing/accounts';
+import { draftOf } from '@/testing/drafts';
+import { clipBytes, ffmpegBytes, keepClip, keptBytes } from '@/testing/footage';
+import { sendTransfersForReal } from '@/testing/native-transfers';
+import { currentPath, openApp } from '@/testing/open-app';
+
+import { openOutbox, outboxIdle, postDraft, useOutbox } from './outbox';
+import { prepareFiles } from './prepare/prepare-files';
+import { videoFileChoices } from './take-away/video-file-choices';
+
+const DETAILS = { caption: '', category: 'music', visibility: 'private', commentsEnabled: true };
+const ownVideos = async () => (await apiGet('/videos')).items;
+const prepared = (draft) => prepareFiles(draft, new AbortController().signal);
+const noisyClip = (size = '180x320') => keepClip(clipBytes({ size, options: ['-vf', 'noise=alls=30:allf=t', '-b:v', '1500k'] }));
+
+let account;
+let uploads;
+beforeEach(async () => {
+  jest.restoreAllMocks();
+  useServerAddress.setState({ origin: process.env.STAND_IN_URL });
+  account = await signInForTest();
+  uploads = sendTransfersForReal();
+});
+
+describe('what is sent', () => {
+  const frameAt = (bytes, ms) =>
+    ffmpegBytes(['-ss', String(ms / 1000 - 0.001), '-frames:v', '1', '-f', 'rawvideo'], 'yuv', bytes);
+
+  it.each(['mp4', 'webm'])('is the used footage of a long %s, once, on the same frames', async (extension) => {
+    const original = clipBytes({ seconds: 60, extension, options: ['-metadata', 'location=+12.97+077.59/'] });
+    const segments = [
+      { startMs: 50_500, endMs: 52_500 },
+      { startMs: 10_200, endMs: 11_200 },
+      { startMs: 51_000, endMs: 53_000 },
+    ];
+    const draft = await draftOf({ clip: await keepClip(original, extension), segments, transitions: [{ id: 'fade', durationMs: 800 }] });
+    const { edit, files } = await prepared(draft);
+
+    expect(files).toHaveLength(2);
+    expect(files[0].size + files[1].size).toBeLessThan(original.length * 0.12);
+    for (const [index, { uri, startMs, endMs }] of edit.segments.entries()) {
+      const excerpt = await keptBytes(uri);
+      const { startMs: wasStartMs, endMs: wasEndMs } = segments[index];
+      // The fade reaches 400 ms past the first segment's end, and as far before the second's start.
+      const [before, after] = [index === 1 ? 400 : 0, index === 0 ? 400 : 0];
+      expect(frameAt(excerpt, startMs - before)).toEqual(frameAt(original, wasStartMs - before));
+      expect(frameAt(excerpt, endMs + after)).toEqual(frameAt(original, wasEndMs + after));
+      expect((await readFacts(uri, 'video')).hasAudio).toBe(true);
+      expect(Buffer.from(excerpt).includes('+12.97')).toBe(false);
+    }
+  });
+
+  it('is the original where it cannot be cut', async () => {
+    const uncuttable = clipBytes({ seconds: 20, extension: 'mov', options: ['-c:v', 'mjpeg', '-c:a', 'adpcm_ima_qt'] });
+    const draft = await draftOf({ clip: await keepClip(uncuttable, 'mov') });
+    const before = await fileStore.list();
+    const { edit, files } = await prepared(draft);
+    expect(edit).toEqual(draft.edit);
+    expect(files).toEqual([{ uri: draft.edit.segments[0].uri, size: uncuttable.length }]);
+    expect(await fileStore.list()).toEqual(before);
+  });
+
+  it('is a lighter copy of a heavy import, unless the encoder spoils it', async () => {
+    const heavy = clipBytes({ seconds: 1, size: '1080x1920', options: ['-vf', 'noise=alls=20:allf=t', '-b:v', '30M'] });
+    const draft = await draftOf({ clip: await keepClip(heavy), segments: [{ startMs: 0, endMs: 1000 }] });
+    const { files } = await prepared(draft);
+    expect(files[0].size).toBeLessThan(heavy.length / 2);
+    expect(await readFacts(files[0].uri, 'video')).toMatchObject({ width: 720, height: 1280, hasAudio: true });
+
+    compressor.quirks = ['-an'];
+    expect((await prepared(draft)).files[0].size).toBe(heavy.length);
+    compressor.quirks = [];
+  });
+});
+
+describe('the Publish screen', () => {
+  it('needs a category, posts, returns at once, and marks the draft', async () => {
+    const draft = await draftOf();
+    await openApp(`/publish/${draft.id}`);
+    fireEvent.changeText(await screen.findByLabelText('Caption'), 'नमस्ते #Dance');
+    await screen.findByText('10/300');
+    expect(screen.getByTestId('hashtag', { includeHiddenElements: true })).toHaveTextContent('#Dance');
+    fireEvent.press(screen.getByLabelText('Post'));
+    await screen.findByText('Choose a category.');
+
+    for (const label of ['Comedy', 'Followers', 'Allow comments']) fireEvent.press(screen.getByLabelText(label));
+    fireEvent(screen.getByLabelText('Cover frame'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    fireEvent.press(screen.getByLabelText('Post'));
+    await waitFor(() => expect(currentPath()).toBe('/profile'));
+    await screen.findByText('Your video is live.');
+
+    const [video] = await ownVideos();
+    expect(video).toMatchObject({ status: 'live', hashtags: ['dance'], category: 'comedy', visibility: 'followers', commentsEnabled: false });
+    expect(findDraft(draft.id)).toMatchObject({ postedVideoId: video.id, details: { coverMs: 500 } });
+  });
+
+  it('will not post a video that is too short', async () => {
+    const draft = await draftOf({ segments: [{ startMs: 0, endMs: 2000 }] });
+    await openApp(`/publish/${draft.id}`);
+    await screen.findByText(/at least 3 seconds/);
+    expect(screen.getByLabelText('Post')).toBeDisabled();
+  });
+});
+
+describe('a post', () => {
+  it('resumes from the server’s offset after a dropped connection and an expired token', async () => {
+    const clip = await noisyClip();
+    const size = await fileStore.sizeOf(clip.uri);
+    // Other test files share the server, and none of theirs is this large.
+    await standIn.post('/stand-in/drop', { offset: size - 1000 });
+    const upload = File.prototype.upload.getMockImplementation();
+    File.prototype.upload.mockImplementationOnce(async function (url, options) {
+      await storeSession({ ...currentSession(), accessToken: 'expired' });
+      expect(service.running).toMatchObject({ foregroundServiceType: ['dataSync'] });
+      expect(registeredTasks.size).toBe(1);
+      return upload.call(this, url, options);
+    });
+    await postDraft(await draftOf({ clip }), DETAILS);
+    await outboxIdle();
+
+    const [video, ...others] = await ownVideos();
+    expect([video.status, others]).toEqual(['live', []]);
+    expect(uploads.at(-1).size).toBeLessThan(size / 2);
+    expect([service.running, registeredTasks.size]).toEqual([null, 0]);
+
+    // The stand-in's renditions are the uploaded bytes.
+    const [save, share] = videoFileChoices(video);
+    save.onPress();
+    await waitFor(() => expect(gallery.saved).toHaveLength(1));
+    share.onPress();
+    await waitFor(() => expect(shared).toHaveLength(1));
+    const original = Buffer.from(await keptBytes(clip.uri));
+    expect([original.equals(gallery.saved[0]), original.equals(shared[0])]).toEqual([true, true]);
+  });
+
+  it('goes on after the app is killed', async () => {
+    const clip = await noisyClip();
+    const upload = File.prototype.upload.getMockImplementation();
+    const killed = new Promise((resolve) =>
+      File.prototype.upload.mockImplementationOnce(async function (url, options) {
+        const reply = await upload.call(this, url, options);
+        resolve(openOutbox(null));
+        await killed;
+        return reply;
+      }),
+    );
+    await postDraft(await draftOf({ clip }), DETAILS);
+    await killed;
+    expect(useOutbox.getState().posts).toEqual([]);
+
+    await openOutbox(account.id);
+    await outboxIdle();
+    expect((await ownVideos()).map((video) => video.status)).toEqual(['live']);
+    expect(uploads.reduce((sum, { size }) => sum + size, 0)).toBe(await fileStore.sizeOf(clip.uri));
+  });
+
+  it('hands iOS all that is left before it is suspended', async () => {
+    const clip = await noisyClip();
+    const { currentState } = AppState;
+    AppState.currentState = 'background';
+    await postDraft(await draftOf({ clip }), DETAILS);
+    await outboxIdle();
+    AppState.currentState = currentState;
+    expect(uploads.length === 1).toBe(Platform.OS === 'ios');
+    expect((await ownVideos())[0].status).toBe('live');
+  });
+
+  it('shows why the server refused it, keeps the draft, and can be cancelled', async () => {
+    const picked = new File('file:///mock/cache/notes.txt');
+    picked.write('not a video');
+    const facts = { kind: 'video', durationMs: 4000, width: 90, height: 160, hasAudio: false };
+    const draft = await draftOf({ clip: { uri: await fileStore.keep(picked.uri, 'mp4'), facts } });
+    await openApp('/profile');
+    await act(() => postDraft(draft, DETAILS));
+    await screen.findByLabelText('Retry');
+    const [{ failureReason }] = await ownVideos();
+    expect(screen.getByText(failureReason)).toBeTruthy();
+
+    jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons) => buttons[1].onPress());
+    fireEvent.press(screen.getByLabelText('Cancel this post'));
+    await waitFor(async () => expect(await ownVideos()).toEqual([]));
+    expect(findDraft(draft.id).edit).toEqual(draft.edit);
+    expect(await fileStore.sizeOf(draft.edit.segments[0].uri)).toBe(11);
+  });
+});
