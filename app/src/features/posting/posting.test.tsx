@@ -25,7 +25,8 @@ import { videoFileChoices } from './take-away/video-file-choices';
 const DETAILS = { caption: '', category: 'music', visibility: 'private', commentsEnabled: true };
 const ownVideos = async () => (await apiGet('/videos')).items;
 const prepared = (draft) => prepareFiles(draft, new AbortController().signal);
-const noisyClip = (size = '180x320') => keepClip(clipBytes({ size, options: ['-vf', 'noise=alls=30:allf=t', '-b:v', '1500k'] }));
+const noisyClip = (size = '180x320') =>
+  keepClip(clipBytes({ size, options: ['-vf', 'noise=alls=30:allf=t', '-b:v', '1500k'] }));
 
 let account;
 let uploads;
@@ -38,34 +39,53 @@ beforeEach(async () => {
 
 describe('what is sent', () => {
   const frameAt = (bytes, ms) =>
-    ffmpegBytes(['-ss', String(ms / 1000 - 0.001), '-frames:v', '1', '-f', 'rawvideo'], 'yuv', bytes);
+    ffmpegBytes(
+      ['-ss', String(ms / 1000 - 0.001), '-frames:v', '1', '-f', 'rawvideo'],
+      'yuv',
+      bytes,
+    );
 
-  it.each(['mp4', 'webm'])('is the used footage of a long %s, once, on the same frames', async (extension) => {
-    const original = clipBytes({ seconds: 60, extension, options: ['-metadata', 'location=+12.97+077.59/'] });
-    const segments = [
-      { startMs: 50_500, endMs: 52_500 },
-      { startMs: 10_200, endMs: 11_200 },
-      { startMs: 51_000, endMs: 53_000 },
-    ];
-    const draft = await draftOf({ clip: await keepClip(original, extension), segments, transitions: [{ id: 'fade', durationMs: 800 }] });
-    const { edit, files } = await prepared(draft);
+  it.each(['mp4', 'webm'])(
+    'is the used footage of a long %s, once, on the same frames',
+    async (extension) => {
+      const original = clipBytes({
+        seconds: 60,
+        extension,
+        options: ['-metadata', 'location=+12.97+077.59/'],
+      });
+      const segments = [
+        { startMs: 50_500, endMs: 52_500 },
+        { startMs: 10_200, endMs: 11_200 },
+        { startMs: 51_000, endMs: 53_000 },
+      ];
+      const draft = await draftOf({
+        clip: await keepClip(original, extension),
+        segments,
+        transitions: [{ id: 'fade', durationMs: 800 }],
+      });
+      const { edit, files } = await prepared(draft);
 
-    expect(files).toHaveLength(2);
-    expect(files[0].size + files[1].size).toBeLessThan(original.length * 0.12);
-    for (const [index, { uri, startMs, endMs }] of edit.segments.entries()) {
-      const excerpt = await keptBytes(uri);
-      const { startMs: wasStartMs, endMs: wasEndMs } = segments[index];
-      // The fade reaches 400 ms past the first segment's end, and as far before the second's start.
-      const [before, after] = [index === 1 ? 400 : 0, index === 0 ? 400 : 0];
-      expect(frameAt(excerpt, startMs - before)).toEqual(frameAt(original, wasStartMs - before));
-      expect(frameAt(excerpt, endMs + after)).toEqual(frameAt(original, wasEndMs + after));
-      expect((await readFacts(uri, 'video')).hasAudio).toBe(true);
-      expect(Buffer.from(excerpt).includes('+12.97')).toBe(false);
-    }
-  });
+      expect(files).toHaveLength(2);
+      expect(files[0].size + files[1].size).toBeLessThan(original.length * 0.12);
+      for (const [index, { uri, startMs, endMs }] of edit.segments.entries()) {
+        const excerpt = await keptBytes(uri);
+        const { startMs: wasStartMs, endMs: wasEndMs } = segments[index];
+        // The fade reaches 400 ms past the first segment's end, and as far before the second's start.
+        const [before, after] = [index === 1 ? 400 : 0, index === 0 ? 400 : 0];
+        expect(frameAt(excerpt, startMs - before)).toEqual(frameAt(original, wasStartMs - before));
+        expect(frameAt(excerpt, endMs + after)).toEqual(frameAt(original, wasEndMs + after));
+        expect((await readFacts(uri, 'video')).hasAudio).toBe(true);
+        expect(Buffer.from(excerpt).includes('+12.97')).toBe(false);
+      }
+    },
+  );
 
   it('is the original where it cannot be cut', async () => {
-    const uncuttable = clipBytes({ seconds: 20, extension: 'mov', options: ['-c:v', 'mjpeg', '-c:a', 'adpcm_ima_qt'] });
+    const uncuttable = clipBytes({
+      seconds: 20,
+      extension: 'mov',
+      options: ['-c:v', 'mjpeg', '-c:a', 'adpcm_ima_qt'],
+    });
     const draft = await draftOf({ clip: await keepClip(uncuttable, 'mov') });
     const before = await fileStore.list();
     const { edit, files } = await prepared(draft);
@@ -75,11 +95,22 @@ describe('what is sent', () => {
   });
 
   it('is a lighter copy of a heavy import, unless the encoder spoils it', async () => {
-    const heavy = clipBytes({ seconds: 1, size: '1080x1920', options: ['-vf', 'noise=alls=20:allf=t', '-b:v', '30M'] });
-    const draft = await draftOf({ clip: await keepClip(heavy), segments: [{ startMs: 0, endMs: 1000 }] });
+    const heavy = clipBytes({
+      seconds: 1,
+      size: '1080x1920',
+      options: ['-vf', 'noise=alls=20:allf=t', '-b:v', '30M'],
+    });
+    const draft = await draftOf({
+      clip: await keepClip(heavy),
+      segments: [{ startMs: 0, endMs: 1000 }],
+    });
     const { files } = await prepared(draft);
     expect(files[0].size).toBeLessThan(heavy.length / 2);
-    expect(await readFacts(files[0].uri, 'video')).toMatchObject({ width: 720, height: 1280, hasAudio: true });
+    expect(await readFacts(files[0].uri, 'video')).toMatchObject({
+      width: 720,
+      height: 1280,
+      hasAudio: true,
+    });
 
     compressor.quirks = ['-an'];
     expect((await prepared(draft)).files[0].size).toBe(heavy.length);
@@ -93,19 +124,33 @@ describe('the Publish screen', () => {
     await openApp(`/publish/${draft.id}`);
     fireEvent.changeText(await screen.findByLabelText('Caption'), 'नमस्ते #Dance');
     await screen.findByText('10/300');
-    expect(screen.getByTestId('hashtag', { includeHiddenElements: true })).toHaveTextContent('#Dance');
+    expect(screen.getByTestId('hashtag', { includeHiddenElements: true })).toHaveTextContent(
+      '#Dance',
+    );
     fireEvent.press(screen.getByLabelText('Post'));
     await screen.findByText('Choose a category.');
 
-    for (const label of ['Comedy', 'Followers', 'Allow comments']) fireEvent.press(screen.getByLabelText(label));
-    fireEvent(screen.getByLabelText('Cover frame'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    for (const label of ['Comedy', 'Followers', 'Allow comments'])
+      fireEvent.press(screen.getByLabelText(label));
+    fireEvent(screen.getByLabelText('Cover frame'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
     fireEvent.press(screen.getByLabelText('Post'));
     await waitFor(() => expect(currentPath()).toBe('/profile'));
     await screen.findByText('Your video is live.');
 
     const [video] = await ownVideos();
-    expect(video).toMatchObject({ status: 'live', hashtags: ['dance'], category: 'comedy', visibility: 'followers', commentsEnabled: false });
-    expect(findDraft(draft.id)).toMatchObject({ postedVideoId: video.id, details: { coverMs: 500 } });
+    expect(video).toMatchObject({
+      status: 'live',
+      hashtags: ['dance'],
+      category: 'comedy',
+      visibility: 'followers',
+      commentsEnabled: false,
+    });
+    expect(findDraft(draft.id)).toMatchObject({
+      postedVideoId: video.id,
+      details: { coverMs: 500 },
+    });
   });
 
   it('will not post a video that is too short', async () => {
@@ -190,7 +235,9 @@ describe('a post', () => {
     const [{ failureReason }] = await ownVideos();
     expect(screen.getByText(failureReason)).toBeTruthy();
 
-    jest.spyOn(Alert, 'alert').mockImplementation((_title, _message, buttons) => buttons[1].onPress());
+    jest
+      .spyOn(Alert, 'alert')
+      .mockImplementation((_title, _message, buttons) => buttons[1].onPress());
     fireEvent.press(screen.getByLabelText('Cancel this post'));
     await waitFor(async () => expect(await ownVideos()).toEqual([]));
     expect(findDraft(draft.id).edit).toEqual(draft.edit);

@@ -29,7 +29,9 @@ function ConnectForm({ offered }: { offered: string }) {
         Connect to a server
       </AppText>
       <AppText tone="muted">
-        {"Each community runs its own. Type its address, or point your phone's camera at its QR code. Connect only to one that you trust."}
+        {
+          "Each community runs its own. Type its address, or point your phone's camera at its QR code. Connect only to one that you trust."
+        }
       </AppText>
       <TextField
         label="Server address"
@@ -38,7 +40,9 @@ function ConnectForm({ offered }: { offered: string }) {
         autoCapitalize="none"
         autoCorrect={false}
         value={address}
-        help={user ? `This signs you out of ${current}. Your drafts stay with that account.` : undefined}
+        help={
+          user ? `This signs you out of ${current}. Your drafts stay with that account.` : undefined
+        }
         error={connect.error?.message}
         onChangeText={setAddress}
         onSubmitEditing={() => connect.mutate()}

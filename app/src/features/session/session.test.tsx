@@ -21,7 +21,11 @@ async function otherServer(answer) {
   });
   await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
   server.unref();
-  return { origin: `http://127.0.0.1:${server.address().port}`, requests, close: () => server.close() };
+  return {
+    origin: `http://127.0.0.1:${server.address().port}`,
+    requests,
+    close: () => server.close(),
+  };
 }
 
 beforeEach(async () => {
@@ -53,7 +57,11 @@ describe('a newcomer', () => {
     press('Continue');
     await waitFor(() => expect(currentPath()).toBe('/'));
     const { user, refreshToken } = await readStoredSession();
-    expect(user).toMatchObject({ email: `new.${taken}@example.com`, handle: `n_${taken}`, interests: ['music'] });
+    expect(user).toMatchObject({
+      email: `new.${taken}@example.com`,
+      handle: `n_${taken}`,
+      interests: ['music'],
+    });
     expect([...keychain.values()].join()).toContain(refreshToken);
   });
 
@@ -114,7 +122,9 @@ describe('a link to another server', () => {
   it('changes nothing until it is confirmed, and takes no token along', async () => {
     const info = { product: 'short-video-sharing', publicUrl: '', googleClientId: null };
     const other = await otherServer((request, response) => {
-      response.writeHead(request.url === '/server' ? 200 : 503, { 'content-type': 'application/json' });
+      response.writeHead(request.url === '/server' ? 200 : 503, {
+        'content-type': 'application/json',
+      });
       response.end(JSON.stringify(info));
     });
     await signInForTest();
@@ -131,7 +141,13 @@ describe('a link to another server', () => {
 
   it('is refused in a release build unless it is https', () => {
     global.__DEV__ = false;
-    const origins = ['http://videos.example', ' Videos.Example/watch ', 'https://a.example@b.example', 'ftp://a', ''].map(usableOrigin);
+    const origins = [
+      'http://videos.example',
+      ' Videos.Example/watch ',
+      'https://a.example@b.example',
+      'ftp://a',
+      '',
+    ].map(usableOrigin);
     global.__DEV__ = true;
     expect(origins).toEqual([null, 'https://videos.example', 'https://b.example', null, null]);
   });

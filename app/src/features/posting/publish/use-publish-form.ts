@@ -26,7 +26,10 @@ const POST_AGAIN = {
 
 /** The Publish form. Each change goes into the draft too, so leaving loses nothing. */
 export function usePublishForm(draft: Draft) {
-  const form = useForm<z.input<typeof postDetailsSchema>, unknown, PostDetails>({ resolver: zodResolver(postDetailsSchema), defaultValues: draft.details });
+  const form = useForm<z.input<typeof postDetailsSchema>, unknown, PostDetails>({
+    resolver: zodResolver(postDetailsSchema),
+    defaultValues: draft.details,
+  });
   const underWay = usePostOfDraft(draft.id)?.post;
   // The video may have been shortened since its cover was chosen.
   const coverMs = Math.min(
