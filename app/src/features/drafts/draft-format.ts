@@ -83,3 +83,7 @@ export function filesOfDraft(draft: Draft): string[] {
 /** Throws rather than give a text that would not open again. */
 export const draftToText = (draft: Draft): string =>
   JSON.stringify(draftSchema.parse(withoutLeftovers(draft)));
+
+/** Null for a draft that this release cannot open. */
+export const draftFromText = (text: string): Draft | null =>
+  draftSchema.safeParse(JSON.parse(text)).data ?? null;
