@@ -1,0 +1,3 @@
+export { EffectPanel } from './effect-panel';
+export { FilterPanel } from './filter-panel';
+export { TransitionPanel } from './transition-panel';

@@ -1,0 +1,137 @@
+import { within, type Look } from '@svs/edit';
+import { useRef, useState, type PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Tappable } from '@/components/tappable';
+import { DARK, SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
+import type { PreviewDraft } from '@/features/preview';
+import { useColumnSize } from '@/hooks/use-column-size';
+
+import { GroupTabs } from './group-tabs';
+import { LookTile, TILE_PITCH_PT } from './look-tile';
+import { recentLookIds, rememberLook, type LookKind } from './recent-looks';
+import { slotsOf } from './shelves';
+import type { TileScene } from './tile-scenes';
+import { useOfferedLooks } from './use-offered-looks';
+
+/** Tiles this far beyond either edge are drawn ahead of being scrolled to. */
+const TILES_AHEAD = 4;
+
+interface LookPickerProps<Entry extends Look> extends PropsWithChildren {
+  kind: LookKind;
+  looks: readonly Entry[];
+  chosenId: string | null;
+  draft: PreviewDraft;
+  sceneOf: (id: string | null) => TileScene;
+  onChoose: (look: Entry | null) => void;
+  /** Spreads the choice further, such as to every clip. */
+  spread?: { label: string; disabled: boolean; onPress: () => void };
+}
+
+/** One strip of every look, on the creator's footage, with its groups above and `children` below. */
+export function LookPicker<Entry extends Look>(props: LookPickerProps<Entry>) {
+  const { kind, looks, chosenId, draft, sceneOf, onChoose, spread, children } = props;
+  const strip = useRef<ScrollView>(null);
+  const tilesAcross = Math.ceil(useColumnSize().width / TILE_PITCH_PT);
+  // As they were on opening, so that tiles never move under a finger.
+  const [recentIds] = useState(() => recentLookIds(kind));
+  const slots = slotsOf(useOfferedLooks(looks), recentIds);
+  const [firstSeen, setFirstSeen] = useState(() =>
+    Math.max(0, slots.findIndex(({ look }) => look?.id === chosenId) - 1),
+  );
+  // The last groups cannot scroll as far as the left edge, so a pressed tab is remembered.
+  const [pressedGroup, setPressedGroup] = useState<string | null>(null);
+  const lastFirst = Math.max(0, slots.length - tilesAcross);
+  const leading = slots[within(firstSeen + 1, 0, slots.length - 1)]!;
+
+  const scrollTo = (index: number) => {
+    setFirstSeen(Math.min(index, lastFirst));
+    strip.current?.scrollTo({ x: index * TILE_PITCH_PT, animated: false });
+  };
+  const showGroup = (group: string) => {
+    const index = slots.findIndex((slot) => slot.group === group);
+    setPressedGroup(index > lastFirst ? group : null);
+    scrollTo(index);
+  };
+  const choose = (look: Entry | null) => {
+    if (look) rememberLook(kind, look.id, recentIds);
+    onChoose(look);
+  };
+
+  return (
+    <View style={styles.panel}>
+      <View style={styles.top}>
+        <GroupTabs
+          groups={[...new Set(slots.map(({ group }) => group))]}
+          current={(firstSeen >= lastFirst && pressedGroup) || leading.group}
+          onPress={showGroup}
+        />
+        {spread && (
+          <View style={styles.divided}>
+            <Tappable
+              aria-label={spread.label}
+              disabled={spread.disabled}
+              style={styles.spread}
+              onPress={spread.onPress}>
+              <AppText variant="note" maxFontSizeMultiplier={1.2}>
+                {spread.label}
+              </AppText>
+            </Tappable>
+          </View>
+        )}
+      </View>
+      <ScrollView
+        ref={strip}
+        horizontal
+        role="radiogroup"
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        contentContainerStyle={styles.tiles}
+        onContentSizeChange={() => scrollTo(firstSeen)}
+        onScroll={({ nativeEvent }) =>
+          setFirstSeen(Math.round(nativeEvent.contentOffset.x / TILE_PITCH_PT))
+        }>
+        {slots.map(({ key, look, label }, index) => {
+          const isNear =
+            index >= firstSeen - TILES_AHEAD && index <= firstSeen + tilesAcross + TILES_AHEAD;
+          const id = look?.id ?? null;
+          return (
+            <LookTile
+              key={key}
+              name={look?.name ?? label}
+              label={label}
+              chosen={id === chosenId}
+              followsBeat={look !== null && 'followsBeat' in look}
+              draft={draft}
+              isNear={isNear}
+              sceneOf={() => sceneOf(id)}
+              onPress={() => choose(look)}
+            />
+          );
+        })}
+      </ScrollView>
+      <View style={styles.bottom}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1 },
+  top: { flexDirection: 'row', alignItems: 'center' },
+  divided: {
+    height: SPACE.lg,
+    justifyContent: 'center',
+    borderLeftWidth: 1,
+    borderColor: DARK.line,
+  },
+  spread: {
+    height: TOUCH_TARGET_PT,
+    flexShrink: 0,
+    justifyContent: 'center',
+    paddingLeft: SPACE.md - SPACE.xs,
+    paddingRight: SPACE.md,
+  },
+  tiles: { alignItems: 'center', paddingHorizontal: SPACE.md - SPACE.xs },
+  bottom: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
+});

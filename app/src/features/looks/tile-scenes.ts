@@ -1,0 +1,73 @@
+import {
+  blankEdit,
+  frameTimeMs,
+  segmentIndexAtFrame,
+  segmentSpans,
+  nearestFrame,
+  SLOWEST_SPEED,
+  sourceTimeMs,
+  transitionSpans,
+  within,
+  type Edit,
+} from '@svs/edit';
+
+/** What a tile shows: one moment of a small edit, made from the creator's own clips. */
+export interface TileScene {
+  edit: Edit;
+  timeMs: number;
+}
+
+/** Late enough for a push-in to have moved, and soon enough to be on the first beat. */
+const EFFECT_FRAME = 2;
+const TRANSITION_MS = 1000;
+/** How far before the cut a transition is shown, as a share of its first half. */
+const BEFORE_CUT = 0.2;
+
+/** A few frames of one clip from the nearest it comes to a moment of the video. */
+export function stillOfClip(edit: Edit, index: number, videoMs: number): TileScene {
+  const clip = edit.segments[index]!;
+  const lengthMs = frameTimeMs(EFFECT_FRAME + 1) * SLOWEST_SPEED;
+  const wantedMs = sourceTimeMs(clip, segmentSpans(edit)[index]!, videoMs);
+  const startMs = within(wantedMs, clip.startMs, clip.endMs - lengthMs);
+  const still = {
+    ...clip,
+    startMs,
+    endMs: startMs + lengthMs,
+    speed: SLOWEST_SPEED,
+    pushIn: false,
+  };
+  return { edit: { ...blankEdit(), segments: [still] }, timeMs: frameTimeMs(EFFECT_FRAME) };
+}
+
+export const stillAt = (edit: Edit, videoMs: number): TileScene =>
+  stillOfClip(edit, segmentIndexAtFrame(segmentSpans(edit), nearestFrame(videoMs)), videoMs);
+
+export const withFilter = ({ edit, timeMs }: TileScene, filterId: string | null): TileScene => ({
+  edit: {
+    ...edit,
+    segments: edit.segments.map((clip) => ({ ...clip, filterId, filterStrength: 1 })),
+  },
+  timeMs,
+});
+
+export const withEffect = ({ edit, timeMs }: TileScene, id: string | null): TileScene => ({
+  edit: { ...edit, effects: id === null ? [] : [{ id, startMs: 0 }] },
+  timeMs,
+});
+
+/** The two clips of a cut, part of the way through a transition. Every id shares the same frames. */
+export function acrossCut({ segments }: Edit, cut: number, id: string | null): TileScene {
+  const joinedBy = (transitionId: string): Edit => ({
+    ...blankEdit(),
+    segments: segments.slice(cut, cut + 2),
+    transitions: [{ id: transitionId, durationMs: TRANSITION_MS }],
+  });
+  const faded = joinedBy('fade');
+  const spans = segmentSpans(faded);
+  const cutFrame = spans[0]!.endFrame;
+  const reach = cutFrame - (transitionSpans(faded, spans)[0]?.firstFrame ?? cutFrame);
+  return {
+    edit: joinedBy(id ?? 'none'),
+    timeMs: frameTimeMs(cutFrame - Math.ceil(reach * BEFORE_CUT)),
+  };
+}
