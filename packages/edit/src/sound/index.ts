@@ -1,2 +1,3 @@
 export * from './sound-plan';
 export * from './sounds-at';
+export * from './waveform';

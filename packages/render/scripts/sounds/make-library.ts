@@ -1,5 +1,6 @@
 /** Makes the built-in sounds and their manifest: all of them, or those whose ids are given. */
-import { writeFile } from 'node:fs/promises';
+import { WAVEFORM_BARS, waveformOf } from '@svs/edit';
+import { copyFile, readFile, writeFile } from 'node:fs/promises';
 
 import {
   builtInPath,
@@ -7,7 +8,6 @@ import {
   MANIFEST_PATH,
   type SoundFacts,
 } from '../../src/library/built-in';
-import { WAVEFORM_BARS, waveformOf } from '../../src/library/waveform';
 import { EFFECTS_BY_CATEGORY } from './effects';
 import { mixEffect } from './effects/effect';
 import { SONGS } from './songs';
@@ -66,7 +66,15 @@ for (const { described, mix } of recipes) {
   const { durationMs, waveform } = kept || (await record(described, mix()));
   manifest.push({ ...described, artist: 'SVS Originals', durationMs, waveform });
 }
-await writeFile(
-  MANIFEST_PATH,
-  `[\n${manifest.map((sound) => JSON.stringify(sound)).join(',\n')}\n]\n`,
-);
+
+const asText = (sounds: SoundFacts[]) =>
+  `[\n${sounds.map((sound) => JSON.stringify(sound)).join(',\n')}\n]\n`;
+await writeFile(MANIFEST_PATH, asText(manifest));
+
+// The app's source names the sounds that it bundles for offline use.
+const app = new URL('../../../../app/', import.meta.url);
+const named = await readFile(new URL('src/features/sounds/bundled-sounds.ts', app), 'utf8');
+const bundled = manifest.filter(({ id }) => named.includes(`/${id}.m4a`));
+for (const { id } of bundled)
+  await copyFile(builtInPath(id), new URL(`assets/sounds/${id}.m4a`, app));
+await writeFile(new URL('assets/sounds/manifest.json', app), asText(bundled));

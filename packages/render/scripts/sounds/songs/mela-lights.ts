@@ -36,8 +36,8 @@ export default song({
   scale: 'mixolydian',
   swing: 0.3,
   parts: {
-    lead: band.melody(band.shehnai, 5, { level: -1, echo: 0.12, highCut: 7000 }),
-    double: band.melody(band.stringSection, 4, { level: -5 }),
+    lead: band.melody(band.shehnai, 4, { level: -1, echo: 0.12, highCut: 7000 }),
+    double: band.melody(band.stringSection, 5, { level: -5 }),
     flute: band.melody(band.bansuri, 5, { level: -1.5, echo: 0.2 }),
     tumbi: band.melody(preset(106), 5, { level: -4, pan: 0.3, hall: 0.15 }),
     stabs: band.backing(band.harmonium, -9, { hold: 0.6, pan: -0.3 }),
