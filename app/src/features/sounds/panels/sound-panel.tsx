@@ -1,0 +1,96 @@
+import Music from 'lucide-react-native/icons/music';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { SPACE } from '@/constants/design-tokens';
+import { EditSlider } from '@/features/editor/edit-slider';
+import type { Editing } from '@/features/editor/editing';
+import { tenthsOfSeconds } from '@/utils/readouts';
+
+import { editWithMusic, musicOf } from '../draft-sounds';
+import { SoundPickerSheet } from '../picker/sound-picker-sheet';
+import { applyChoice } from './panel-actions';
+import { DuckingSwitch, Inset, PanelScroll } from './panel-parts';
+import { SongWindow } from './song-window';
+
+/** The music, where it starts, and its balance with the clips. Without music it opens on the picker. */
+export function SoundPanel({ editing }: { editing: Editing }) {
+  const { edit } = editing.draft;
+  const { pause } = editing.player;
+  const music = musicOf(editing.draft);
+  const [picking, setPicking] = useState(music === null);
+  const [draggedMs, setDraggedMs] = useState<number | null>(null);
+  const startMs = draggedMs ?? edit.soundOffsetMs;
+  useEffect(() => {
+    if (picking) pause();
+  }, [picking, pause]);
+
+  const volume = (label: string, field: 'musicVol' | 'origVol') => (
+    <Inset>
+      <EditSlider
+        editing={editing}
+        label={label}
+        value={edit[field]}
+        changeTo={(value) => (saved) => ({ ...saved, [field]: value })}
+      />
+    </Inset>
+  );
+  return (
+    <PanelScroll>
+      {music ? (
+        <>
+          <View style={styles.track}>
+            <View style={styles.words}>
+              <AppText variant="label" numberOfLines={1}>
+                {music.title}
+              </AppText>
+              <AppText variant="note" tone="muted" tabular numberOfLines={1}>
+                Starts at {tenthsOfSeconds(startMs)}
+              </AppText>
+            </View>
+            <Button pill kind="second" label="Change" onPress={() => setPicking(true)} />
+            <IconButton
+              icon={Trash}
+              label="Remove music"
+              onPress={() => editing.apply((saved) => editWithMusic(saved, null))}
+            />
+          </View>
+          <SongWindow editing={editing} music={music} startMs={startMs} onDrag={setDraggedMs} />
+          {volume('Music volume', 'musicVol')}
+        </>
+      ) : (
+        <Inset>
+          <Button
+            kind="second"
+            icon={Music}
+            label="Choose music"
+            onPress={() => setPicking(true)}
+          />
+        </Inset>
+      )}
+      {volume('Original volume', 'origVol')}
+      <DuckingSwitch editing={editing} />
+      <SoundPickerSheet
+        visible={picking}
+        current={edit}
+        onClose={() => setPicking(false)}
+        onPick={(choice) => applyChoice(editing, choice)}
+      />
+    </PanelScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,24 @@
+import type { SoundList } from '@svs/api';
+import { useQuery } from '@tanstack/react-query';
+
+import { apiGet, KEPT_OFFLINE, useOnline } from '@/features/session';
+import { asCallFailure, offlineFailure } from '@/utils/call-failure';
+
+import { BUNDLED_SOUNDS } from '../bundled-sounds';
+import { isOnDevice } from '../keep-sound';
+
+const FRESH_MS = 5 * 60_000;
+
+/** The server's sounds or, when it cannot be asked, those that this device can play. */
+export function useLibrary() {
+  const online = useOnline();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['sounds'],
+    queryFn: () => apiGet<SoundList>('/sounds'),
+    staleTime: FRESH_MS,
+    ...KEPT_OFFLINE,
+  });
+  const failure = online ? error && asCallFailure(error) : offlineFailure();
+  const sounds = failure ? (data?.items.filter(isOnDevice) ?? BUNDLED_SOUNDS) : data?.items;
+  return { sounds, failure, retry: () => void refetch() };
+}

@@ -1,0 +1,107 @@
+import Mic from 'lucide-react-native/icons/mic';
+import Square from 'lucide-react-native/icons/square';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { ProgressBar } from '@/components/progress';
+import { Tappable } from '@/components/tappable';
+import { RADIUS, SPACE } from '@/constants/design-tokens';
+import type { Editing } from '@/features/editor/editing';
+import { usePalette } from '@/hooks/use-palette';
+import { tenthsOfSeconds } from '@/utils/readouts';
+
+import { DuckingSwitch, PanelScroll, PlacedSounds, PlayheadSlider } from '../panels/panel-parts';
+import { useVoiceOver, type VoiceState } from './use-voice-over';
+
+const BUTTON_PT = 60;
+const ON_WEB = Platform.OS === 'web';
+
+const WORDS = {
+  idle: ['Tap to record', 'The video plays silently from the playhead while you speak.'],
+  starting: ['Getting ready…', 'Speak when the video starts.'],
+  saving: ['Saving…', 'Adding it to your video.'],
+  denied: [
+    'The microphone is off',
+    ON_WEB
+      ? "Allow it in this site's settings, then try again."
+      : 'Allow it to record a voice-over.',
+  ],
+};
+
+function Status({ state }: { state: VoiceState }) {
+  if (state.phase === 'recording') {
+    return (
+      <View style={[styles.words, styles.meter]}>
+        <AppText variant="label" tabular>
+          Recording {tenthsOfSeconds(Math.max(0, state.elapsedMs))}
+        </AppText>
+        <ProgressBar label="Microphone level" fraction={Math.min(1, state.level)} />
+      </View>
+    );
+  }
+  const [title, detail] = WORDS[state.phase];
+  return (
+    <View aria-live="polite" style={styles.words}>
+      <AppText variant="label">{title}</AppText>
+      <AppText variant="note" tone="muted">
+        {detail}
+      </AppText>
+    </View>
+  );
+}
+
+export function VoiceOverPanel({ editing }: { editing: Editing }) {
+  const palette = usePalette();
+  const { state, start, stop } = useVoiceOver(editing);
+  const isRecording = state.phase === 'recording';
+  const isBusy = state.phase !== 'idle' && state.phase !== 'denied';
+  const takes = editing.draft.edit.voiceOvers.map(({ atMs, startMs, endMs }, index) => ({
+    name: `Take ${index + 1}`,
+    atMs,
+    lengthMs: endMs - startMs,
+  }));
+  return (
+    <PanelScroll>
+      <PlayheadSlider editing={editing} disabled={isBusy} />
+      <View style={styles.recorder}>
+        <Tappable
+          aria-label={isRecording ? 'Stop recording' : 'Record voice-over'}
+          disabled={isBusy && !isRecording}
+          style={[styles.button, { backgroundColor: palette.accent }]}
+          onPress={isRecording ? stop : start}>
+          {isRecording ? (
+            <Square size={22} color={palette.onAccent} fill={palette.onAccent} />
+          ) : (
+            <Mic size={28} color={palette.onAccent} />
+          )}
+        </Tappable>
+        <Status state={state} />
+        {state.phase === 'denied' && !ON_WEB && (
+          <Button pill kind="second" label="Settings" onPress={() => Linking.openSettings()} />
+        )}
+      </View>
+      <PlacedSounds editing={editing} sounds={takes} disabled={isBusy} />
+      <DuckingSwitch editing={editing} disabled={isBusy} />
+    </PanelScroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  recorder: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.sm,
+  },
+  button: {
+    width: BUTTON_PT,
+    height: BUTTON_PT,
+    borderRadius: RADIUS.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  words: { flex: 1 },
+  meter: { gap: SPACE.sm },
+});
