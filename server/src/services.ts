@@ -27,7 +27,8 @@ export async function assembleServices(
   const { database, settings, log } = parts;
   const hasReviewWords = await loadWordCheck(settings.REVIEW_WORDS_FILE);
   const tokens = await loadTokens(database.db);
-  const jobs = await startJobQueue(database, log);
+  // pg-boss deadlocks when two machines create a queue at once.
+  const jobs = await database.alone(() => startJobQueue(database, log));
   return {
     ...parts,
     db: database.db,

@@ -14,6 +14,8 @@ export interface Database extends PgBoss.Db {
   embedded: boolean;
   /** Calls back on each `announce` of the channel, by any machine. Some may be missed. */
   listen(channel: string, onAnnounced: () => void): Promise<void>;
+  /** Runs set-up work while no other machine runs its own. */
+  alone<Result>(work: () => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 

@@ -14,7 +14,9 @@ const RECONNECT_MS = 2_000;
 
 export async function openPostgres(url: string, log: Logger): Promise<Database> {
   const connection = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
-  await migrateAlone(connection);
+  await alone(connection, (client) =>
+    migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER }),
+  );
 
   const pool = new pg.Pool(connection);
   const warn = (err: Error) => log.warn({ err }, 'lost a database connection');
@@ -25,6 +27,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     db: drizzle(pool, { casing: 'snake_case' }),
     embedded: false,
     executeSql: (text, values) => pool.query(text, values),
+    alone: (work) => alone(connection, work),
     listen: listener.listen,
     async close() {
       await Promise.all([listener.close(), pool.end()]);
@@ -33,7 +36,10 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
 }
 
 /** Machines that start together take turns. The lock ends with the connection. */
-async function migrateAlone(connection: pg.ClientConfig): Promise<void> {
+async function alone<Result>(
+  connection: pg.ClientConfig,
+  work: (client: pg.Client) => Promise<Result>,
+) {
   let client: pg.Client;
   try {
     client = new pg.Client(connection);
@@ -43,8 +49,8 @@ async function migrateAlone(connection: pg.ClientConfig): Promise<void> {
     throw new OperatorError(`DATABASE_URL does not lead to a database: ${reason}.`);
   }
   try {
-    await client.query(`select pg_advisory_lock(hashtext('svs migrations'))`);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
+    await client.query(`select pg_advisory_lock(hashtext('svs set-up'))`);
+    return await work(client);
   } finally {
     await client.end();
   }

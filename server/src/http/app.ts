@@ -92,12 +92,15 @@ export async function createApi(
   api.addHook('onRequest', async (request, reply) => {
     setOrigins(request, settings);
     ignoreTypeOfEmptyBody(request);
-    reply.header('cache-control', 'no-store');
     // Sent for any other name, such as localhost, it would lock browsers out of plain HTTP there.
     if (request.origin === settings.PUBLIC_URL) {
       reply.header('strict-transport-security', 'max-age=31536000');
     }
     await checkAccess(services, request);
+  });
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    done();
   });
   api.addHook('onResponse', async ({ log, method, url, viewer }, { statusCode, elapsedTime }) => {
     // No query, header or body: those hold tokens and what people search for.

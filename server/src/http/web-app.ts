@@ -28,8 +28,6 @@ export async function registerWebApp(api: Api, folder: string): Promise<void> {
       root: folder,
       preCompressed: true,
       cacheControl: false,
-      // npm gives every packed file one date, so only the content can tell two releases apart.
-      lastModified: false,
       setHeaders(response, file) {
         const forEver = 'public, max-age=31536000, immutable';
         response.setHeader('cache-control', HASHED_NAME.test(file) ? forEver : 'no-cache');

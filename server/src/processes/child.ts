@@ -57,11 +57,13 @@ function spawnChild(role: ChildRole) {
 /** A process that answers one request at a time. It stays loaded, and is replaced once it ends. */
 export function createChild<Request, Event, Answer>(role: ChildRole) {
   let current: ReturnType<typeof spawnChild> | undefined;
+  let closed = false;
   let lastTurn: Promise<unknown> = Promise.resolve();
   const start = () => (current && !current.ended.aborted ? current : (current = spawnChild(role)));
 
   function exchange(request: Request, onEvent: (event: Event) => void, signal: AbortSignal) {
     signal.throwIfAborted();
+    if (closed) throw new Error(`The ${role} process is closed.`);
     const { child, end, ended } = start();
     const done = new AbortController();
     return new Promise<Answer>((resolve, reject) => {
@@ -84,7 +86,10 @@ export function createChild<Request, Event, Answer>(role: ChildRole) {
 
   return {
     start,
-    kill: () => current?.end('closed'),
+    close() {
+      closed = true;
+      current?.end('closed');
+    },
     ask(request: Request, onEvent: (event: Event) => void, signal: AbortSignal): Promise<Answer> {
       const turn = lastTurn.then(() => exchange(request, onEvent, signal));
       lastTurn = turn.catch(() => {});

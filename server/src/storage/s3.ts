@@ -9,6 +9,8 @@ import type { Settings } from '../settings';
 import type { Storage } from './storage';
 
 export async function openS3Storage(settings: Settings): Promise<Storage> {
+  // The warning is about later releases of the SDK. This one is pinned because it runs on Node 20.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const Bucket = settings.S3_BUCKET;
   const client = new S3({
     endpoint: settings.S3_ENDPOINT,

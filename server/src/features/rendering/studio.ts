@@ -29,10 +29,13 @@ const SCORING_LIMIT_MS = 120_000;
 export function openStudio(): Studio {
   const renderer = createChild<RenderOrder, RenderEvent, RenderOutcome>('render');
   const scorer = createChild<Uint8Array, never, number>('score');
+  const score: FrameScorer = (rgb) =>
+    scorer.ask(rgb, () => {}, AbortSignal.timeout(SCORING_LIMIT_MS));
   return {
     render: renderer.ask,
-    scoreFrame: (rgb) => scorer.ask(rgb, () => {}, AbortSignal.timeout(SCORING_LIMIT_MS)),
+    // A scorer that was killed is no reason to hold a video for review, so a new one gets a try.
+    scoreFrame: (rgb) => score(rgb).catch(() => score(rgb)),
     warmUp: () => [renderer, scorer].forEach((child) => child.start()),
-    close: () => [renderer, scorer].forEach((child) => child.kill()),
+    close: () => [renderer, scorer].forEach((child) => child.close()),
   };
 }

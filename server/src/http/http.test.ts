@@ -1,0 +1,113 @@
+import { createHash } from 'node:crypto';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { brotliCompressSync } from 'node:zlib';
+
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+
+import { createScratch } from '../testing/scratch';
+import { startStandIn, type StandIn } from '../testing/stand-in';
+
+const PAGE = '<!doctype html><script>boot()</script><script src="/entry.js"></script>';
+const BUNDLE = `/static/entry-${'0'.repeat(32)}.js`;
+const BROWSER = { accept: 'text/html,*/*' };
+
+const scratch = createScratch();
+let server: StandIn;
+beforeAll(async () => {
+  mkdirSync(scratch.path('static'));
+  writeFileSync(scratch.path('index.html'), PAGE);
+  writeFileSync(scratch.path(BUNDLE), 'the app');
+  writeFileSync(scratch.path(`${BUNDLE}.br`), brotliCompressSync('the app'));
+  const settings = { PUBLIC_URL: 'https://clips.example.in', LOG_LEVEL: 'silent' };
+  server = await startStandIn({ webFolder: scratch.path(), settings });
+  scratch.atEnd(server.stop);
+});
+afterAll(scratch.end);
+
+describe('the web app', () => {
+  it.each(['/', '/watch/some-id', '/connect?server=x'])('opens at %s', async (path) => {
+    const { status, body, headers } = await server.guest.get(path, BROWSER);
+    expect([status, String(body), headers.get('cache-control')]).toEqual([200, PAGE, 'no-cache']);
+  });
+
+  it('is not the answer to a missing file or route', async () => {
+    for (const [path, headers] of [
+      ['/static/gone.js'],
+      ['/nothing'],
+      ['/media/nothing', BROWSER],
+    ]) {
+      expect(await server.guest.get(path, headers)).toMatchObject({
+        status: 404,
+        body: { error: { code: 'not_found' } },
+      });
+    }
+  });
+
+  it('comes compressed, and its hashed files are cached for good', async () => {
+    const { body, headers } = await server.guest.get(BUNDLE, { 'accept-encoding': 'br' });
+    expect([String(body), headers.get('content-encoding')]).toEqual(['the app', 'br']);
+    expect(headers.get('cache-control')).toContain('immutable');
+  });
+
+  it('may run its own scripts and WebAssembly, and nothing else', async () => {
+    const policy = (await server.guest.get('/', BROWSER)).headers.get('content-security-policy');
+    const inline = createHash('sha256').update('boot()').digest('base64');
+    expect(policy).toContain(`script-src 'self' 'wasm-unsafe-eval' 'sha256-${inline}';`);
+    expect(policy).toContain("media-src 'self' blob:");
+  });
+});
+
+it('behind its public address, links, the cookie and HSTS are those of TLS', async () => {
+  const { email, password } = server.users.viewer;
+  const logIn = (host) =>
+    server.api.inject({
+      method: 'POST',
+      url: '/auth/login',
+      headers: { host },
+      body: { email, password },
+    });
+  const [proxied, local] = [await logIn('clips.example.in'), await logIn('localhost:8080')];
+  expect([proxied.cookies[0].secure, local.cookies[0].secure]).toEqual([true, undefined]);
+  expect(proxied.headers).toHaveProperty('strict-transport-security');
+  expect(local.headers).not.toHaveProperty('strict-transport-security');
+});
+
+it('a failure is not described to the caller, and shows in readiness', async () => {
+  const { id } = await server.addVideo(server.users.creator);
+  const size = vi.spyOn(server.storage, 'size').mockRejectedValue(new Error('secret detail'));
+  const [media, ready] = [
+    await server.guest.get(`/media/videos/${id}/cover.jpg`),
+    await server.guest.get('/ready'),
+  ];
+  size.mockRestore();
+  expect([media.status, media.body.error.message]).toEqual([
+    500,
+    'Something went wrong on the server.',
+  ]);
+  expect([ready.status, ready.body.error.message]).toEqual([
+    503,
+    'The server cannot reach its storage.',
+  ]);
+});
+
+it('a body past the limit is refused', async () => {
+  const body = { email: 'a@b.in', password: 'x'.repeat(1_100_000) };
+  const reply = await server.api.inject({ method: 'POST', url: '/auth/login', body });
+  expect([reply.statusCode, reply.json().error.code]).toEqual([413, 'too_large']);
+});
+
+it('the OpenAPI document has the routes, and every reference in it resolves', async () => {
+  const { body: document } = await server.guest.get('/openapi.json');
+  const posting = document.paths['/videos'].post;
+  expect(posting.security).toEqual([{ bearer: [] }]);
+  expect(posting.requestBody.content['application/json'].schema.required).toContain('edit');
+  expect(document.paths['/uploads/{id}/chunk'].put.requestBody.content).toHaveProperty([
+    'application/octet-stream',
+  ]);
+  const names = [...JSON.stringify(document).matchAll(/"\$ref":"([^"]+)"/g)].map(([, ref]) => ref);
+  const known = Object.keys(document.components.schemas).map(
+    (name) => `#/components/schemas/${name}`,
+  );
+  expect(names.length).toBeGreaterThan(0);
+  expect(names.filter((name) => !known.includes(name))).toEqual([]);
+});

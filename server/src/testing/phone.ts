@@ -1,0 +1,86 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { PostingQueue, type PostingPorts, type QueuedPost } from '@svs/api/posting';
+
+import { createClient } from './client';
+
+const LONGEST_PAUSE_MS = 200;
+
+/** The app's own posting queue on a phone made of memory: its files, its stored posts and `fetch`. */
+export function createPhone(url: string, session: { refreshToken: string; accessToken: string }) {
+  let tokens = session;
+  const files = new Map<string, Uint8Array>();
+  const stored = new Map<string, string>();
+  const settled = new Map<string, { id: string; status: string }>();
+  const sent = { bytes: 0 };
+
+  const send = (method, path, body) =>
+    createClient(url, tokens.accessToken)
+      .send(method, path, body)
+      .catch(() => Promise.reject({ code: 'offline', message: "You're offline" }));
+
+  async function call(method, path, body?) {
+    let reply = await send(method, path, body);
+    if (reply.status === 401) {
+      const refreshed = await send('POST', '/auth/refresh', { refreshToken: tokens.refreshToken });
+      if (refreshed.status === 200) tokens = refreshed.body;
+      reply = await send(method, path, body);
+    }
+    if (reply.status >= 400) throw { status: reply.status, ...reply.body.error };
+    return reply.body;
+  }
+
+  const serverAnswers = () => call('GET', '/health').then(Boolean, () => false);
+  const pause = (ms, signal) =>
+    setTimeout(Math.min(ms, LONGEST_PAUSE_MS), undefined, { signal }).catch(() => {});
+
+  const ports: PostingPorts = {
+    call,
+    serverAnswers,
+    pause,
+    save: async (post) => void stored.set(post.id, JSON.stringify(post)),
+    forget: async (post) => void stored.delete(post.id),
+    prepare: async ({ edit }) => ({
+      edit,
+      files: edit.segments.map(({ uri }) => ({ uri, size: files.get(uri).length })),
+    }),
+    async sendChunk({ uploadId, uri, offset, length }) {
+      sent.bytes += length;
+      const bytes = files.get(uri).subarray(offset, offset + length);
+      return (await call('PUT', `/uploads/${uploadId}/chunk?offset=${offset}`, bytes)).offset;
+    },
+    async untilServerAnswers(signal) {
+      while (!signal.aborted && !(await serverAnswers())) await pause(Infinity, signal);
+    },
+    suspending: () => false,
+    onChange() {},
+    onSettled: async (post, video) => void settled.set(post.id, video),
+  };
+
+  const storedPosts = (): QueuedPost[] => [...stored.values()].map((text) => JSON.parse(text));
+  let queue = new PostingQueue(ports);
+  return {
+    call,
+    sent,
+    settled,
+    storedPosts,
+    /** Posts three seconds, shared equally among the clips. */
+    post(id: string, clips: Uint8Array[]) {
+      const segments = clips.map((bytes, index) => {
+        files.set(`${id}/${index}`, bytes);
+        return { uri: `${id}/${index}`, startMs: 0, endMs: 3000 / clips.length };
+      });
+      const details = { caption: id, category: 'music', visibility: 'public' };
+      const createdAt = new Date().toISOString();
+      return queue.add({ id, ownerId: 'me', draftId: id, createdAt, details, edit: { segments } });
+    },
+    retry: (id: string) => queue.retry(id),
+    expireToken: () => void (tokens = { ...tokens, accessToken: 'expired' }),
+    stop: () => queue.stop(),
+    /** Kills the app and opens it again: only what was stored is left. */
+    restart() {
+      queue.stop();
+      queue = new PostingQueue(ports, storedPosts());
+    },
+  };
+}
