@@ -30,6 +30,8 @@ export const storedEdit = async (page) => (await storedDraft(page)).edit;
 /** Moves the playhead with the keyboard, so `ms` must be a multiple of 500. */
 export async function movePlayheadTo(page, ms: number) {
   const playhead = slider(page, 'Playhead');
+  // The first press stops the timeline, if it is playing or gliding.
+  await playhead.press('ArrowLeft');
   const [, minutes, seconds] = /^(\d+):([\d.]+)/.exec(
     await page.getByTestId('editor-clock').textContent(),
   );

@@ -1,4 +1,3 @@
-import { editProblem } from '@svs/edit';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -11,17 +10,15 @@ import { SPACE } from '@/constants/design-tokens';
 import { changeDraft } from '@/features/drafts';
 import { leaveScreen } from '@/utils/leave-screen';
 
-import type { Editing } from './editing';
-
 function showDrafts() {
   showNotice('Draft saved');
   if (router.canDismiss()) router.dismissAll();
   router.push('/drafts');
 }
 
-export function EditorHeader({ editing: { draft } }: { editing: Editing }) {
+export function EditorHeader({ draftId, canPost }: { draftId: string; canPost: boolean }) {
   // The store reports a failed save itself, and then the editor stays open.
-  const save = () => changeDraft(draft.id, (saved) => saved).then(showDrafts, () => {});
+  const save = () => changeDraft(draftId, (saved) => saved).then(showDrafts, () => {});
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label="Back" style={styles.back} onPress={leaveScreen} />
@@ -30,10 +27,8 @@ export function EditorHeader({ editing: { draft } }: { editing: Editing }) {
         icon={ArrowRight}
         label="Next"
         surface="accent"
-        disabled={editProblem(draft.edit) !== null}
-        onPress={() =>
-          router.push({ pathname: '/publish/[draftId]', params: { draftId: draft.id } })
-        }
+        disabled={!canPost}
+        onPress={() => router.push({ pathname: '/publish/[draftId]', params: { draftId } })}
       />
     </View>
   );

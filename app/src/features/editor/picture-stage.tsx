@@ -1,4 +1,3 @@
-import { editProblem } from '@svs/edit';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Pressable, StyleSheet, View } from 'react-native';
 
@@ -45,9 +44,8 @@ function PictureTouches({ desk: { editing, focus, setFocus } }: { desk: Desk }) 
   );
 }
 
-export function PictureStage({ desk }: { desk: Desk }) {
-  const { draft, player } = desk.editing;
-  const problem = editProblem(draft.edit);
+export function PictureStage({ desk, problem }: { desk: Desk; problem: string | null }) {
+  const { player } = desk.editing;
   return (
     <View style={styles.stage}>
       <EditPreview player={player}>

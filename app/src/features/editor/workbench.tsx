@@ -18,6 +18,7 @@ import { ToolBar } from './tools/tool-bar';
 import { TransportBar } from './transport-bar';
 import { Tray } from './trays/tray';
 import { useEditing } from './use-editing';
+import { usePostProblem } from './use-post-problem';
 
 /** Heights for the shortest phones, for most phones, and for tablets. */
 function measuresFor(height: number) {
@@ -30,6 +31,7 @@ export function Workbench({ draft }: { draft: Draft }) {
   const insets = useSafeAreaInsets();
   const { width, height } = useColumnSize();
   const { editing, steps } = useEditing(draft);
+  const problem = usePostProblem(draft);
   const [wanted, setFocus] = useState<Focus>({});
   const [zoom, setZoom] = useState(() => openingZoom(draft.edit, width));
   const focus = focusWithin(draft.edit, wanted);
@@ -52,8 +54,10 @@ export function Workbench({ draft }: { draft: Draft }) {
   return (
     <>
       <View style={[styles.bench, { paddingTop: insets.top }]} aria-hidden={focus.cover === 'text'}>
-        {!(focus.tray && trayHidesHeader) && <EditorHeader editing={editing} />}
-        <PictureStage desk={desk} />
+        {!(focus.tray && trayHidesHeader) && (
+          <EditorHeader draftId={draft.id} canPost={problem === null} />
+        )}
+        <PictureStage desk={desk} problem={problem} />
         <TransportBar desk={desk} steps={steps} />
         {!focus.tray && (
           <Timeline

@@ -57,7 +57,7 @@ export function Timeline({
   const { editing, focus, setFocus } = desk;
   const { draft, player } = editing;
   const savedMs = editLengthMs(draft.edit);
-  const scrub = useScrub(player, savedMs, ptPerMs);
+  const scrub = useScrub(desk, savedMs, ptPerMs);
   const { positionMs } = scrub;
   const { underway, gripFor } = useDrags(editing, planContextOf(draft), scrub, ptPerMs, width);
   const { edit, shiftMs, snapped } = underway ?? { edit: draft.edit, shiftMs: 0, snapped: false };
@@ -79,6 +79,7 @@ export function Timeline({
     .runOnJS(true)
     .onChange(({ scaleChange }) => zoomBy(scaleChange));
   const seekBy = (byMs: number) => {
+    scrub.stopGliding();
     player.pause();
     player.seek(within(player.timeMs.get() + byMs, 0, savedMs));
   };

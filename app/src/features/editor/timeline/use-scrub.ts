@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   cancelAnimation,
@@ -9,7 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { EditPlayer } from '@/features/preview';
+import type { Desk } from '../desk';
 
 /** Wider than a handle's, so that a touch on a handle is the handle's. */
 const SLOP_PT = 10;
@@ -19,8 +19,8 @@ const GLIDE_DECELERATION = 0.995;
  * The moment under the playhead. It follows the player, except while a finger slides the timeline
  * (then the player follows it) or a drag pins it (then the player shows the dragged edge).
  */
-export function useScrub(player: EditPlayer, videoMs: number, ptPerMs: number) {
-  const { timeMs, seek, pause, playing } = player;
+export function useScrub({ editing, focus }: Desk, videoMs: number, ptPerMs: number) {
+  const { timeMs, seek, pause, playing } = editing.player;
   const leader = useSharedValue<'player' | 'finger' | 'pin'>('player');
   const ownMs = useSharedValue(0);
   const positionMs = useDerivedValue(() =>
@@ -49,11 +49,14 @@ export function useScrub(player: EditPlayer, videoMs: number, ptPerMs: number) {
     },
   );
 
-  useEffect(() => {
-    if (!playing) return;
+  const stopGliding = () => {
     cancelAnimation(ownMs);
     leader.set('player');
-  }, [playing, leader, ownMs]);
+  };
+  // Whatever the creator does next outranks a glide that is still running.
+  const giveWay = useEffectEvent(stopGliding);
+  useEffect(() => giveWay(), [focus]);
+  useEffect(() => (playing ? giveWay() : undefined), [playing]);
 
   const slide = Gesture.Pan()
     .withTestId('timeline slide')
@@ -82,7 +85,7 @@ export function useScrub(player: EditPlayer, videoMs: number, ptPerMs: number) {
       );
     });
 
-  return { positionMs, slide, pinAt, releaseAt };
+  return { positionMs, slide, pinAt, releaseAt, stopGliding };
 }
 
 export type Scrub = ReturnType<typeof useScrub>;

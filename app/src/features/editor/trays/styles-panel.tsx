@@ -2,25 +2,22 @@ import { applyStyle, EDIT_STYLES, segmentSpans, wearsStyle, type EditStyle } fro
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/app-text';
-import { Tappable } from '@/components/tappable';
-import { DARK, RADIUS, SPACE } from '@/constants/design-tokens';
-import { EditStill } from '@/features/preview';
+import { SPACE } from '@/constants/design-tokens';
+import { LookTile } from '@/features/looks/look-tile';
 
 import { clipIndexAtPlayhead } from '../desk';
 import type { Editing } from '../editing';
 import { PanelNote } from './panel-parts';
 
-const STILL_PT = 72;
+const STRIP_PT = 136;
 
 export function StylesPanel({ editing }: { editing: Editing }) {
   const { draft, player } = editing;
-  // The middle of a clip is clear of its transitions.
-  const [stillMs] = useState(() => {
+  // The tiles stay as they opened, at the middle of a clip, which is clear of its transitions.
+  const [opened] = useState(() => {
     const { startMs, endMs } = segmentSpans(draft.edit)[clipIndexAtPlayhead(editing)]!;
-    return (startMs + endMs) / 2;
+    return { draft, timeMs: (startMs + endMs) / 2 };
   });
-  const [opened] = useState(draft);
   const choose = (style: EditStyle | null) => {
     editing.apply((edit) => applyStyle(edit, style));
     player.seek(0);
@@ -31,52 +28,31 @@ export function StylesPanel({ editing }: { editing: Editing }) {
       <ScrollView
         horizontal
         role="radiogroup"
+        aria-label="Styles"
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.tiles}>
-        {[null, ...EDIT_STYLES].map((style) => {
-          const name = style?.name ?? 'None';
-          const worn = wearsStyle(draft.edit, style);
-          return (
-            <Tappable
-              key={name}
-              role="radio"
-              aria-label={name}
-              aria-checked={worn}
-              style={styles.tile}
-              onPress={() => choose(style)}>
-              <View style={[styles.ring, worn && styles.worn]}>
-                <EditStill
-                  draft={opened}
-                  edit={applyStyle(opened.edit, style)}
-                  timeMs={stillMs}
-                  width={STILL_PT}
-                  style={styles.still}
-                />
-              </View>
-              <AppText variant="caption" tone={worn ? 'text' : 'muted'} numberOfLines={1}>
-                {name}
-              </AppText>
-            </Tappable>
-          );
-        })}
+        {[null, ...EDIT_STYLES].map((style) => (
+          <LookTile
+            key={style?.id ?? 'none'}
+            name={style?.name ?? 'None'}
+            label={style?.name ?? 'None'}
+            chosen={wearsStyle(draft.edit, style)}
+            followsBeat={false}
+            isNear
+            draft={opened.draft}
+            sceneOf={() => ({ edit: applyStyle(opened.draft.edit, style), timeMs: opened.timeMs })}
+            onPress={() => choose(style)}
+          />
+        ))}
       </ScrollView>
-      <PanelNote>Filter, transitions and effects in one tap</PanelNote>
+      <PanelNote>A filter, transitions and effects in one tap</PanelNote>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flex: 1, justifyContent: 'center', gap: SPACE.sm },
-  strip: { flexGrow: 0 },
-  tiles: { gap: SPACE.hair, paddingHorizontal: SPACE.md - SPACE.xs },
-  tile: { alignItems: 'center', gap: SPACE.hair },
-  ring: {
-    padding: 2,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: RADIUS.thumbnail + 4,
-  },
-  worn: { borderColor: DARK.accent },
-  still: { borderRadius: RADIUS.thumbnail, overflow: 'hidden' },
+  panel: { flex: 1, justifyContent: 'center', gap: SPACE.sm, paddingBottom: SPACE.sm },
+  strip: { flexGrow: 0, height: STRIP_PT },
+  tiles: { paddingHorizontal: SPACE.md - SPACE.xs },
 });

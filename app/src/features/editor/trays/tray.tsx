@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { SPACE } from '@/constants/design-tokens';
+import { EffectPanel, FilterPanel, TransitionPanel } from '@/features/looks';
 
 import type { Desk } from '../desk';
 import type { TrayName } from '../focus';
@@ -34,17 +35,28 @@ const TITLES: Record<TrayName, string> = {
 };
 
 function panelFor(desk: Desk, name: TrayName): ReactNode {
-  const { editing, focus } = desk;
+  const { editing, focus, setFocus } = desk;
   const { selection } = focus;
   if (name === 'styles') return <StylesPanel editing={editing} />;
   if (name === 'reorder') return <ReorderPanel desk={desk} />;
-  if (selection?.kind === 'cut') return null;
+  if (name === 'effect') {
+    const onIndexChange = (index: number | null) =>
+      setFocus({
+        tray: name,
+        keepsSelection: true,
+        selection: index === null ? undefined : { kind: 'item', lane: 'effects', index },
+      });
+    const index = selection?.kind === 'item' ? selection.index : null;
+    return <EffectPanel editing={editing} index={index} onIndexChange={onIndexChange} />;
+  }
+  if (selection?.kind === 'cut') return <TransitionPanel editing={editing} cut={selection.index} />;
   if (selection?.kind === 'item')
     return <SoundVolumePanel editing={editing} selection={selection} />;
 
   const { edit, sources } = editing.draft;
   const clip = edit.segments.find(({ id }) => id === selection?.id);
   if (!clip) return null;
+  if (name === 'filter') return <FilterPanel editing={editing} segmentId={clip.id} />;
   const Panel = {
     adjust: AdjustPanel,
     speed: SpeedPanel,
@@ -55,8 +67,6 @@ function panelFor(desk: Desk, name: TrayName): ReactNode {
     music: null,
     voiceOver: null,
     soundEffect: null,
-    filter: null,
-    effect: null,
   }[name];
   return Panel && <Panel editing={editing} clip={clip} />;
 }
