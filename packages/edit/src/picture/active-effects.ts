@@ -3,7 +3,7 @@ import type { Edit } from '../schema/edit';
 import { nearestFrame } from '../timeline';
 import { findEffect } from './catalogue';
 import { EFFECT_STAGES, type EffectLook, type EffectMoment } from './catalogue/look';
-import { gently, within } from './easing';
+import { gently, saturated } from './easing';
 
 const EASE_FRAMES = 6;
 
@@ -32,7 +32,7 @@ export function activeEffects(edit: Edit, frame: number, frameCount: number): Ac
       frame: age,
       seconds: age / FRAMES_PER_SECOND,
       progress: age / Math.max(1, endFrame - firstFrame - 1),
-      presence: gently(within(Math.min(entering, leaving))),
+      presence: gently(saturated(Math.min(entering, leaving))),
     };
     active.push({ look, firstFrame, moment });
   }

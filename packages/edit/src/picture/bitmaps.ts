@@ -1,10 +1,10 @@
-import { within } from './easing';
+import { saturated } from './easing';
 import type { Bitmap, Rgb } from './primitives';
 
 /** Both are given the centre of each pixel, as fractions of the bitmap, then its column and row. */
 type Shading<Value> = (x: number, y: number, column: number, row: number) => Value;
 
-export const toByte = (level: number): number => (within(level) * 255 + 0.5) | 0;
+export const toByte = (level: number): number => (saturated(level) * 255 + 0.5) | 0;
 
 export function alphaBitmap(width: number, height: number, alphaAt: Shading<number>): Bitmap {
   const bytes = new Uint8Array(width * height);

@@ -1,12 +1,12 @@
-export const within = (value: number, least = 0, most = 1): number =>
-  value < least ? least : value > most ? most : value;
+/** Holds a value to 0–1. */
+export const saturated = (value: number): number => (value < 0 ? 0 : value > 1 ? 1 : value);
 
 export const between = (from: number, to: number, part: number): number =>
   from + (to - from) * part;
 
 /** How far a value has come from `start` to `end`, held to 0–1. */
 export const progressOf = (value: number, start: number, end: number): number =>
-  within((value - start) / (end - start));
+  saturated((value - start) / (end - start));
 
 export const gently = (part: number): number => part * part * (3 - 2 * part);
 

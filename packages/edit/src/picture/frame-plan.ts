@@ -1,4 +1,5 @@
 import { FRAME_HEIGHT, FRAME_MS, FRAME_WIDTH } from '../limits';
+import { within } from '../operations/numbers';
 import { videoBeatsMs } from '../operations/song-time';
 import { overlayLayers, type OverlayLayer } from '../overlays';
 import type { Edit } from '../schema/edit';
@@ -9,7 +10,7 @@ import { beatAt } from './beat';
 import { BLACK, colourBitmap, whenNeeded } from './bitmaps';
 import { clipPicture } from './clip-picture';
 import { wash } from './compose';
-import { progressOf, within } from './easing';
+import { progressOf } from './easing';
 import type { Picture } from './primitives';
 import { segmentWindow, type SegmentWindow } from './segment-window';
 import { transitionSpans } from './transition-spans';

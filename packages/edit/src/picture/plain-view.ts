@@ -1,3 +1,4 @@
+import { saturated } from './easing';
 import type { FramePlan } from './frame-plan';
 import { boxOnto, inTurn, undone, UNMOVED, type Affine } from './geometry';
 import { inputsOf, type Mask, type Picture, type PictureOp } from './primitives';
@@ -19,8 +20,8 @@ export interface PlainView {
 
 function averageCover(cover: number | Mask): number {
   if (typeof cover === 'number') return cover;
-  const { level, threshold, gain } = cover;
-  if (level === 'brightness') return Math.min(1, Math.max(0, gain > 0 ? 1 - threshold : threshold));
+  const { level, threshold } = cover;
+  if (level === 'brightness') return saturated(1 - threshold);
   return level.bytes.filter((byte) => byte / 255 > threshold).length / level.bytes.length;
 }
 

@@ -18,14 +18,15 @@ export interface TransitionSpan {
 
 /**
  * Every cut that has a transition. Each takes at most half of the clip on either side of it,
- * so that no frame needs more than two clips.
+ * so that no frame needs more than two clips. Where cuts come fast enough to flash, some are fades.
  */
 export function transitionSpans(
   edit: Pick<Edit, 'transitions'>,
   spans: readonly SegmentSpan[],
 ): TransitionSpan[] {
   const found: TransitionSpan[] = [];
-  let lastFlash = -Infinity;
+  const fade = findTransition('fade')!;
+  let lastBoldCut = -Infinity;
   edit.transitions.forEach(({ id, durationMs }, cut) => {
     const [before, after] = [spans[cut], spans[cut + 1]];
     let look = findTransition(id);
@@ -37,10 +38,8 @@ export function transitionSpans(
     );
     if (reach === 0) return;
     const cutFrame = after.firstFrame;
-    if (look.flashes && cutFrame - lastFlash < LEAST_FRAMES_BETWEEN_FLASHES) {
-      look = findTransition('fade')!;
-    }
-    if (look.flashes) lastFlash = cutFrame;
+    if (cutFrame - lastBoldCut < LEAST_FRAMES_BETWEEN_FLASHES) look = fade;
+    if (look !== fade) lastBoldCut = cutFrame;
     found.push({ cut, look, firstFrame: cutFrame - reach, endFrame: cutFrame + reach });
   });
   return found;

@@ -16,7 +16,9 @@ import { drawArea, drawGrid, drawSprites } from './shapes';
 import { CLAMP, smoothShader } from './skia-api';
 
 /** Nested shaders redo their input for each read. Past this many operations, an image is cheaper. */
-const MOST_REPEATED_OPS = 8;
+const MOST_REPEATED_OPS = 6;
+/** A cube reads two more textures. */
+const CUBE_OPS = 3;
 const BRIGHTNESS = [0.2126, 0.7152, 0.0722, 0];
 const ALPHA = [0, 0, 0, 1];
 
@@ -56,7 +58,8 @@ export function drawPicture(
     if (isDrawn(picture)) return flatten((canvas) => drawShapes(canvas, picture));
     const shader = shaderFor(picture);
     const inputs = picture.op === 'blur' ? [] : inputsOf(picture);
-    return { shader, ops: inputs.reduce((ops, input) => ops + shaders.get(input)!.ops, 1) };
+    const own = picture.op === 'cube' ? CUBE_OPS : 1;
+    return { shader, ops: inputs.reduce((ops, input) => ops + shaders.get(input)!.ops, own) };
   }
 
   function movedShader(input: Picture, move: Affine, outputScale = scale): SkShader {

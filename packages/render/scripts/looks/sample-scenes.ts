@@ -19,7 +19,7 @@ function fall(id: string, ...colours: string[]): string {
 }
 
 function person(x: number, y: number, size: number, skin: string, cloth: string, long: boolean) {
-  const body = 'M-150 420C-150 190-110 150-36 132H36C110 150 150 190 150 420V700H-150Z';
+  const body = 'M-150 420C-150 190-110 150-36 132H36C110 150 150 190 150 420V760H-150Z';
   return `<g transform="translate(${x} ${y}) scale(${size})">
     ${long ? '<path d="M-98 0C-104-150 104-150 98 0L112 190H-112Z" fill="#201512"/>' : ''}
     <path d="${body}" fill="${cloth}"/><path d="${body}" fill="url(#shade)"/>
@@ -35,17 +35,17 @@ function person(x: number, y: number, size: number, skin: string, cloth: string,
 const friends = `
   ${fall('sky', '#3f83cf', '#8fc1e8', '#f3e6cf')}${fall('field', '#7fa650', '#2c5227')}
   <rect width="720" height="700" fill="url(#sky)"/>
-  <circle cx="560" cy="300" r="120" fill="#fff6dc" filter="url(#haze)"/>
-  <circle cx="560" cy="300" r="52" fill="#fffdf4"/>
-  <g fill="#f7f8fa" filter="url(#soft)"><ellipse cx="170" cy="300" rx="130" ry="30"/>
-    <ellipse cx="210" cy="268" rx="70" ry="34"/></g>
-  <path d="M0 560L130 430L260 530L400 410L560 540L720 470V760H0Z" fill="#6c8aa3"/>
-  <path d="M0 610Q200 530 400 600T720 570V1280H0Z" fill="url(#field)"/>
-  ${times(16, (i) => `<circle cx="${i * 48}" cy="${620 + spread(i, 0.618) * 50}" r="${34 + spread(i, 0.38) * 26}" fill="${i % 2 ? '#356b35' : '#4f8a3c'}"/>`)}
+  <circle cx="560" cy="250" r="120" fill="#fff6dc" filter="url(#haze)"/>
+  <circle cx="560" cy="250" r="52" fill="#fffdf4"/>
+  <g fill="#f7f8fa" filter="url(#soft)"><ellipse cx="170" cy="250" rx="130" ry="30"/>
+    <ellipse cx="210" cy="218" rx="70" ry="34"/></g>
+  <path d="M0 500L130 370L260 470L400 350L560 480L720 410V760H0Z" fill="#6c8aa3"/>
+  <path d="M0 550Q200 470 400 540T720 510V1280H0Z" fill="url(#field)"/>
+  ${times(16, (i) => `<circle cx="${i * 48}" cy="${560 + spread(i, 0.618) * 50}" r="${34 + spread(i, 0.38) * 26}" fill="${i % 2 ? '#356b35' : '#4f8a3c'}"/>`)}
   ${times(7, (i) => `<path transform="translate(${i * 104} ${104 - (i - 3) ** 2 * 8})" d="M4 0H96L50 96Z" fill="${['#d8372f', '#f2a51e', '#1f9e9a', '#d6408f'][i % 4]}"/>`)}
-  ${person(150, 730, 0.98, '#e9bf9f', '#1f7f8c', false)}
-  ${person(575, 720, 1, '#5f3d2b', '#e8b02a', false)}
-  ${person(360, 850, 1.16, '#b07a52', '#c22f45', true)}`;
+  ${person(140, 590, 0.98, '#e9bf9f', '#1f7f8c', false)}
+  ${person(585, 580, 1, '#5f3d2b', '#e8b02a', false)}
+  ${person(360, 690, 1.16, '#b07a52', '#c22f45', true)}`;
 
 const harbour = `
   ${fall('sky', '#141c45', '#4b3a7c', '#d8607a', '#f7b267')}${fall('sea', '#b9627a', '#27335f', '#0c1430')}

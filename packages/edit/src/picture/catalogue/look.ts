@@ -23,8 +23,6 @@ export interface TransitionMoment {
 
 export interface TransitionLook extends Look {
   durationMs: number;
-  /** Swings far from both clips' brightness, so it gives way to a fade where cuts come fast. */
-  flashes?: true;
   draw(moment: TransitionMoment): Picture;
 }
 

@@ -85,27 +85,29 @@ export function powdered(picture: Picture, throws: readonly Throw[]): Picture {
     dust: boolean,
   ) =>
     Array.from({ length: count }, (_, index) => {
-      const { pick } = particle(dust ? index + 100 : index, seed, age);
+      const { pick, choose } = particle(dust ? index + 100 : index, seed, age);
       const flown = settling(age);
       const along = flown * (dust ? pick(0, 0.5, 1.4) : (index + 1) / count);
       const scatter = size * flown * (dust ? 0.5 : 0.12);
+      const side = dust ? pick(3, 5, 13) : size * (0.25 + 0.75 * along);
       return spriteAt({
         x: between(from.x, to.x, along) + pick(1, -scatter, scatter),
         y: between(from.y, to.y, along) + pick(2, -scatter, scatter) + age ** 2 * (dust ? 150 : 40),
-        width: dust ? pick(3, 5, 13) : size * (0.25 + 0.75 * along),
-        angle: dust ? 0 : pick(4, 0, 6.28) + age * pick(5, -0.6, 0.6),
+        // Flipped for variety, since a large sprite costs several times more once it is turned.
+        width: side * choose(4, [-1, 1]),
+        height: side * choose(5, [-1, 1]),
         colour,
-        opacity: opacity * progressOf(age, 0, 0.06) * (1 - gently(progressOf(age, 0.35, 1))),
+        opacity: opacity * progressOf(age, 0, 0.06) * (1 - gently(progressOf(age, 0.45, 1))),
       });
     });
   const clouds = sprinkled(
     picture,
     puff(),
-    throws.flatMap((one) => parts(2, one, false)),
+    throws.flatMap((one) => parts(3, one, false)),
   );
   return sprinkled(
     clouds,
     softDot(),
-    throws.flatMap((one) => parts(18, one, true)),
+    throws.flatMap((one) => parts(26, one, true)),
   );
 }

@@ -1,5 +1,5 @@
 import { rgbOf } from '../bitmaps';
-import { between, gently, within } from '../easing';
+import { between, gently, saturated } from '../easing';
 import { HUE_CENTRES, type Grade } from './grade';
 
 // These loops run in an interpreter on phones, so each control is first reduced to a table.
@@ -9,7 +9,9 @@ const TABLE_STEPS = 64;
 const HUE_STEPS = 72;
 
 const tableOf = (valueAt: (level: number) => number): Float32Array =>
-  Float32Array.from({ length: TABLE_STEPS + 2 }, (_, step) => valueAt(within(step / TABLE_STEPS)));
+  Float32Array.from({ length: TABLE_STEPS + 2 }, (_, step) =>
+    valueAt(saturated(step / TABLE_STEPS)),
+  );
 
 function lookUp(table: Float32Array, level: number): number {
   const position = (level < 0 ? 0 : level > 1 ? 1 : level) * TABLE_STEPS;
@@ -25,7 +27,7 @@ const amplified = (level: number, gain: number): number =>
 function toneCurve(grade: Grade, balance: number): Float32Array {
   const { exposure = 0, contrast = 0, shadows = 0, highlights = 0 } = grade;
   return tableOf((input) => {
-    let level = within(amplified(input, (1 + balance) * 2 ** (exposure * 0.7)));
+    let level = saturated(amplified(input, (1 + balance) * 2 ** (exposure * 0.7)));
     level = between(level, gently(level), contrast * 0.9);
     level += shadows * 0.9 * level * (1 - level) ** 3;
     return level + highlights * 0.9 * level ** 3 * (1 - level);

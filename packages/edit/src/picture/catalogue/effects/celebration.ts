@@ -9,7 +9,7 @@ import { glint, heart, lensDisc, paperSlip, petal, softDot, streak } from '../sh
 import { POWDER_COLOURS, powdered } from '../treatments';
 
 const GLINTS = (['#ffffff', '#fff3c9', '#ffe29a'] as const).map(rgbOf);
-const LAMPS = (['#ffd27a', '#ffb347', '#ffe9b8', '#ff9a6b'] as const).map(rgbOf);
+const LAMPS = (['#ffdf8f', '#ffc45e', '#fff1c9', '#ffb98a'] as const).map(rgbOf);
 const ROSES = (['#ff3b6b', '#ff6f9c', '#ffa3c0', '#f01e4f'] as const).map(rgbOf);
 const PETALS = (['#ff9500', '#ffb300', '#f76b00', '#ffcf33', '#d81b4a'] as const).map(rgbOf);
 const RAIN_CLOUD = rgbOf('#16283c');
@@ -65,7 +65,7 @@ const raindrops = shower({
   sprite({ age, pick }) {
     const [y, nearness] = [between(-120, FRAME_HEIGHT + 120, age), pick(1) ** 2];
     const x = pick(0, 0, FRAME_WIDTH + 180) - y * 0.14;
-    const size = { width: between(4, 7, nearness), height: between(70, 190, nearness) };
+    const size = { width: between(5, 9, nearness), height: between(70, 190, nearness) };
     return { x, y, ...size, angle: 0.14, colour: WHITE, opacity: between(0.35, 0.75, nearness) };
   },
 });
@@ -82,11 +82,11 @@ export const celebrationEffects = onSurface('Celebrate', [
     name: 'Sparkles',
     draw: shower({
       shape: glint,
-      count: 60,
+      count: 76,
       lifeSeconds: 1.1,
       sprite: (one) => ({
         ...anywhere(one),
-        width: between(50, 190, one.pick(2) ** 2.5) * Math.sin(Math.PI * one.age),
+        width: between(64, 230, one.pick(2) ** 2.5) * Math.sin(Math.PI * one.age),
         colour: one.choose(3, GLINTS),
         opacity: 1,
       }),
@@ -109,13 +109,13 @@ export const celebrationEffects = onSurface('Celebrate', [
     id: 'colour-powder',
     name: 'Colour Powder',
     draw(picture, { strength, presence, seconds }) {
-      const throws = stream(5, 2.2, seconds).map(({ age, pick }, index) => {
+      const throws = stream(6, 2.2, seconds).map(({ age, pick }, index) => {
         const side = index % 2;
-        const y = FRAME_HEIGHT * (0.12 + 0.2 * index) + pick(0, -80, 80);
+        const y = FRAME_HEIGHT * (0.1 + 0.16 * index) + pick(0, -80, 80);
         return {
           from: { x: FRAME_WIDTH * side, y: y + 140 },
           to: { x: FRAME_WIDTH * Math.abs(side - pick(1, 0.14, 0.34)), y },
-          size: between(380, 720, strength),
+          size: between(400, 760, strength),
           colour: POWDER_COLOURS[(index + Math.floor(pick(2, 0, 2))) % POWDER_COLOURS.length]!,
           age,
           opacity: presence * Math.min(1, 0.4 + strength),
@@ -160,14 +160,14 @@ export const celebrationEffects = onSurface('Celebrate', [
     name: 'Fairy Lights',
     draw: shower({
       shape: lensDisc,
-      count: 56,
+      count: 80,
       lifeSeconds: 3.4,
       sprite: (one) => ({
         x: anywhere(one).x + one.age * one.pick(2, -40, 40),
         y: anywhere(one).y - one.age * 70,
         width: between(36, 170, one.pick(3) ** 2),
         colour: one.choose(4, LAMPS),
-        opacity: between(0.7, 0.3, one.pick(3)) * gently(peak(one.age)),
+        opacity: between(0.85, 0.38, one.pick(3)) * gently(progressOf(peak(one.age), 0, 0.7)),
       }),
     }),
   },

@@ -22,11 +22,11 @@ export const distortionEffects = inGroup<EffectLook>('Distort', [
   {
     id: 'mirror',
     name: 'Mirror',
-    strength: 0.3,
+    strength: 1,
     stage: 'shape',
-    /** The strength moves the two halves apart, until a person in the middle has a twin. */
+    /** Less strength moves the halves apart, until a person in the middle has a twin. */
     draw(picture, { strength }) {
-      const apart = shifted(-nearestEven(200 * strength), 0);
+      const apart = shifted(-nearestEven(240 * (1 - strength)), 0);
       const reflected = inTurn(apart, scaled(-1, 1));
       return warp(picture, [
         pieceIn({ ...HALF, x: 0 }, apart),
@@ -36,7 +36,7 @@ export const distortionEffects = inGroup<EffectLook>('Distort', [
   },
   {
     id: 'kaleidoscope',
-    name: 'Kaleidoscope',
+    name: 'Kaleido',
     strength: 0.5,
     stage: 'shape',
     draw(picture, { strength, seconds }) {

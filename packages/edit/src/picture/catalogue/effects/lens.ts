@@ -20,7 +20,7 @@ export const lensEffects = inGroup<EffectLook>('Lens', [
   {
     id: 'vignette',
     name: 'Vignette',
-    strength: 0.75,
+    strength: 0.7,
     stage: 'surface',
     draw: (picture, { strength, presence }) =>
       veiled(picture, darkCorners(), BLACK, strength * presence),
@@ -31,7 +31,7 @@ export const lensEffects = inGroup<EffectLook>('Lens', [
     strength: 0.6,
     stage: 'lens',
     draw: (picture, { strength, presence }) =>
-      lit(picture, blurred(picture, 26), 1.35 * strength * presence, 0.3),
+      lit(picture, blurred(picture, 26), 1.5 * strength * presence, 0.42),
   },
   {
     id: 'tilt-shift',

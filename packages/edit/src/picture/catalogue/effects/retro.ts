@@ -104,13 +104,13 @@ export const retroEffects = inGroup<EffectLook>('Retro', [
     draw(picture, { strength, seconds, frame }) {
       const bled = fringed(
         recoloured(picture, cubeOf(TAPE, strength)),
-        shifted(nearestEven(8 * strength), 0),
+        shifted(nearestEven(6 * strength), 0),
       );
       return veiled(
         mistracked(bled, strength, seconds, frame),
         scanLines(),
         BLACK,
-        0.24 * strength,
+        0.18 * strength,
       );
     },
   },
@@ -120,7 +120,7 @@ export const retroEffects = inGroup<EffectLook>('Retro', [
     strength: 0.6,
     stage: 'surface',
     draw: (picture, { strength, presence, frame }) =>
-      grainy(picture, 0.3 * strength * presence, frame >> 1),
+      grainy(picture, 0.24 * strength * presence, frame >> 1),
   },
   {
     id: 'old-film',

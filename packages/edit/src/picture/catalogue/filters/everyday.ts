@@ -46,9 +46,11 @@ export const portraitFilters = inGroup<FilterLook>('Portrait', [
     id: 'natural',
     name: 'Natural',
     grade: {
-      warmth: 0.12,
-      contrast: 0.18,
-      shadows: 0.2,
+      warmth: 0.2,
+      contrast: 0.15,
+      highlights: -0.45,
+      saturation: -0.1,
+      fade: 0.02,
       hues: {
         orange: [0, 0.12],
         yellow: [-5, -0.15],
@@ -62,11 +64,12 @@ export const portraitFilters = inGroup<FilterLook>('Portrait', [
     id: 'golden-hour',
     name: 'Golden Hour',
     grade: {
-      warmth: 0.9,
+      warmth: 0.8,
+      tint: 0.12,
       contrast: 0.25,
       hues: { green: [-28, -0.05], blue: [-12, -0.2] },
       shadowTone: [10, -3, -2],
-      highlightTone: [20, -2, -34],
+      highlightTone: [22, -4, -24],
     },
   },
   {
@@ -121,11 +124,12 @@ export const foodFilters = inGroup<FilterLook>('Food', [
     id: 'fresh',
     name: 'Fresh',
     grade: {
-      warmth: -0.15,
-      tint: -0.2,
+      warmth: -0.25,
+      tint: -0.05,
       contrast: 0.12,
       hues: {
-        red: [0, 0.2],
+        red: [0, 0.25],
+        orange: [0, 0.25],
         yellow: [6, 0.3, 0.2],
         green: [6, 0.55, 0.6],
         cyan: [0, 0.2, 0.4],

@@ -72,7 +72,7 @@ export const filmFilters = inGroup<FilterLook>('Film', [
   {
     id: 'faded',
     name: 'Faded',
-    grade: { exposure: -0.06, contrast: 0.1, saturation: -0.4, fade: 0.13, dim: 0.12 },
+    grade: { contrast: 0.15, saturation: -0.4, fade: 0.11, dim: 0.08 },
   },
   {
     id: 'bleach',
@@ -106,9 +106,9 @@ export const filmFilters = inGroup<FilterLook>('Film', [
       contrast: 0.5,
       shadows: 0.2,
       saturation: 0.1,
-      shadowTone: [-8, -3, 36],
-      midTone: [-2, 2, -6],
-      highlightTone: [0, 6, -56],
+      shadowTone: [-8, -1, 28],
+      midTone: [0, 0, -3],
+      highlightTone: [4, 3, -36],
     },
   },
 ]);
@@ -121,6 +121,7 @@ export const blackAndWhiteFilters = inGroup<FilterLook>('Black and white', [
     grade: {
       exposure: -0.22,
       contrast: 1,
+      shadows: 0.35,
       highlights: 0.3,
       hues: { blue: [0, 0, -0.6], cyan: [0, 0, -0.4] },
       grey: [0.45, 0.55, 0],
@@ -142,7 +143,7 @@ export const blackAndWhiteFilters = inGroup<FilterLook>('Black and white', [
     grade: { contrast: 0.45, palette: ['#0b0a18', '#383a58', '#787e98', '#bdc0c8', '#fbf8f2'] },
   },
   {
-    id: 'sindoor',
+    id: 'only-red',
     name: 'Only Red',
     grade: {
       contrast: 0.35,

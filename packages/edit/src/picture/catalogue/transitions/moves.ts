@@ -97,7 +97,6 @@ export const moveTransitions = inGroup<TransitionLook>('Move', [
     id: 'flip',
     name: 'Flip',
     durationMs: 600,
-    flashes: true,
     draw(moment) {
       const facing = Math.abs(Math.cos(Math.PI * gently(moment.progress)));
       const size = between(0.84, 1, facing);
@@ -109,7 +108,6 @@ export const moveTransitions = inGroup<TransitionLook>('Move', [
     id: 'carousel',
     name: 'Carousel',
     durationMs: 900,
-    flashes: true,
     draw(moment) {
       const { from, to, progress } = moment;
       const size = between(1, 0.72, gently(progressOf(peak(progress), 0, 0.6)));

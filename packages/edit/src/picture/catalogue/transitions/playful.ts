@@ -63,7 +63,6 @@ export const playfulTransitions = inGroup<TransitionLook>('Playful', [
     id: 'gulal',
     name: 'Gulal',
     durationMs: 1000,
-    flashes: true,
     draw(moment) {
       const throws = POWDER_COLOURS.slice(0, 4).map((colour, index) => {
         const side = index % 2 ? 1 : -1;

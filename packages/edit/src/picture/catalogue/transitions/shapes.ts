@@ -1,7 +1,8 @@
 import { FRAME_HEIGHT, FRAME_WIDTH } from '../../../limits';
+import { within } from '../../../operations/numbers';
 import { BLACK } from '../../bitmaps';
 import { pieceIn, tinted, warp } from '../../compose';
-import { between, briskly, gently, progressOf, within } from '../../easing';
+import { between, briskly, gently, progressOf } from '../../easing';
 import { CORNER_REACH, nearestEven, shifted, UNMOVED } from '../../geometry';
 import { inGroup, type TransitionLook } from '../look';
 import { depthInHeart } from '../shapes';

@@ -1,0 +1,19 @@
+import { expect, it } from 'vitest';
+
+import { EFFECTS, FILTERS, findEffect, findFilter, findTransition, TRANSITIONS } from '.';
+
+it('has ids that are unique, and names that are unique within each kind', () => {
+  const ids = [...FILTERS, ...TRANSITIONS, ...EFFECTS].map(({ id }) => id);
+  expect(new Set(ids).size).toBe(ids.length);
+  for (const looks of [FILTERS, TRANSITIONS, EFFECTS]) {
+    expect(new Set(looks.map(({ name }) => name)).size).toBe(looks.length);
+  }
+});
+
+it('keeps the ids that the edit list promises', () => {
+  expect([
+    ...['warm', 'cool', 'mono'].map(findFilter),
+    ...['none', 'fade', 'slide', 'zoom'].map(findTransition),
+    ...['blur', 'glitch', 'vignette'].map(findEffect),
+  ]).not.toContain(undefined);
+});
