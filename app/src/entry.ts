@@ -1,5 +1,6 @@
 import 'expo-router/entry';
 
+import '@/features/inbox/background-check';
 import { defineWakeUp } from '@/features/posting/background/wake-up-task';
 import { outboxIdle } from '@/features/posting/outbox';
 import { startUp } from '@/features/shell/start-up';

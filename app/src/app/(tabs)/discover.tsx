@@ -1,5 +1,1 @@
-import { Page } from '@/components/page';
-
-export default function DiscoverTab() {
-  return <Page tab title="Discover" />;
-}
+export { DiscoverScreen as default } from '@/features/discover/discover-screen';

@@ -1,5 +1,1 @@
-import { Page } from '@/components/page';
-
-export default function InboxTab() {
-  return <Page tab title="Inbox" />;
-}
+export { InboxScreen as default } from '@/features/inbox/inbox-screen';

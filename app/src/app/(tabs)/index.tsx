@@ -1,5 +1,1 @@
-import { Page } from '@/components/page';
-
-export default function HomeTab() {
-  return <Page tab title="Home" />;
-}
+export { HomeScreen as default } from '@/features/feed/home-screen';

@@ -1,5 +1,1 @@
-import { Page } from '@/components/page';
-
-export default function ProfileTab() {
-  return <Page tab title="Profile" />;
-}
+export { OwnProfileScreen as default } from '@/features/profile/own-profile-screen';

@@ -1,5 +1,5 @@
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
-import { Fragment, type PropsWithChildren } from 'react';
+import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
 
 import { Page } from '@/components/page';
 import { EmptyState } from '@/components/screen-states';
@@ -12,15 +12,17 @@ interface AccountGateProps extends PropsWithChildren {
   /** Finishes the sentence "Sign in to …". */
   purpose: string;
   tab?: boolean;
+  /** Header buttons that a guest has too. */
+  actions?: ReactNode;
 }
 
 /** Shows a screen to its signed-in user, and a way to sign in to anyone else. */
-export function AccountGate({ title, purpose, tab, children }: AccountGateProps) {
+export function AccountGate({ title, purpose, tab, actions, children }: AccountGateProps) {
   const user = useOwnUser();
   if (user?.handle) return <Fragment key={user.id}>{children}</Fragment>;
   const step = user ? 'Choose a handle' : 'Sign in';
   return (
-    <Page title={title} tab={tab}>
+    <Page title={title} tab={tab} actions={actions}>
       <EmptyState
         icon={CircleUserRound}
         title={`${step} to ${purpose}`}

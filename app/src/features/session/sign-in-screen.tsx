@@ -14,6 +14,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
 import { FieldNote, FormField } from '@/components/text-field';
+import { GoogleButton } from '@/features/google/google-button';
 
 import { enterSession } from './account-actions';
 import { api } from './api-client';
@@ -89,6 +90,7 @@ export function SignInScreen() {
         busy={signIn.isPending}
         onPress={submit}
       />
+      <GoogleButton />
       <Button label={mode.switchLabel} kind="plain" onPress={switchMode} />
     </Page>
   );

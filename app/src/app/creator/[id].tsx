@@ -1,0 +1,1 @@
+export { CreatorScreen as default } from '@/features/profile/creator-screen';

@@ -1,0 +1,66 @@
+import { characterCount, LONGEST_COMMENT } from '@svs/api';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/icon-button';
+import { TextField } from '@/components/text-field';
+import { RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
+import { usePalette } from '@/hooks/use-palette';
+
+interface CommentComposerProps {
+  text: string;
+  sending: boolean;
+  failure?: string;
+  onChange: (text: string) => void;
+  onSend: () => void;
+}
+
+/** The count shows once the limit is this near. */
+const COUNTED_FROM = LONGEST_COMMENT - 30;
+
+export function CommentComposer({
+  text,
+  sending,
+  failure,
+  onChange,
+  onSend,
+}: CommentComposerProps) {
+  const palette = usePalette();
+  const length = characterCount(text);
+  const counter = `${length}/${LONGEST_COMMENT}`;
+  const tooLong = length > LONGEST_COMMENT;
+  const ready = length > 0 && !tooLong && !sending;
+  return (
+    <View style={[styles.composer, { borderColor: palette.line }]}>
+      <View style={styles.field}>
+        <TextField
+          label="Add a comment"
+          labelHidden
+          placeholder="Add a comment"
+          value={text}
+          enterKeyHint="send"
+          submitBehavior="submit"
+          help={length >= COUNTED_FROM ? counter : undefined}
+          error={tooLong ? `That's too long for a comment: ${counter}` : failure}
+          style={[styles.input, { backgroundColor: palette.raised }]}
+          onChangeText={onChange}
+          onSubmitEditing={() => ready && onSend()}
+        />
+      </View>
+      <IconButton icon={ArrowUp} label="Send" surface="accent" disabled={!ready} onPress={onSend} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  field: { flex: 1 },
+  input: { minHeight: TOUCH_TARGET_PT, borderRadius: RADIUS.round },
+});

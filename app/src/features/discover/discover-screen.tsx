@@ -1,0 +1,116 @@
+import { LONGEST_SEARCH, type Category, type User } from '@svs/api';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryChips } from '@/components/category-chips';
+import { Chip, ChipStrip } from '@/components/chip';
+import { IconButton } from '@/components/icon-button';
+import { Page } from '@/components/page';
+import { EmptyState } from '@/components/screen-states';
+import { TextField } from '@/components/text-field';
+import { SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
+import { useRefetchOnReturn } from '@/features/social/paged-query';
+import { PersonRow } from '@/features/social/person-row';
+import { VideoGrid } from '@/features/social/video-grid';
+import { gridQuery } from '@/features/social/video-lists';
+import { usePalette } from '@/hooks/use-palette';
+import { countOf } from '@/utils/readouts';
+
+const TYPING_PAUSE_MS = 250;
+/** Leaves room for the videos, unless a handle was asked for. */
+const PEOPLE_OVER_VIDEOS = 3;
+
+const People = ({ users }: { users: User[] }) =>
+  users.map((user) => (
+    <PersonRow key={user.id} user={user} detail={countOf(user.followerCount, 'follower')} />
+  ));
+
+export function DiscoverScreen() {
+  const palette = usePalette();
+  // The search lives in the address, so that a tapped hashtag or a reload can set it.
+  const { q = '' } = useLocalSearchParams<{ q?: string }>();
+  const [box, setBox] = useState({ q, typed: q });
+  if (box.q !== q) setBox({ q, typed: box.typed.trim() === q ? box.typed : q });
+  const { typed } = box;
+  const [category, setCategory] = useState<Category>();
+  const navigation = useNavigation<{ setParams(params: { q?: string }): void }>();
+  useEffect(() => {
+    if (typed.trim() === q) return;
+    const pause = setTimeout(
+      () => navigation.setParams({ q: typed.trim() || undefined }),
+      TYPING_PAUSE_MS,
+    );
+    return () => clearTimeout(pause);
+  }, [typed, q, navigation]);
+
+  const name = { q, category };
+  const results = useInfiniteQuery({ ...gridQuery(name), placeholderData: keepPreviousData });
+  useRefetchOnReturn(results.refetch);
+  const found = results.data?.pages[0];
+  const people =
+    found?.users?.slice(
+      0,
+      found.items.length && !q.startsWith('@') ? PEOPLE_OVER_VIDEOS : undefined,
+    ) ?? [];
+  const nothing = q
+    ? { title: 'No results', message: 'Try another word, #hashtag or @handle.' }
+    : { title: 'No videos here yet', message: 'Be the first to post one.' };
+
+  return (
+    <Page tab title="Discover">
+      <View style={styles.box}>
+        <TextField
+          label="Search"
+          labelHidden
+          placeholder="Handles, captions, #hashtags"
+          value={typed}
+          maxLength={LONGEST_SEARCH}
+          enterKeyHint="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          style={[styles.input, typed !== '' && { paddingRight: TOUCH_TARGET_PT }]}
+          onChangeText={(text) => setBox({ q, typed: text })}
+        />
+        <View style={styles.glass}>
+          <Search size={18} color={palette.muted} />
+        </View>
+        {typed !== '' && (
+          <IconButton
+            icon={X}
+            label="Clear search"
+            size={36}
+            iconColor={palette.muted}
+            style={styles.clear}
+            onPress={() => setBox({ q, typed: '' })}
+          />
+        )}
+      </View>
+      <ChipStrip>
+        <Chip label="All" selected={!category} onPress={() => setCategory(undefined)} />
+        <CategoryChips selected={category ? [category] : []} onPress={setCategory} />
+      </ChipStrip>
+      <VideoGrid
+        key={`${category} ${q}`}
+        name={name}
+        query={results}
+        keyboardDismissMode="on-drag"
+        style={styles.grid}
+        ListHeaderComponent={<People users={people} />}
+        empty={people.length > 0 ? null : <EmptyState icon={SearchX} {...nothing} />}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { marginHorizontal: SPACE.md, marginBottom: SPACE.sm, justifyContent: 'center' },
+  input: { minHeight: TOUCH_TARGET_PT, paddingLeft: 40 },
+  glass: { position: 'absolute', left: 14, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+  grid: { marginTop: SPACE.sm },
+});

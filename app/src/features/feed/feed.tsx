@@ -1,0 +1,85 @@
+import type { FeedTab, Page, Video } from '@svs/api';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { router, useIsFocused } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Users from 'lucide-react-native/icons/users';
+import { useEffect, useEffectEvent } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState } from '@/components/screen-states';
+import { playedVideosQuery } from '@/features/playback/played-videos';
+import { queryClient, useOnline } from '@/features/session';
+import { itemsOf, pagedQuery } from '@/features/social/paged-query';
+import { feedKey } from '@/features/social/video-lists';
+
+import { ListEnding, loadMore } from './list-ending';
+import { VideoPager } from './video-pager';
+import { watchesReported } from './watch-reports';
+
+/** Short pages let the feed answer what the viewer does within a few swipes. */
+const PAGE_SIZE = 5;
+
+export const refreshFeed = (tab: FeedTab) =>
+  watchesReported().then(() => queryClient.resetQueries({ queryKey: feedKey(tab) }));
+
+function NothingMore({ tab, empty }: { tab: FeedTab; empty: boolean }) {
+  const discover = { label: 'Discover videos', onPress: () => router.navigate('/discover') };
+  if (empty && tab === 'following') {
+    return (
+      <EmptyState icon={Users} title="Follow creators to see their videos here" action={discover} />
+    );
+  }
+  return (
+    <EmptyState
+      icon={CircleCheck}
+      title="You're all caught up"
+      message="There are no new videos right now. Post your own, or come back later."
+      action={empty ? discover : { label: 'Refresh', onPress: () => void refreshFeed(tab) }}
+    />
+  );
+}
+
+export function Feed({ tab }: { tab: FeedTab }) {
+  const { top } = useSafeAreaInsets();
+  const online = useOnline();
+  const focused = useIsFocused();
+  const query = useInfiniteQuery({
+    ...pagedQuery<Page<Video>>(feedKey(tab), '/feed', { tab, limit: PAGE_SIZE }),
+    // Asking again would change the videos under the viewer's thumb, so only an empty feed does.
+    staleTime: ({ state }) => (state.data?.pages[0]?.items.length ? 'static' : 0),
+    gcTime: 0,
+  });
+  const loaded = itemsOf(query.data);
+  const played = itemsOf(useQuery(playedVideosQuery).data);
+
+  const lookAgain = useEffectEvent(() => {
+    if (loaded.length === 0 && !query.isFetching) void query.refetch();
+  });
+  useEffect(() => {
+    if (focused) lookAgain();
+  }, [focused]);
+
+  const fromCache = !query.data && (!online || query.isError);
+  const cached = fromCache
+    ? played.filter(
+        (video) =>
+          video.status === 'live' &&
+          video.visibility !== 'private' &&
+          (tab === 'for_you' || video.followingCreator),
+      )
+    : loaded.filter(({ id }) => played.some((video) => video.id === id));
+  return (
+    <VideoPager
+      key={query.data ? 'loaded' : 'cached'}
+      videos={online && !fromCache ? loaded : cached}
+      insets={{ top, bottom: 0 }}
+      onRunningLow={() => void watchesReported().then(() => loadMore(query))}
+      onPullPastStart={() => online && void refreshFeed(tab)}
+      ending={
+        <ListEnding query={query}>
+          <NothingMore tab={tab} empty={loaded.length === 0} />
+        </ListEnding>
+      }
+    />
+  );
+}

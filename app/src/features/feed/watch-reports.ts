@@ -1,0 +1,22 @@
+import type { Video, WatchEvent } from '@svs/api';
+
+import type { Watch } from '@/features/playback/viewing';
+import { api, currentSession } from '@/features/session';
+
+let allSent: Promise<unknown> = Promise.resolve();
+
+/** Nothing is kept about a guest. A report that fails is dropped: it only tunes the feed. */
+export function reportWatch(video: Video, { watchedMs, completed }: Watch, movedOn: boolean): void {
+  if (currentSession() === null || video.status !== 'live') return;
+  const event: WatchEvent = {
+    videoId: video.id,
+    watchedMs,
+    completed,
+    liked: video.liked,
+    skipped: movedOn && !completed,
+  };
+  allSent = Promise.allSettled([allSent, api.post('/watch-events', event)]).then(() => undefined);
+}
+
+/** The feed waits for this, so that its next page answers the latest swipes. */
+export const watchesReported = (): Promise<unknown> => allSent;

@@ -1,0 +1,104 @@
+import { categorySchema } from '@svs/api';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import * as Linking from 'expo-linking';
+import { router, useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { DarkStage } from '@/components/page';
+import { EmptyState } from '@/components/screen-states';
+import { SCRIM, SPACE } from '@/constants/design-tokens';
+import { queryClient } from '@/features/session';
+import { itemsOf } from '@/features/social/paged-query';
+import { gridQuery, oneVideoQuery, whileUnfinished } from '@/features/social/video-lists';
+import { asCallFailure } from '@/utils/call-failure';
+import { leaveScreen } from '@/utils/leave-screen';
+
+import { ListEnding, loadMore } from './list-ending';
+import { VideoPager } from './video-pager';
+
+type WatchParams = {
+  id: string;
+  /** With these it goes on through the grid that was tapped. */
+  ownerId?: string;
+  q?: string;
+  category?: string;
+  comments?: string;
+};
+
+/** The grid that led here while it is still in memory, and otherwise the one video. */
+function listFor({ id, ownerId, q, category }: WatchParams) {
+  const grid = gridQuery(
+    ownerId ? { ownerId } : { q: q ?? '', category: categorySchema.safeParse(category).data },
+  );
+  const inGrid = itemsOf(queryClient.getQueryData(grid.queryKey)).some((video) => video.id === id);
+  const tapped = inGrid && [ownerId, q, category].some((param) => param !== undefined);
+  return tapped ? { ...grid, refetchOnMount: false } : oneVideoQuery(id);
+}
+
+const inPhoneBrowser = () => Platform.OS === 'web' && /Android|iPhone/.test(navigator.userAgent);
+
+function Watching(params: WatchParams) {
+  const insets = useSafeAreaInsets();
+  const [list] = useState(() => listFor(params));
+  const query = useInfiniteQuery({ ...list, refetchInterval: whileUnfinished });
+  const gone = asCallFailure(query.error).code === 'not_found';
+  const videos = gone ? [] : itemsOf(query.data);
+  const action = { label: 'Go to Home', onPress: () => router.dismissTo('/') };
+  const unavailable = (
+    <EmptyState
+      icon={VideoOff}
+      title="This video isn't available"
+      message="It may be private, or it may have been removed."
+      action={action}
+    />
+  );
+  return (
+    <DarkStage>
+      <VideoPager
+        key={String(query.isPending)}
+        videos={videos}
+        startId={params.id}
+        startSheet={params.comments ? 'comments' : undefined}
+        insets={insets}
+        onRunningLow={() => loadMore(query)}
+        ending={
+          gone || (query.isSuccess && videos.length === 0) ? (
+            unavailable
+          ) : (
+            <ListEnding query={query}>
+              <EmptyState icon={CircleCheck} title="That's all here" action={action} />
+            </ListEnding>
+          )
+        }
+      />
+      <View style={[styles.top, { top: insets.top + 6 }]}>
+        <IconButton icon={ChevronLeft} label="Back" surface="video" onPress={leaveScreen} />
+        {inPhoneBrowser() && list.queryKey.includes(params.id) && (
+          <Button
+            pill
+            kind="second"
+            label="Open in the app"
+            style={{ backgroundColor: SCRIM.light }}
+            onPress={() => Linking.openURL(`svs://watch/${encodeURIComponent(params.id)}`)}
+          />
+        )}
+      </View>
+    </DarkStage>
+  );
+}
+
+export function WatchScreen() {
+  const params = useLocalSearchParams<WatchParams>();
+  return <Watching key={params.id} {...params} />;
+}
+
+const styles = StyleSheet.create({
+  top: { position: 'absolute', left: SPACE.sm + SPACE.xs, flexDirection: 'row', gap: SPACE.sm },
+});

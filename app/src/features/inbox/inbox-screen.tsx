@@ -1,0 +1,78 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { ListRow, RowCard } from '@/components/list-row';
+import { Page } from '@/components/page';
+import { EmptyState } from '@/components/screen-states';
+import { SPACE } from '@/constants/design-tokens';
+import { AccountGate, api } from '@/features/session';
+import { PagedList } from '@/features/social/paged-list';
+import { itemsOf, useRefetchOnReturn } from '@/features/social/paged-query';
+
+import {
+  inboxQuery,
+  POLL_MS,
+  refreshInbox,
+  turnOnAlerts,
+  useAlertPermission,
+} from './inbox-queries';
+import { NotificationRow } from './notification-row';
+
+function Notifications() {
+  const focused = useIsFocused();
+  const permission = useAlertPermission();
+  const polled = focused && permission !== 'granted';
+  const query = useInfiniteQuery({ ...inboxQuery, refetchInterval: polled && POLL_MS });
+  useRefetchOnReturn(query.refetch);
+
+  // Seeing the list reads it, and what was new keeps its dot until the user leaves.
+  const items = itemsOf(query.data);
+  const [dotted, setDotted] = useState<string[]>([]);
+  const unread = items.filter(({ id, read }) => !read && !dotted.includes(id));
+  if (focused && unread.length > 0) setDotted([...dotted, ...unread.map(({ id }) => id)]);
+  if (!focused && dotted.length > 0) setDotted([]);
+  const upToId = focused && query.data?.pages[0]?.unreadCount ? items[0]?.id : undefined;
+  useEffect(() => {
+    // If this fails they stay unread, and the next visit tries again.
+    if (upToId) api.post('/notifications/read', { upToId }).then(refreshInbox, () => undefined);
+  }, [upToId]);
+
+  const offer = (
+    <View style={{ paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm }}>
+      <RowCard>
+        <ListRow
+          icon={Bell}
+          label="Turn on notifications"
+          detail="Hear about likes, comments and new followers."
+          onPress={turnOnAlerts}
+        />
+      </RowCard>
+    </View>
+  );
+  return (
+    <PagedList
+      query={query}
+      ListHeaderComponent={permission === 'undetermined' ? offer : null}
+      renderItem={({ item }) => <NotificationRow item={item} isNew={dotted.includes(item.id)} />}
+      empty={
+        <EmptyState
+          icon={Inbox}
+          title="Nothing here yet"
+          message="Post a video, and its likes, comments and new followers show up here."
+        />
+      }
+    />
+  );
+}
+
+export const InboxScreen = () => (
+  <AccountGate tab title="Inbox" purpose="see your notifications">
+    <Page tab title="Inbox">
+      <Notifications />
+    </Page>
+  </AccountGate>
+);

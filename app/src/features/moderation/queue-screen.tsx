@@ -1,0 +1,57 @@
+import type { Page as ListPage, QueueItem } from '@svs/api';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import { useState } from 'react';
+
+import { Page } from '@/components/page';
+import { EmptyState } from '@/components/screen-states';
+import { SPACE } from '@/constants/design-tokens';
+import { AccountGate } from '@/features/session';
+import { PagedList } from '@/features/social/paged-list';
+import { pagedQuery } from '@/features/social/paged-query';
+import { asCallFailure } from '@/utils/call-failure';
+
+import { DecisionSheet } from './decision-sheet';
+import { QueueCard } from './queue-card';
+
+const TITLE = 'Moderation queue';
+
+function Queue() {
+  const query = useInfiniteQuery(pagedQuery<ListPage<QueueItem>>(['queue'], '/moderation/queue'));
+  const [open, setOpen] = useState<QueueItem | null>(null);
+  if (asCallFailure(query.error).code === 'forbidden') {
+    return <EmptyState icon={ShieldOff} title="Only moderators can open this" />;
+  }
+  return (
+    <>
+      <PagedList
+        query={query}
+        contentContainerStyle={{ gap: SPACE.sm, padding: SPACE.md, paddingTop: SPACE.sm }}
+        empty={
+          <EmptyState
+            icon={ShieldCheck}
+            title="Nothing to review"
+            message="Reported and flagged items show up here."
+          />
+        }
+        renderItem={({ item }) => <QueueCard item={item} onPress={() => setOpen(item)} />}
+      />
+      {open && (
+        <DecisionSheet
+          item={open}
+          onClose={() => setOpen(null)}
+          onSettled={() => void query.refetch()}
+        />
+      )}
+    </>
+  );
+}
+
+export const QueueScreen = () => (
+  <AccountGate title={TITLE} purpose="review reports">
+    <Page title={TITLE}>
+      <Queue />
+    </Page>
+  </AccountGate>
+);

@@ -1,0 +1,129 @@
+import type { Video } from '@svs/api';
+import { onlineManager } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useEffectEvent, useRef, useState, type PropsWithChildren } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/screen-states';
+import { DARK, SCRIM } from '@/constants/design-tokens';
+import { useOnline } from '@/features/session';
+import { ServerPicture } from '@/features/social/pictures';
+
+import { bandwidth } from './bandwidth';
+import { usePlaybackChoices } from './playback-choices';
+import { cachedRenditionOf, keepPlayed } from './played-videos';
+import type { Surface, SurfaceReading, VideoSurfaceProps } from './surface-type';
+import { VideoSurface } from './video-surface';
+import { Viewing, type Watch } from './viewing';
+
+interface LoopingVideoProps extends PropsWithChildren, Pick<VideoSurfaceProps, 'fit'> {
+  /** The player is kept when this changes. Null leaves it empty. */
+  video: Video | null;
+  /** `waiting` is preloaded at its start, `away` is on a screen that is not in view. */
+  stance: 'playing' | 'paused' | 'away' | 'waiting';
+  onPreloaded?: (video: Video) => void;
+  /** A stretch of watching has ended. `movedOn` if it ended because another video was chosen. */
+  onWatched?: (video: Video, watch: Watch, movedOn: boolean) => void;
+}
+
+interface Progress {
+  attempt: string | null;
+  state: SurfaceReading['state'];
+  drawn: boolean;
+}
+
+/** `children` lie over the picture, and under the message of a video that will not play. */
+export function LoopingVideo(props: LoopingVideoProps) {
+  const { video, stance, fit, onPreloaded, onWatched, children } = props;
+  const surface = useRef<Surface>(null);
+  const current = useRef<{ viewing: Viewing; video: Video }>(null);
+  const online = useOnline();
+  const dataSaver = usePlaybackChoices((choices) => choices.dataSaver);
+  const [retries, setRetries] = useState(0);
+  const attempt = video?.renditions ? `${video.id} ${retries} ${dataSaver}` : null;
+  const fresh: Progress = { attempt, state: 'waiting', drawn: false };
+  const [progress, setProgress] = useState(fresh);
+  if (progress.attempt !== attempt) setProgress(fresh);
+  const { state, drawn } = progress;
+  const note = (news: Partial<Progress>) => setProgress((before) => ({ ...before, ...news }));
+
+  const reportWatch = useEffectEvent((movedOn: boolean) => {
+    const watch = current.current?.viewing.takeWatch();
+    if (watch && current.current) onWatched?.(current.current.video, watch, movedOn);
+  });
+  const announcePreloaded = useEffectEvent(() => video && onPreloaded?.(video));
+
+  const begin = useEffectEvent((player: Surface) => {
+    if (!video?.renditions) return void player.load(null);
+    const cached = cachedRenditionOf(video.id);
+    const rendition = (!online && cached) || bandwidth.choose(dataSaver);
+    const viewing = new Viewing(player, {
+      url: video.renditions[rendition],
+      durationMs: video.durationMs,
+      timedAs: cached === rendition ? undefined : rendition,
+      onState: (next) => note({ state: next, ...(next === 'ready' && { drawn: true }) }),
+      onPreloaded() {
+        keepPlayed({ ...video, rendition });
+        announcePreloaded();
+      },
+    });
+    current.current = { viewing, video };
+  });
+
+  useEffect(() => {
+    if (surface.current) begin(surface.current);
+    return () => {
+      reportWatch(false);
+      current.current?.viewing.close();
+      current.current = null;
+    };
+  }, [attempt]);
+
+  useEffect(() => {
+    current.current?.viewing.setPlaying(stance === 'playing');
+    if (stance === 'away' || stance === 'waiting') reportWatch(stance === 'waiting');
+    if (stance === 'waiting') current.current?.viewing.rewind();
+  }, [attempt, stance]);
+
+  useEffect(() => {
+    if (state !== 'failed') return;
+    return onlineManager.subscribe((reached) => reached && setRetries((count) => count + 1));
+  }, [state]);
+
+  const stuck = attempt !== null && (state === 'failed' || (state === 'waiting' && !online));
+  return (
+    <View style={styles.fill}>
+      <VideoSurface ref={surface} fit={fit} onFirstFrame={() => note({ drawn: true })} />
+      {!drawn && (
+        <View style={[styles.fill, styles.cover]}>
+          <ServerPicture url={video?.coverUrl ?? null} contentFit={fit} priority="low" />
+        </View>
+      )}
+      {attempt !== null && stance === 'playing' && state === 'waiting' && !stuck && (
+        <ActivityIndicator
+          aria-label="Loading"
+          size="large"
+          color={DARK.text}
+          style={styles.fill}
+        />
+      )}
+      {children}
+      {stuck && stance !== 'waiting' && (
+        <View style={[styles.fill, styles.dimmed]}>
+          <EmptyState
+            icon={online ? CircleAlert : WifiOff}
+            title={online ? "This video won't play" : "You're offline"}
+            action={{ label: 'Retry', onPress: () => setRetries(retries + 1) }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { position: 'absolute', inset: 0 },
+  cover: { backgroundColor: DARK.ground },
+  dimmed: { backgroundColor: SCRIM.heavy },
+});

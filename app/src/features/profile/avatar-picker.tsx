@@ -1,0 +1,69 @@
+import { AVATAR_SIDE_PX, type OwnUser } from '@svs/api';
+import { useMutation } from '@tanstack/react-query';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { FieldNote } from '@/components/text-field';
+import { SPACE } from '@/constants/design-tokens';
+import { api, storeOwnUser } from '@/features/session';
+import { Avatar } from '@/features/social/pictures';
+import { CallFailure } from '@/utils/call-failure';
+
+/** Shrunk here, so that it is a small upload, and a JPEG even if it was a HEIC. */
+async function pickPicture(): Promise<string | undefined> {
+  const picked = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsEditing: true,
+    aspect: [1, 1],
+  });
+  const photo = picked.assets?.[0];
+  if (!photo) return undefined;
+  const shorterSide = photo.width < photo.height ? 'width' : 'height';
+  const image = await ImageManipulator.manipulate(photo.uri)
+    .resize({ [shorterSide]: 2 * AVATAR_SIDE_PX })
+    .renderAsync();
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85, base64: true })).base64;
+}
+
+async function changePicture(): Promise<void> {
+  const imageBase64 = await pickPicture().catch(() => {
+    throw new CallFailure('unexpected', "That picture can't be opened. Try another.");
+  });
+  if (imageBase64) await storeOwnUser((await api.put<OwnUser>('/me/avatar', { imageBase64 })).data);
+}
+
+const removePicture = async () => storeOwnUser((await api.delete<OwnUser>('/me/avatar')).data);
+
+export function AvatarPicker({ user }: { user: OwnUser }) {
+  const change = useMutation({ mutationFn: (step: () => Promise<void>) => step() });
+  return (
+    <View style={styles.picker}>
+      <Avatar user={user} size={96} />
+      <View style={styles.buttons}>
+        <Button
+          pill
+          kind="second"
+          label={user.avatarUrl ? 'Change photo' : 'Add photo'}
+          busy={change.isPending}
+          onPress={() => change.mutate(changePicture)}
+        />
+        {user.avatarUrl && (
+          <Button
+            pill
+            kind="danger"
+            label="Remove photo"
+            onPress={() => change.mutate(removePicture)}
+          />
+        )}
+      </View>
+      <FieldNote error={change.error?.message} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { alignItems: 'center', gap: SPACE.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.sm },
+});

@@ -1,0 +1,120 @@
+import type { Profile } from '@svs/api';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useState } from 'react';
+
+import { askFirst } from '@/components/ask-first';
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { MenuSheet } from '@/components/menu-sheet';
+import { Page } from '@/components/page';
+import { EmptyState, FailedState, LoadingState } from '@/components/screen-states';
+import { ReportSheet } from '@/features/moderation/report-sheet';
+import { ensureAccount, useOwnUser } from '@/features/session';
+import { VideoGrid } from '@/features/social/video-grid';
+import { gridQuery } from '@/features/social/video-lists';
+import { atHandle } from '@/features/social/wording';
+import { asCallFailure } from '@/utils/call-failure';
+
+import { OwnProfile } from './own-profile-screen';
+import { ProfileHeader } from './profile-header';
+import { profileQuery, useBlocking, useFollowing } from './ties';
+
+function OtherProfile({ profile }: { profile: Profile }) {
+  const name = { ownerId: profile.id };
+  const videos = useInfiniteQuery(gridQuery(name));
+  const { shown, toggle } = useFollowing(profile);
+  const block = useBlocking(profile.id);
+  const [sheet, setSheet] = useState<'menu' | 'report' | null>(null);
+  const handle = atHandle(profile);
+
+  const askToBlock = async () => {
+    const agreed = await askFirst({
+      title: `Block ${handle}?`,
+      message: "You won't see each other's videos or comments, and any follow between you ends.",
+      agreeLabel: 'Block',
+      destructive: true,
+    });
+    if (agreed) block.mutate(true);
+  };
+  const unblock = { label: 'Unblock', onPress: () => block.mutate(false) };
+  const follow = {
+    label: shown.followed ? 'Unfollow' : 'Follow',
+    onPress: () => ensureAccount() && toggle(),
+  };
+
+  return (
+    <Page
+      title={profile.displayName}
+      actions={
+        <IconButton
+          icon={Ellipsis}
+          label="More"
+          onPress={() => ensureAccount() && setSheet('menu')}
+        />
+      }>
+      <VideoGrid
+        name={name}
+        query={videos}
+        ListHeaderComponent={
+          <ProfileHeader user={shown}>
+            <Button
+              pill
+              kind={profile.blocked || shown.followed ? 'second' : 'main'}
+              busy={block.isPending}
+              {...(profile.blocked ? unblock : follow)}
+            />
+          </ProfileHeader>
+        }
+        empty={
+          profile.blocked ? (
+            <EmptyState icon={Ban} title="You blocked this person" />
+          ) : (
+            <EmptyState icon={Clapperboard} title="No videos yet" />
+          )
+        }
+      />
+      <MenuSheet
+        visible={sheet === 'menu'}
+        title={handle}
+        onClose={() => setSheet(null)}
+        choices={[
+          { label: 'Report', icon: Flag, onPress: () => setSheet('report') },
+          profile.blocked
+            ? { ...unblock, icon: Ban }
+            : { label: 'Block', icon: Ban, destructive: true, onPress: askToBlock },
+        ]}
+      />
+      <ReportSheet
+        target={{ targetType: 'user', targetId: profile.id }}
+        visible={sheet === 'report'}
+        onClose={() => setSheet(null)}
+      />
+    </Page>
+  );
+}
+
+export function CreatorScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const user = useOwnUser();
+  const { data, error, refetch } = useQuery(profileQuery(id));
+  if (user?.id === id) return <OwnProfile user={user} />;
+  if (asCallFailure(error).code === 'not_found') {
+    return (
+      <Page>
+        <EmptyState
+          icon={UserRoundX}
+          title="Profile not found"
+          message="It may have been deleted."
+        />
+      </Page>
+    );
+  }
+  if (data) return <OtherProfile profile={data} />;
+  return <Page>{error ? <FailedState error={error} onRetry={refetch} /> : <LoadingState />}</Page>;
+}

@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LONGEST_CAPTION, postDetailsSchema, type Video, type VideoChanges } from '@svs/api';
+import { useMutation } from '@tanstack/react-query';
+import { useController, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { SwitchRow } from '@/components/list-row';
+import { showNotice } from '@/components/notice';
+import { Sheet } from '@/components/sheet';
+import { FieldNote } from '@/components/text-field';
+import { VisibilityChips } from '@/components/visibility-chips';
+import { api } from '@/features/session';
+import { LimitedField, SheetForm } from '@/features/social/form-parts';
+import { changeCachedVideo } from '@/features/social/video-lists';
+
+const formSchema = postDetailsSchema.pick({
+  caption: true,
+  visibility: true,
+  commentsEnabled: true,
+});
+
+interface EditVideoSheetProps {
+  video: Video;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function EditVideoSheet({ video, visible, onClose }: EditVideoSheetProps) {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: formSchema.parse(video),
+  });
+  const { field: visibility } = useController({ control, name: 'visibility' });
+  const { field: comments } = useController({ control, name: 'commentsEnabled' });
+  const save = useMutation({
+    mutationFn: (changes: VideoChanges) => api.patch<Video>(`/videos/${video.id}`, changes),
+    onSuccess({ data }) {
+      changeCachedVideo(video.id, () => data);
+      onClose();
+      showNotice(
+        data.status === video.status ? 'Saved' : 'Saved. A moderator will check it first.',
+      );
+    },
+  });
+  return (
+    <Sheet visible={visible} title="Edit video" onClose={onClose}>
+      <SheetForm
+        footer={
+          <>
+            <FieldNote error={save.error?.message} />
+            <Button
+              label="Save"
+              busy={save.isPending}
+              onPress={handleSubmit((changes) => save.mutate(changes))}
+            />
+          </>
+        }>
+        <LimitedField
+          control={control}
+          name="caption"
+          label="Caption"
+          limit={LONGEST_CAPTION}
+          multiline
+        />
+        <VisibilityChips value={visibility.value} onChange={visibility.onChange} />
+        <SwitchRow
+          label="Allow comments"
+          value={comments.value ?? true}
+          style={{ paddingHorizontal: 0 }}
+          onChange={comments.onChange}
+        />
+      </SheetForm>
+    </Sheet>
+  );
+}

@@ -1,0 +1,92 @@
+import type { OwnUser } from '@svs/api';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { IconButton } from '@/components/icon-button';
+import { Page } from '@/components/page';
+import { EmptyState } from '@/components/screen-states';
+import { SPACE } from '@/constants/design-tokens';
+import { PendingPosts, useOutbox } from '@/features/posting';
+import { AccountGate, apiGet, KEPT_OFFLINE, storeOwnUser, useOwnUser } from '@/features/session';
+import { useRefetchOnReturn } from '@/features/social/paged-query';
+import { VideoGrid } from '@/features/social/video-grid';
+import { gridQuery, whileUnfinished } from '@/features/social/video-lists';
+
+import { ProfileHeader } from './profile-header';
+
+async function readOwnUser(): Promise<OwnUser> {
+  const user = await apiGet<OwnUser>('/me');
+  await storeOwnUser(user);
+  return user;
+}
+
+const SettingsButton = () => (
+  <IconButton icon={Settings} label="Settings" onPress={() => router.push('/settings')} />
+);
+
+export function OwnProfile({ user, tab }: { user: OwnUser; tab?: boolean }) {
+  const name = { ownerId: user.id };
+  const videos = useInfiniteQuery({
+    ...gridQuery(name),
+    ...KEPT_OFFLINE,
+    refetchInterval: whileUnfinished,
+  });
+  useRefetchOnReturn(videos.refetch);
+  useRefetchOnReturn(useQuery({ queryKey: ['me'], queryFn: readOwnUser }).refetch);
+  const posting = useOutbox((outbox) => outbox.posts.length > 0);
+  const link = { pill: true, kind: 'second', style: styles.link } as const;
+  return (
+    <Page tab={tab} title="Profile" actions={<SettingsButton />}>
+      <VideoGrid
+        badges
+        name={name}
+        query={videos}
+        ListHeaderComponent={
+          <ProfileHeader user={user}>
+            <View style={styles.links}>
+              <Button {...link} label="Edit profile" onPress={() => router.push('/edit-profile')} />
+              <Button {...link} label="Drafts" onPress={() => router.push('/drafts')} />
+              {user.role === 'moderator' && (
+                <Button
+                  {...link}
+                  icon={ShieldCheck}
+                  label="Moderation queue"
+                  onPress={() => router.push('/review')}
+                />
+              )}
+            </View>
+            <PendingPosts />
+          </ProfileHeader>
+        }
+        empty={
+          posting ? null : (
+            <EmptyState
+              icon={Clapperboard}
+              title="No videos yet"
+              action={{ label: 'Make a video', onPress: () => router.push('/camera') }}
+            />
+          )
+        }
+      />
+    </Page>
+  );
+}
+
+export function OwnProfileScreen() {
+  const user = useOwnUser();
+  return (
+    <AccountGate tab title="Profile" purpose="see your profile" actions={<SettingsButton />}>
+      {user && <OwnProfile tab user={user} />}
+    </AccountGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  link: { flexGrow: 1, flexBasis: '40%' },
+});

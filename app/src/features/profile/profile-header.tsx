@@ -1,0 +1,51 @@
+import type { User } from '@svs/api';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { SPACE } from '@/constants/design-tokens';
+import { Avatar } from '@/features/social/pictures';
+import { atHandle, shortCount } from '@/features/social/wording';
+
+function Total({ count, label }: { count: number; label: string }) {
+  return (
+    <View accessible aria-label={`${label}: ${count}`} style={styles.total}>
+      <AppText variant="subheading" tabular maxFontSizeMultiplier={1.2}>
+        {shortCount(count)}
+      </AppText>
+      <AppText variant="note" tone="muted" maxFontSizeMultiplier={1.2}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** `children` are the buttons beneath it. */
+export function ProfileHeader({ user, children }: PropsWithChildren<{ user: User }>) {
+  const named = user.displayName !== user.handle;
+  return (
+    <View style={styles.header}>
+      <View style={styles.line}>
+        <Avatar user={user} size={76} />
+        <Total count={user.followerCount} label="Followers" />
+        <Total count={user.followingCount} label="Following" />
+        <Total count={user.likeCount} label="Likes" />
+      </View>
+      <View style={styles.words}>
+        {named && <AppText variant="strong">{user.displayName}</AppText>}
+        <AppText variant={named ? 'detail' : 'strong'} tone={named ? 'muted' : 'text'}>
+          {atHandle(user)}
+        </AppText>
+        {user.bio !== '' && <AppText variant="detail">{user.bio}</AppText>}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md, padding: SPACE.md, paddingTop: SPACE.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  total: { flex: 1, alignItems: 'center' },
+  words: { gap: SPACE.hair },
+});

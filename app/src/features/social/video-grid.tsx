@@ -1,0 +1,113 @@
+import type { Video, VideoStatus } from '@svs/api';
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import Play from 'lucide-react-native/icons/play';
+import Users from 'lucide-react-native/icons/users';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Tappable } from '@/components/tappable';
+import { DARK, RADIUS, SCRIM, SPACE } from '@/constants/design-tokens';
+import { AlwaysDark, usePalette } from '@/hooks/use-palette';
+import { countOf } from '@/utils/readouts';
+
+import { PagedList, type PagedListProps } from './paged-list';
+import { ServerPicture } from './pictures';
+import type { VideoGridName } from './video-lists';
+import { atHandle, shortCount } from './wording';
+
+const COLUMNS = 3;
+const AUDIENCE_ICONS = { public: null, followers: Users, private: Lock };
+
+const BADGES = {
+  uploading: { label: 'Uploading', tone: 'text' },
+  processing: { label: 'Processing', tone: 'text' },
+  live: { label: 'Live', tone: 'text' },
+  underReview: { label: 'Under review', tone: 'warning' },
+  removed: { label: 'Removed', tone: 'danger' },
+  failed: { label: 'Failed', tone: 'danger' },
+} as const satisfies Record<VideoStatus, object>;
+
+export function StatusBadge({ status }: { status: VideoStatus }) {
+  const { label, tone } = BADGES[status];
+  return (
+    <AlwaysDark>
+      <View style={styles.badge}>
+        <AppText variant="tiny" tone={tone}>
+          {label}
+        </AppText>
+      </View>
+    </AlwaysDark>
+  );
+}
+
+interface GridOptions {
+  name: VideoGridName;
+  /** For the owner, whose grid has videos in every status. */
+  badges?: boolean;
+}
+
+function Tile({ video, name, badges }: GridOptions & { video: Video }) {
+  const palette = usePalette();
+  const Audience = AUDIENCE_ICONS[video.visibility];
+  const described = [
+    video.caption || `Video by ${atHandle(video.creator)}`,
+    badges && BADGES[video.status].label,
+    countOf(video.viewCount, 'view'),
+  ];
+  return (
+    <Tappable
+      role="link"
+      aria-label={described.filter(Boolean).join(', ')}
+      style={styles.cell}
+      onPress={() => router.push({ pathname: '/watch/[id]', params: { ...name, id: video.id } })}>
+      <View style={[styles.tile, { backgroundColor: palette.raised }]}>
+        <ServerPicture url={video.coverUrl} />
+        <View style={styles.top}>{badges && <StatusBadge status={video.status} />}</View>
+        {video.coverUrl !== null && (
+          <LinearGradient colors={['transparent', SCRIM.heavy]} style={styles.bottom}>
+            <Play size={12} color={DARK.text} fill={DARK.text} />
+            <AppText variant="caption" tone="onAccent" style={styles.views}>
+              {shortCount(video.viewCount)}
+            </AppText>
+            {Audience && <Audience size={14} color={DARK.text} />}
+          </LinearGradient>
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
+type VideoGridProps = GridOptions & Omit<PagedListProps<Video>, 'renderItem'>;
+
+export function VideoGrid({ name, badges, ...list }: VideoGridProps) {
+  return (
+    <PagedList
+      numColumns={COLUMNS}
+      renderItem={({ item }) => <Tile video={item} name={name} badges={badges} />}
+      {...list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { width: `${100 / COLUMNS}%`, aspectRatio: 3 / 4, padding: 1 },
+  tile: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
+  top: { padding: SPACE.xs },
+  badge: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: DARK.card,
+  },
+  bottom: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.sm,
+    paddingTop: SPACE.lg,
+  },
+  views: { flex: 1, fontWeight: '600' },
+});
