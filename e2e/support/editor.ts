@@ -41,12 +41,51 @@ export async function movePlayheadTo(page, ms: number) {
   await playhead.blur();
 }
 
+const WITHOUT_HINTS = 'div:has(> [aria-live]), [role=alert] { visibility: hidden }';
+
 /** A screenshot of the picture, shrunk, in the form that `readFrames` gives a video's frames. */
 export async function previewFrame(page, { width = 36, height = 64 } = {}) {
   const clip = await page.getByTestId('edit-preview').last().boundingBox();
-  const shot = sharp(await page.screenshot({ clip }));
+  const shot = sharp(await page.screenshot({ clip, style: WITHOUT_HINTS }));
   const rgb = await shot.resize(width, height, { fit: 'fill' }).removeAlpha().raw().toBuffer();
   return { width, height, rgb };
+}
+
+/**
+ * The preview at a multiple of 500 ms, in footage that moves. Each step waits until the picture has
+ * changed and come to rest, so a frame from before the seek is never taken for the one asked for.
+ */
+export async function previewAt(page, ms: number, size?) {
+  const atRest = async (previous?) => {
+    let shot;
+    const hasRested = async () => {
+      const before = shot;
+      shot = await previewFrame(page, size);
+      return before?.rgb.equals(shot.rgb) && !previous?.rgb.equals(shot.rgb);
+    };
+    await expect.poll(hasRested, { intervals: [250] }).toBe(true);
+    return shot;
+  };
+  const clock = await page.getByTestId('editor-clock').textContent();
+  if (!clock.startsWith(`0:${((ms - 500) / 1000).toFixed(1).padStart(4, '0')}`))
+    await movePlayheadTo(page, ms - 500);
+  const previous = await atRest();
+  await slider(page, 'Playhead').press('ArrowRight');
+  await slider(page, 'Playhead').blur();
+  return atRest(previous);
+}
+
+/** Peak signal to noise, leaving out a margin that holds the preview's round corners. */
+export function likenessDb(a, b) {
+  const margin = Math.ceil(a.width / 24);
+  let [squares, count] = [0, 0];
+  for (let y = margin; y < a.height - margin; y += 1) {
+    for (let at = 3 * (y * a.width + margin); at < 3 * ((y + 1) * a.width - margin); at += 1) {
+      squares += (a.rgb[at] - b.rgb[at]) ** 2;
+      count += 1;
+    }
+  }
+  return 10 * Math.log10((255 ** 2 * count) / squares);
 }
 
 export async function centreOf(locator) {

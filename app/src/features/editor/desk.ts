@@ -7,6 +7,7 @@ import {
 } from '@svs/edit';
 
 import type { Draft } from '@/features/drafts';
+import { musicOf } from '@/features/sounds';
 
 import type { Editing } from './editing';
 import type { Focus } from './focus';
@@ -20,7 +21,7 @@ export interface Desk {
 
 export const planContextOf = (draft: Draft): PlanContext => ({
   sources: draft.sources,
-  songBeatsMs: draft.sounds[draft.edit.soundId ?? '']?.beatsMs ?? [],
+  songBeatsMs: musicOf(draft)?.beatsMs ?? [],
 });
 
 export const clipIndexAtPlayhead = ({ draft, player }: Editing): number =>

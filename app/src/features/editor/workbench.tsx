@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DARK, RADIUS } from '@/constants/design-tokens';
 import type { Draft } from '@/features/drafts';
+import { useAudioMode } from '@/features/sounds';
 import { useColumnSize } from '@/hooks/use-column-size';
 
 import { Covers } from './covers';
@@ -39,6 +40,10 @@ export function Workbench({ draft }: { draft: Draft }) {
   const desk: Desk = { editing, focus, setFocus };
   const { timelinePt, clipPt, trayPt, trayHidesHeader } = measuresFor(height);
 
+  // Leaving in the middle of a voice-over would post the video without it.
+  const hidesHeader = focus.tray === 'voiceOver' || (focus.tray && trayHidesHeader);
+  useAudioMode('play');
+
   const isBusy = Object.values(focus).some(Boolean);
   useFocusEffect(
     useCallback(() => {
@@ -54,9 +59,7 @@ export function Workbench({ draft }: { draft: Draft }) {
   return (
     <>
       <View style={[styles.bench, { paddingTop: insets.top }]} aria-hidden={focus.cover === 'text'}>
-        {!(focus.tray && trayHidesHeader) && (
-          <EditorHeader draftId={draft.id} canPost={problem === null} />
-        )}
+        {!hidesHeader && <EditorHeader draftId={draft.id} canPost={problem === null} />}
         <PictureStage desk={desk} problem={problem} />
         <TransportBar desk={desk} steps={steps} />
         {!focus.tray && (

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Tappable } from '@/components/tappable';
 import { DARK, RADIUS, SPACE } from '@/constants/design-tokens';
+import { musicOf } from '@/features/sounds';
 
 import { MUSIC_COLOR } from '../lane-looks';
 import { BarLabel, barBox, barStyles, barTarget } from './lane-bar';
@@ -16,7 +17,7 @@ const BEAT_PT = 4;
 /** The music's row, with a dot on each beat. Without music it offers some. */
 export function MusicBar({ track }: { track: Track }) {
   const { desk, edit, scale } = track;
-  const music = desk.editing.draft.sounds[edit.soundId ?? ''];
+  const music = musicOf(desk.editing.draft);
   const box = barBox(scale, { startMs: 0, endMs: editLengthMs(edit) }, 0);
   const beatsMs = videoBeatsMs(edit, music?.beatsMs ?? []).filter((ms) =>
     isDrawn(scale, { startMs: ms, endMs: ms }),

@@ -7,6 +7,7 @@ import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { SPACE } from '@/constants/design-tokens';
 import { EffectPanel, FilterPanel, TransitionPanel } from '@/features/looks';
+import { SoundEffectPanel, SoundPanel, VoiceOverPanel } from '@/features/sounds';
 
 import type { Desk } from '../desk';
 import type { TrayName } from '../focus';
@@ -38,6 +39,9 @@ function panelFor(desk: Desk, name: TrayName): ReactNode {
   const { editing, focus, setFocus } = desk;
   const { selection } = focus;
   if (name === 'styles') return <StylesPanel editing={editing} />;
+  if (name === 'music') return <SoundPanel editing={editing} />;
+  if (name === 'voiceOver') return <VoiceOverPanel editing={editing} />;
+  if (name === 'soundEffect') return <SoundEffectPanel editing={editing} />;
   if (name === 'reorder') return <ReorderPanel desk={desk} />;
   if (name === 'effect') {
     const onIndexChange = (index: number | null) =>
@@ -64,9 +68,6 @@ function panelFor(desk: Desk, name: TrayName): ReactNode {
     crop: CropPanel,
     trim: sources[clip.uri]?.kind === 'photo' ? PhotoLengthPanel : TrimPanel,
     transition: null,
-    music: null,
-    voiceOver: null,
-    soundEffect: null,
   }[name];
   return Panel && <Panel editing={editing} clip={clip} />;
 }

@@ -1,0 +1,188 @@
+import { appendSegments, editLengthMs, songTimeMs } from '@svs/edit';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Alert, BackHandler, Platform, StyleSheet } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { changeDraft, findDraft } from '@/features/drafts';
+import { fileStore } from '@/features/media';
+import { signInForTest } from '@/testing/accounts';
+import { draftOf } from '@/testing/drafts';
+import { keepClip } from '@/testing/footage';
+import { currentPath, openApp } from '@/testing/open-app';
+
+// The route loads it lazily, which would be inside the first test.
+import './editor-screen';
+
+const THREE_CLIPS = ['a', 'b', 'c'].map((id) => ({ id, startMs: 1000, endMs: 3000 }));
+const THREE_TAKES = THREE_CLIPS.map((take, index) => ({ ...take, songMs: index * 2000 - 1000 }));
+
+let clip;
+let draftId;
+const edit = () => findDraft(draftId).edit;
+const order = () =>
+  edit()
+    .segments.map(({ id }) => id)
+    .join('');
+
+async function openEditor(fields = {}) {
+  draftId = (await draftOf({ clip, segments: THREE_CLIPS, ...fields })).id;
+  await openApp(`/editor/${draftId}`);
+  await screen.findByTestId('timeline');
+}
+
+const press = (label) => fireEvent.press(screen.getByLabelText(label));
+const pressTool = (label) =>
+  fireEvent.press(within(screen.getByLabelText('Tools')).getByLabelText(label));
+const swipe = (label, actionName) =>
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
+
+/** A finger that goes down at the first position, and lifts at the last. */
+function drag(testId, [downX, ...movesX], rest = {}) {
+  const moves = movesX.map((absoluteX) => ({ state: State.ACTIVE, absoluteX, ...rest }));
+  const events = [
+    { state: State.BEGAN, absoluteX: downX },
+    ...moves,
+    { ...moves.at(-1), state: State.END },
+  ];
+  act(() => fireGestureHandler(getByGestureTestId(testId), events));
+}
+
+const boxOf = (label) => StyleSheet.flatten(screen.getByLabelText(label).props.style);
+
+beforeAll(async () => {
+  // Thumbnails and the clock arrive in their own time, which is no fault to warn of.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await signInForTest();
+  clip = await keepClip();
+});
+afterEach(() => jest.restoreAllMocks());
+
+it('trims by a handle as one undo step, and stores each step', async () => {
+  await openEditor();
+  press('Clip 1, 2.0s');
+  const ptPerMs = boxOf('Clip 1, 2.0s').width / 2000;
+  drag('End of clip 1', [400, 390, 380, 400 - 600 * ptPerMs]);
+  expect(edit().segments[0].endMs).toBe(2400);
+  expect(screen.getByLabelText('Clip 1, 1.4s')).toBeTruthy();
+
+  press('Undo');
+  expect(editLengthMs(edit())).toBe(6000);
+  expect(screen.getByLabelText('Undo')).toBeDisabled();
+  press('Redo');
+  const key = (await AsyncStorage.getAllKeys()).find((name) => name.endsWith(draftId));
+  expect(JSON.parse(await AsyncStorage.getItem(key)).edit.segments[0].endMs).toBe(2400);
+});
+
+it('lets a screen reader do what each drag does', async () => {
+  await openEditor({ effects: [{ id: 'glitch', startMs: 1000, endMs: 2000 }] });
+  press(/^Glitch,/);
+  swipe('Move Glitch', 'decrement');
+  swipe('End of Glitch', 'increment');
+  expect(edit().effects).toEqual([{ id: 'glitch', startMs: 900, endMs: 2000 }]);
+
+  press('Clip 2, 2.0s');
+  swipe('Start of clip 2', 'decrement');
+  expect(edit().segments[1].startMs).toBe(900);
+
+  const widthBefore = boxOf('Clip 2, 2.1s').width;
+  swipe('Timeline zoom', 'increment');
+  expect(boxOf('Clip 2, 2.1s').width).toBeCloseTo(widthBefore * 1.5);
+
+  swipe('Playhead', 'increment');
+  pressTool('Split');
+  expect(edit().segments[1].endMs).toBeCloseTo(1400);
+  press('Undo');
+
+  pressTool('Reorder');
+  swipe('Position of clip 1', 'increment');
+  expect(order()).toBe('bac');
+  expect(edit().effects[0].startMs).toBe(3000);
+});
+
+it('moves a clip that is held and slid', async () => {
+  await openEditor();
+  drag('clip hold', [300, 300, 190], { x: boxOf('Clip 3, 2.0s').left + 20 });
+  expect(order()).toBe('cab');
+});
+
+it('keeps takes on the song through a trim, and asks before a reorder breaks that', async () => {
+  const alert = jest.spyOn(Alert, 'alert').mockImplementation(() => {});
+  const answer = (text) =>
+    act(async () => alert.mock.lastCall[2].find((choice) => choice.text === text).onPress());
+  await openEditor({ segments: THREE_TAKES, soundId: 'mela-lights' });
+  press('Clip 1, 2.0s');
+  swipe('End of clip 1', 'decrement');
+  expect(songTimeMs(edit(), 1900)).toBe(2000);
+  expect(screen.getByText(/The song skips here too/)).toBeTruthy();
+  expect(alert).not.toHaveBeenCalled();
+
+  pressTool('Reorder');
+  swipe('Position of clip 3', 'decrement');
+  expect(alert.mock.lastCall[1]).toMatch(/^2 clips that you recorded to the music/);
+  await answer('Cancel');
+  expect(order()).toBe('abc');
+  swipe('Position of clip 3', 'decrement');
+  await answer('Change anyway');
+  expect(order()).toBe('acb');
+});
+
+it('applies a style as one ordinary step, and goes on to Publish', async () => {
+  await openEditor();
+  const plain = edit();
+  pressTool('Styles');
+  press('Cinema');
+  expect(screen.getByLabelText('Cinema')).toBeChecked();
+  press('Done');
+  expect(screen.getByLabelText('Transition after clip 2: Fade')).toBeTruthy();
+  expect(screen.getByLabelText(/^Vignette, 0:00.0 to 0:06.0/)).toBeTruthy();
+  press('Undo');
+  expect(edit()).toEqual(plain);
+  press('Next');
+  await waitFor(() => expect(currentPath()).toBe(`/publish/${draftId}`));
+});
+
+it('undoes a take that the camera added, and closes its tool', async () => {
+  await openEditor({ segments: THREE_CLIPS.slice(0, 1) });
+  expect(screen.getByText(/must be at least 3 seconds/)).toBeTruthy();
+  expect(screen.getByLabelText('Next')).toBeDisabled();
+
+  const take = { uri: clip.uri, startMs: 0, endMs: 1500 };
+  await act(() =>
+    changeDraft(draftId, (draft) => ({ ...draft, edit: appendSegments(draft.edit, [take]) })),
+  );
+  expect(screen.getByLabelText('Next')).toBeEnabled();
+  press('Clip 2, 1.5s');
+  pressTool('Speed');
+  press('Undo');
+  expect(order()).toBe('a');
+  expect(screen.queryByTestId('tray')).toBeNull();
+});
+
+it('names a clip whose file is gone, and lets the rest be posted without it', async () => {
+  const lost = await keepClip();
+  await fileStore.remove(lost.uri);
+  await openEditor({
+    segments: [...THREE_CLIPS.slice(0, 2), { uri: lost.uri, startMs: 0, endMs: 900 }],
+  });
+  await screen.findByText(/The file of clip 3 is missing/);
+  expect(screen.getByLabelText('Next')).toBeDisabled();
+  press('Clip 3, 0.9s');
+  pressTool('Delete');
+  expect(screen.getByLabelText('Next')).toBeEnabled();
+});
+
+it('draws only the clips near the playhead, however many there are', async () => {
+  await openEditor({ segments: Array(60).fill({ startMs: 0, endMs: 1000 }) });
+  expect(screen.getAllByLabelText(/^Clip \d+,/).length).toBeLessThan(10);
+});
+
+it('closes a tool with the back button of an Android phone', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await openEditor();
+  listen.mockClear();
+  pressTool('Adjust');
+  act(() => listen.mock.calls.forEach(([, onBack]) => onBack()));
+  expect(screen.queryByTestId('tray') === null).toBe(Platform.OS === 'android');
+});
