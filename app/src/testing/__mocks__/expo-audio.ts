@@ -108,8 +108,9 @@ export const createAudioPlayer = (source: unknown, options?: Record<string, unkn
   new FakeAudioPlayer(source, options);
 
 export function useAudioPlayer(source: unknown, options?: Record<string, unknown>) {
+  const key = JSON.stringify(source);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the real hook compares by value too
-  const player = useMemo(() => createAudioPlayer(source, options), [JSON.stringify(source)]);
+  const player = useMemo(() => createAudioPlayer(source, options), [key]);
   useEffect(() => () => player.release(), [player]);
   return player;
 }

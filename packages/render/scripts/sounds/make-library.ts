@@ -8,6 +8,7 @@ import {
   MANIFEST_PATH,
   type SoundFacts,
 } from '../../src/library/built-in';
+import { LIBRARY_LUFS } from '../../src/library/levels';
 import { EFFECTS_BY_CATEGORY } from './effects';
 import { mixEffect } from './effects/effect';
 import { SONGS } from './songs';
@@ -17,8 +18,8 @@ import { master } from './studio/master';
 import { mixdown } from './studio/mixdown';
 
 const MASTERING = {
-  music: { lufs: -15, kbps: 80, mostLimitingDb: 7 },
-  effect: { lufs: -17, kbps: 80, mostLimitingDb: 2 },
+  music: { lufs: LIBRARY_LUFS.music, kbps: 80, mostLimitingDb: 7 },
+  effect: { lufs: LIBRARY_LUFS.effect, kbps: 80, mostLimitingDb: 2 },
 };
 
 type Described = Omit<SoundFacts, 'artist' | 'durationMs' | 'waveform'>;

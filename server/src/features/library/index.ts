@@ -1,3 +1,12 @@
 import type { Feature } from '../../feature';
+import { soundsCommand } from './commands';
+import { libraryRoutes } from './routes';
+import { forgetOldSoundUses } from './trending';
 
-export const libraryFeatures: Feature[] = [];
+export const libraryFeatures: Feature[] = [
+  {
+    routes: libraryRoutes,
+    hourly: { 'forget old sound uses': forgetOldSoundUses },
+    commands: [soundsCommand],
+  },
+];

@@ -1,0 +1,40 @@
+import { createWriteStream } from 'node:fs';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+
+import type { RenderSound } from '@svs/render';
+import { builtInSound, type BuiltInSound } from '@svs/render/library';
+import { inArray } from 'drizzle-orm';
+
+import type { Db } from '../../db/database';
+import type { Services } from '../../services';
+import { addedSounds } from './tables';
+
+/** A built-in sound has a `path` in the installation, and an added one a `fileKey` in storage. */
+export type LibrarySound = BuiltInSound | typeof addedSounds.$inferSelect;
+
+/** Those of the ids that the library has. */
+export async function findSounds(db: Db, ids: string[]): Promise<Map<string, LibrarySound>> {
+  const builtIn = ids.flatMap((id) => builtInSound(id) ?? []);
+  const added = builtIn.length === ids.length ? [] : await db.select().from(addedSounds).where(inArray(addedSounds.id, ids));
+  return new Map([...builtIn, ...added].map((sound) => [sound.id, sound]));
+}
+
+/** Gives a render its sounds as local files, or null if one has been removed since the post. */
+export async function fetchSounds(
+  { db, storage }: Services,
+  ids: string[],
+  folder: string,
+  signal: AbortSignal,
+): Promise<Record<string, RenderSound> | null> {
+  const found = await findSounds(db, ids);
+  if (!ids.every((id) => found.has(id))) return null;
+  const fetched: Record<string, RenderSound> = {};
+  for (const sound of found.values()) {
+    const { id, durationMs, beatsMs } = sound;
+    const file = 'path' in sound ? sound.path : path.join(folder, `${id}.m4a`);
+    if ('fileKey' in sound) await pipeline(await storage.read(sound.fileKey), createWriteStream(file), { signal });
+    fetched[id] = { path: file, durationMs, beatsMs };
+  }
+  return fetched;
+}

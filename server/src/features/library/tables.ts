@@ -1,0 +1,32 @@
+import { doublePrecision, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+
+import { countColumn, createdAtColumn, wordsColumn } from '../../db/columns';
+import { userColumn } from '../accounts/tables';
+
+/** What the operator has added. Built-in sounds have no row. */
+export const addedSounds = pgTable('added_sounds', {
+  id: text().primaryKey(),
+  title: text().notNull(),
+  artist: text().notNull(),
+  kind: text({ enum: ['music', 'effect'] }).notNull(),
+  category: text().notNull(),
+  tags: wordsColumn(),
+  durationMs: integer().notNull(),
+  bpm: doublePrecision(),
+  beatsMs: integer().array().notNull(),
+  waveform: integer().array().notNull(),
+  fileKey: text().notNull(),
+  createdAt: createdAtColumn(),
+});
+
+export const soundTotals = pgTable('sound_totals', {
+  soundId: text().primaryKey(),
+  useCount: countColumn(),
+});
+
+/** Each creator's latest use of a sound, kept for as long as it counts towards trending. */
+export const recentSoundUses = pgTable(
+  'recent_sound_uses',
+  { soundId: text().notNull(), userId: userColumn(), usedAt: createdAtColumn() },
+  (table) => [primaryKey({ columns: [table.soundId, table.userId] })],
+);
