@@ -25,7 +25,9 @@ const periodOf = (bpm: number) => 60_000 / bpm / ONSET_STEP_MS;
 
 function standardized(values: Float32Array): Float32Array {
   const mean = values.reduce((sum, value) => sum + value, 0) / values.length;
-  const spread = Math.sqrt(values.reduce((sum, value) => sum + (value - mean) ** 2, 0) / values.length);
+  const spread = Math.sqrt(
+    values.reduce((sum, value) => sum + (value - mean) ** 2, 0) / values.length,
+  );
   return values.map((value) => (value - mean) / (spread || 1));
 }
 
@@ -44,7 +46,8 @@ async function findPeriod(all: Float32Array): Promise<number | null> {
   for (let bpm = SLOWEST_BPM; bpm <= FASTEST_BPM; bpm += 0.1) {
     const period = periodOf(bpm);
     const regularity =
-      MULTIPLES.reduce((sum, times) => sum + likeness[Math.round(period * times)]!, 0) / MULTIPLES.length;
+      MULTIPLES.reduce((sum, times) => sum + likeness[Math.round(period * times)]!, 0) /
+      MULTIPLES.length;
     const score = regularity * Math.exp(-(Math.log2(bpm / USUAL_BPM) ** 2));
     if (score > best.score) best = { period, regularity, score };
   }
@@ -54,7 +57,10 @@ async function findPeriod(all: Float32Array): Promise<number | null> {
 /** The chain of steps, about a period apart, that lands on the most onsets. It follows a drifting tempo. */
 function bestChain(onsets: Float32Array, period: number): number[] {
   const shortest = Math.floor(period * 0.85);
-  const costs = Array.from({ length: Math.ceil(period * 0.33) }, (_, extra) => STIFFNESS * Math.log((shortest + extra) / period) ** 2);
+  const costs = Array.from(
+    { length: Math.ceil(period * 0.33) },
+    (_, extra) => STIFFNESS * Math.log((shortest + extra) / period) ** 2,
+  );
   const totals = Float64Array.from(onsets);
   const before = new Int32Array(onsets.length).fill(-1);
   let last = 0;

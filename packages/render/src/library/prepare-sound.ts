@@ -13,7 +13,10 @@ import { ANALYSIS_RATE } from './onsets';
 /** The message finishes a sentence that starts with the file's name. */
 export class UnfitSound extends Error {}
 
-export interface PreparedSound extends Pick<SoundFacts, 'durationMs' | 'bpm' | 'beatsMs' | 'waveform'> {
+export interface PreparedSound extends Pick<
+  SoundFacts,
+  'durationMs' | 'bpm' | 'beatsMs' | 'waveform'
+> {
   path: string;
   /** From the file's own tags. */
   title?: string;
@@ -28,12 +31,21 @@ const STEREO = 'aresample=48000,aformat=channel_layouts=stereo';
 
 const run = (program: 'ffmpeg' | 'ffprobe', args: string[]) =>
   outputOf(program, args, { signal: new AbortController().signal }).catch((cause) => {
-    throw cause instanceof ProgramGaveUp ? new UnfitSound('is not a sound file that can be read.', { cause }) : cause;
+    throw cause instanceof ProgramGaveUp
+      ? new UnfitSound('is not a sound file that can be read.', { cause })
+      : cause;
   });
 
 async function readTags(file: string): Promise<Record<string, string>> {
-  const entries = ['-select_streams', 'a:0', '-show_entries', 'format_tags:stream_tags:stream=index'];
-  const { format, streams } = JSON.parse(await run('ffprobe', [...inputArgs(file), ...entries, '-of', 'json']));
+  const entries = [
+    '-select_streams',
+    'a:0',
+    '-show_entries',
+    'format_tags:stream_tags:stream=index',
+  ];
+  const { format, streams } = JSON.parse(
+    await run('ffprobe', [...inputArgs(file), ...entries, '-of', 'json']),
+  );
   if (streams.length === 0) throw new UnfitSound('has no sound.');
   // Ogg keeps its tags on the stream, and FLAC writes their names in capitals.
   const tags = Object.entries<string>({ ...streams[0].tags, ...format?.tags });
@@ -44,7 +56,8 @@ async function readTags(file: string): Promise<Record<string, string>> {
 async function levellingDb(source: string[], kind: SoundFacts['kind']): Promise<number> {
   const meter = `${STEREO},apad=pad_dur=0.4,ebur128=metadata=1:peak=sample,ametadata=print:file=-`;
   const readings = await run('ffmpeg', [...source, '-af', meter, '-f', 'null', '-']);
-  const last = (key: string) => Number.parseFloat(readings.slice(readings.lastIndexOf(`${key}=`) + key.length + 1));
+  const last = (key: string) =>
+    Number.parseFloat(readings.slice(readings.lastIndexOf(`${key}=`) + key.length + 1));
   const peak = Math.max(last('sample_peaks_ch0'), last('sample_peaks_ch1'));
   if (!(peak > SILENT_PEAK)) throw new UnfitSound('is silent.');
   return Math.min(LIBRARY_LUFS[kind] - last('r128.I'), HIGHEST_PEAK_DB - 20 * Math.log10(peak));
@@ -66,13 +79,35 @@ export async function prepareSound(
   const durationMs = Math.floor((samples.length * 1000) / ANALYSIS_RATE);
   if (durationMs < SHORTEST_MS) throw new UnfitSound('is too short to hear.');
   if (durationMs > longest * 1000) {
-    throw new UnfitSound(kind === 'music' ? `is over ${longest / 60} minutes long.` : `is over ${longest} seconds, too long for a sound effect.`);
+    throw new UnfitSound(
+      kind === 'music'
+        ? `is over ${longest / 60} minutes long.`
+        : `is over ${longest} seconds, too long for a sound effect.`,
+    );
   }
 
   // Timestamps are counted afresh, so that the file starts where the analysed samples do.
   const chain = `${STEREO},asetpts=N/SR/TB,volume=${await levellingDb(source, kind)}dB`;
-  const output = ['-c:a', 'aac', '-b:a', '128k', '-map_metadata', '-1', '-map_chapters', '-1', '-movflags', '+faststart'];
+  const output = [
+    '-c:a',
+    'aac',
+    '-b:a',
+    '128k',
+    '-map_metadata',
+    '-1',
+    '-map_chapters',
+    '-1',
+    '-movflags',
+    '+faststart',
+  ];
   await run('ffmpeg', [...source, '-af', chain, ...output, encoded]);
   const grid = kind === 'music' ? await findBeats(samples, bpm) : { bpm: null, beatsMs: [] };
-  return { path: encoded, title, artist, durationMs, ...grid, waveform: waveformOf(samples, WAVEFORM_BARS[kind]) };
+  return {
+    path: encoded,
+    title,
+    artist,
+    durationMs,
+    ...grid,
+    waveform: waveformOf(samples, WAVEFORM_BARS[kind]),
+  };
 }

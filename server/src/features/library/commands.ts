@@ -25,14 +25,23 @@ const optionsSchema = z.object({
   effect: z.boolean().optional(),
 });
 
-function describe({ id, title, artist, kind, category, durationMs, bpm }: typeof addedSounds.$inferSelect) {
+function describe({
+  id,
+  title,
+  artist,
+  kind,
+  category,
+  durationMs,
+  bpm,
+}: typeof addedSounds.$inferSelect) {
   const beat = kind === 'effect' ? 'sound effect' : bpm === null ? 'no steady beat' : `${bpm} bpm`;
   return `${id}  "${title}" by ${artist} (${category}, ${(durationMs / 1000).toFixed(1)} s, ${beat})`;
 }
 
 async function add(services: Services, files: string[], { options, cwd }: CommandInput) {
   const { data, error } = optionsSchema.safeParse(options);
-  if (error) throw new OperatorError(`--${error.issues[0]?.path.join()} ${error.issues[0]?.message}.`);
+  if (error)
+    throw new OperatorError(`--${error.issues[0]?.path.join()} ${error.issues[0]?.message}.`);
   if (files.length === 0) throw new OperatorError('Name the audio files to add.');
   if (files.length > 1 && data.title) throw new OperatorError('--title is for one file at a time.');
 
@@ -64,7 +73,8 @@ function remove({ db }: Services, ids: string[]) {
     const lines = [];
     for (const id of new Set(ids)) {
       const removed = await removeSound(tx, id);
-      if (!removed) throw new OperatorError(`No added sound has the id "${id}". Nothing was removed.`);
+      if (!removed)
+        throw new OperatorError(`No added sound has the id "${id}". Nothing was removed.`);
       lines.push(`Removed ${describe(removed)}`);
     }
     return lines.join('\n');

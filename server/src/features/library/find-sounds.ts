@@ -16,7 +16,10 @@ export type LibrarySound = BuiltInSound | typeof addedSounds.$inferSelect;
 /** Those of the ids that the library has. */
 export async function findSounds(db: Db, ids: string[]): Promise<Map<string, LibrarySound>> {
   const builtIn = ids.flatMap((id) => builtInSound(id) ?? []);
-  const added = builtIn.length === ids.length ? [] : await db.select().from(addedSounds).where(inArray(addedSounds.id, ids));
+  const added =
+    builtIn.length === ids.length
+      ? []
+      : await db.select().from(addedSounds).where(inArray(addedSounds.id, ids));
   return new Map([...builtIn, ...added].map((sound) => [sound.id, sound]));
 }
 
@@ -33,7 +36,8 @@ export async function fetchSounds(
   for (const sound of found.values()) {
     const { id, durationMs, beatsMs } = sound;
     const file = 'path' in sound ? sound.path : path.join(folder, `${id}.m4a`);
-    if ('fileKey' in sound) await pipeline(await storage.read(sound.fileKey), createWriteStream(file), { signal });
+    if ('fileKey' in sound)
+      await pipeline(await storage.read(sound.fileKey), createWriteStream(file), { signal });
     fetched[id] = { path: file, durationMs, beatsMs };
   }
   return fetched;

@@ -10,5 +10,7 @@ const entry = (
 export const listLooks = (): LookEntry[] => [
   ...FILTERS.map((look) => entry('filter', look, { strength: 1, grade: look.grade })),
   ...TRANSITIONS.map((look) => entry('transition', look, { durationMs: look.durationMs })),
-  ...EFFECTS.map((look) => entry('effect', look, { strength: look.strength, followsBeat: look.followsBeat ?? false })),
+  ...EFFECTS.map((look) =>
+    entry('effect', look, { strength: look.strength, followsBeat: look.followsBeat ?? false }),
+  ),
 ];

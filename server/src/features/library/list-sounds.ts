@@ -11,8 +11,13 @@ const MOST_TRENDING = 5;
 
 /** Recently used sounds first, then the operator's newest, then the built-in ones. */
 export async function listSounds(db: Db): Promise<Sound[]> {
-  const added = await db.select().from(addedSounds).orderBy(desc(addedSounds.createdAt), addedSounds.id);
-  const totals = new Map((await db.select().from(soundTotals)).map((row) => [row.soundId, row.useCount]));
+  const added = await db
+    .select()
+    .from(addedSounds)
+    .orderBy(desc(addedSounds.createdAt), addedSounds.id);
+  const totals = new Map(
+    (await db.select().from(soundTotals)).map((row) => [row.soundId, row.useCount]),
+  );
   const scores = await trendScores(db);
   const scoreOf = ({ id }: { id: string }) => scores.get(id) ?? 0;
   const places = { music: 0, effect: 0 };

@@ -33,7 +33,10 @@ export function libraryRoutes(api: Api, { db, storage }: Services): void {
     {
       config,
       onSend: compress,
-      schema: { summary: 'All music and sound effects, the most used of late first', response: { 200: soundListSchema } },
+      schema: {
+        summary: 'All music and sound effects, the most used of late first',
+        response: { 200: soundListSchema },
+      },
     },
     async () => ({ items: await listSounds(db), nextCursor: null }),
   );
@@ -43,7 +46,10 @@ export function libraryRoutes(api: Api, { db, storage }: Services): void {
     {
       config,
       onSend: compress,
-      schema: { summary: 'All filters, transitions and effects', response: { 200: lookListSchema } },
+      schema: {
+        summary: 'All filters, transitions and effects',
+        response: { 200: lookListSchema },
+      },
     },
     async () => ({ items: listLooks(), nextCursor: null }),
   );
@@ -54,7 +60,8 @@ export function libraryRoutes(api: Api, { db, storage }: Services): void {
     async ({ params: { id } }, reply) => {
       const sound = (await findSounds(db, [id])).get(id);
       if (!sound) throw notFound('sound');
-      if ('fileKey' in sound) return sendStored(reply, storage, { ...SOUND_FILE, key: sound.fileKey });
+      if ('fileKey' in sound)
+        return sendStored(reply, storage, { ...SOUND_FILE, key: sound.fileKey });
       const { dir, base } = path.parse(sound.path);
       return sendStored(reply, diskStorage(dir), { ...SOUND_FILE, key: base });
     },

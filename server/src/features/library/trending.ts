@@ -15,11 +15,17 @@ export async function recordSoundUse(tx: Db, userId: string, soundIds: string[])
   await tx
     .insert(soundTotals)
     .values(uses)
-    .onConflictDoUpdate({ target: soundTotals.soundId, set: { useCount: sql`${soundTotals.useCount} + 1` } });
+    .onConflictDoUpdate({
+      target: soundTotals.soundId,
+      set: { useCount: sql`${soundTotals.useCount} + 1` },
+    });
   await tx
     .insert(recentSoundUses)
     .values(uses)
-    .onConflictDoUpdate({ target: [recentSoundUses.soundId, recentSoundUses.userId], set: { usedAt: sql`now()` } });
+    .onConflictDoUpdate({
+      target: [recentSoundUses.soundId, recentSoundUses.userId],
+      set: { usedAt: sql`now()` },
+    });
 }
 
 /** By sound id. Each creator counts once, so nobody can make a sound trend by posting it often. */

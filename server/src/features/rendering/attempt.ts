@@ -3,12 +3,12 @@ import path from 'node:path';
 
 import { uploadIdOf } from '@svs/api';
 import { editSchema, soundIdsOf, urisOf, type Edit } from '@svs/edit';
-import { builtInSound } from '@svs/render/library';
 
 import { isDiskFull } from '../../db/database';
 import { storageFull } from '../../http/api-error';
 import { repeat } from '../../jobs/repeat';
 import type { Services } from '../../services';
+import { fetchSounds } from '../library/find-sounds';
 import { createPictureScore } from '../scoring/picture-score';
 import { joinPieces } from '../uploads/join-pieces';
 import { attemptFolderKey, MEDIA_FILES, mediaFileKey } from '../videos/media-files';
@@ -20,6 +20,7 @@ import { workFolderOf } from './work-folders';
 /** Far more often than the lease needs, since each renewal also reports progress. */
 const RENEWAL_MS = 500;
 const LONGEST_ATTEMPT_MS = 30 * 60_000;
+const SOUND_REMOVED = 'A sound in this video is no longer in the library. Choose another.';
 
 export type AttemptOutcome = 'live' | 'underReview' | 'removed' | Setback['kind'];
 
@@ -36,8 +37,8 @@ async function fetchSources(services: Services, edit: Edit, { folder, signal }: 
     files[uri] = path.join(folder, `source-${index}`);
     await joinPieces(services, uploadIdOf(uri) ?? '', files[uri], signal);
   }
-  const sounds = Object.fromEntries(soundIdsOf(edit).map((id) => [id, builtInSound(id)!]));
-  return { files, sounds };
+  const sounds = await fetchSounds(services, soundIdsOf(edit), folder, signal);
+  return sounds && { files, sounds };
 }
 
 async function renderAndPublish(services: Services, studio: Studio, attempt: Attempt) {
@@ -46,6 +47,7 @@ async function renderAndPublish(services: Services, studio: Studio, attempt: Att
   const outDir = path.join(folder, 'out');
   await mkdir(outDir, { recursive: true });
   const sources = await fetchSources(services, edit, attempt);
+  if (!sources) return { kind: 'refused', reason: SOUND_REMOVED } as const;
 
   const picture = createPictureScore(async (rgb) => {
     signal.throwIfAborted();

@@ -1,8 +1,9 @@
-import type { Edit } from '@svs/edit';
+import { soundIdsOf, type Edit } from '@svs/edit';
 import { eq } from 'drizzle-orm';
 
 import type { Services } from '../../services';
 import { tellOwner } from '../scoring/tell-owner';
+import { recordSoundUse } from '../library/trending';
 import { verdictOf } from '../scoring/verdict';
 import { releaseUploads } from '../uploads/release-uploads';
 import { attemptFolderKey } from '../videos/media-files';
@@ -32,6 +33,7 @@ export function publish(services: Services, lease: Lease, edit: Edit, pictureSco
       .set({ ...verdict, mediaKey: attemptFolderKey(video.id, lease.attemptId) })
       .where(eq(videos.id, video.id));
     await releaseUploads(tx, video.id);
+    if (verdict.status !== 'removed') await recordSoundUse(tx, video.ownerId, soundIdsOf(edit));
     await tellOwner(tx, video, verdict.status);
     return verdict.status;
   });

@@ -1,11 +1,11 @@
 import { MOST_UNFINISHED_POSTS, uploadIdOf, type NewVideo } from '@svs/api';
 import { editFrameCount, editProblem, frameTimeMs, soundIdsOf, urisOf, type Edit } from '@svs/edit';
-import { builtInSound } from '@svs/render/library';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { takeTurns, theRow, type Db } from '../../db/database';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
+import { findSounds } from '../library/find-sounds';
 import { queueWholeVideos } from '../rendering/dispatch';
 import { renders } from '../rendering/tables';
 import { uploadNotFound } from '../uploads/open-upload';
@@ -24,10 +24,11 @@ function uploadIdsOf(edit: Edit): string[] {
   });
 }
 
-async function soundColumns(_tx: Db, edit: Edit) {
-  const unknown = soundIdsOf(edit).find((id) => !builtInSound(id));
+async function soundColumns(tx: Db, edit: Edit) {
+  const sounds = await findSounds(tx, soundIdsOf(edit));
+  const unknown = soundIdsOf(edit).find((id) => !sounds.has(id));
   if (unknown) throw new ApiError('invalid_edit', `This server has no sound "${unknown}".`);
-  const music = edit.soundUri === null && edit.soundId ? builtInSound(edit.soundId) : undefined;
+  const music = edit.soundUri === null && edit.soundId ? sounds.get(edit.soundId) : undefined;
   return {
     soundId: music?.id ?? null,
     soundTitle: music?.title ?? null,
