@@ -1,5 +1,5 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 
 import { SVS_FOLDER, SVS_NODE_ARGUMENTS } from '../assets';
 import { SETTING_NAMES } from '../settings';
@@ -12,6 +12,7 @@ export type ChildMessage<Event, Answer> =
 
 /** Requests get the processor first. */
 const CHILD_NICENESS = 5;
+const LOWEST_PRIORITY = constants.priority.PRIORITY_LOW;
 const KEPT_ERROR_OUTPUT = 2000;
 
 /** The child leads a process group, so this ends its ffmpeg processes with it. */
@@ -33,11 +34,7 @@ function spawnChild(role: ChildRole) {
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     serialization: 'advanced',
   });
-  try {
-    if (child.pid) setPriority(child.pid, CHILD_NICENESS);
-  } catch {
-    // The server itself runs at a lower priority than that, which the child has inherited.
-  }
+  if (child.pid) setPriority(child.pid, Math.min(LOWEST_PRIORITY, getPriority() + CHILD_NICENESS));
 
   let errorOutput = '';
   child.stderr?.on(

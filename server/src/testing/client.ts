@@ -12,11 +12,11 @@ export type Client = ReturnType<typeof createClient>;
 /** Waits for a condition, never for a duration. Gives the first truthy result. */
 export async function until<Result>(what: string, check: () => Result, timeoutMs = 150_000) {
   const deadline = Date.now() + timeoutMs;
-  for (;;) {
+  for (let pauseMs = 20; ; pauseMs = Math.min(250, pauseMs * 1.1)) {
     const result = await check();
     if (result) return result as NonNullable<Awaited<Result>>;
     if (Date.now() > deadline) throw new Error(`Gave up waiting for ${what}.`);
-    await new Promise((resolve) => setTimeout(resolve, 50));
+    await new Promise((resolve) => setTimeout(resolve, pauseMs));
   }
 }
 
@@ -26,7 +26,7 @@ export function createClient(baseUrl: string, accessToken?: string) {
     const isBytes = body instanceof Uint8Array;
     const response = await fetch(new URL(path, baseUrl), {
       method,
-      body: isBytes || body === undefined ? body : JSON.stringify(body),
+      body: isBytes ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
       headers: {
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
         'content-type': isBytes ? 'application/octet-stream' : 'application/json',

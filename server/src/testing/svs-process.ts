@@ -10,6 +10,7 @@ import { SETTING_NAMES } from '../settings';
 import { createClient } from './client';
 import type { Scratch } from './scratch';
 
+type LogEntry = Record<string, unknown>;
 type Environment = Record<string, string>;
 
 export const RECORDING_SVS = [
@@ -37,7 +38,7 @@ interface StartOptions {
   words?: string[];
   /** Node's arguments before the words. */
   program?: string[];
-  onLog?: (entry: Record<string, unknown>) => void;
+  onLog?: (entry: LogEntry) => void;
 }
 
 export type SvsProcess = Awaited<ReturnType<typeof startSvs>>;
@@ -59,7 +60,7 @@ export async function startSvs(
   scratch.atEnd(() => stop('SIGKILL'));
 
   let output = '';
-  const log = [];
+  const log: LogEntry[] = [];
   child.stderr.on('data', (text) => (output += text));
   await new Promise((resolve, reject) => {
     closed.then(() => reject(new Error(`svs ended:\n${output}`)));
@@ -68,10 +69,10 @@ export async function startSvs(
       if (/^With TLS|^The worker is ready/.test(line)) resolve(null);
       if (!line.startsWith('{')) return;
       log.push(JSON.parse(line));
-      onLog?.(log.at(-1));
+      onLog?.(JSON.parse(line));
     });
   });
-  const url = /http:\/\/localhost:\d+/.exec(output)?.[0].replace('localhost', '127.0.0.1');
+  const url = /http:\/\/localhost:\d+/.exec(output)?.[0].replace('localhost', '127.0.0.1') ?? '';
   return { child, url, log, stop, output: () => output };
 }
 
