@@ -8,12 +8,11 @@ import { PictureGestures } from './controls/picture-gestures';
 import { ThirdsGrid } from './controls/thirds-grid';
 import type { CameraRig } from './device/use-camera-rig';
 import { Viewfinder } from './device/viewfinder';
+import { useFilterChoices } from './looks/filter-choices';
 import { FilterName } from './looks/filter-name';
-import { FILTER_CHOICES } from './looks/filter-tray';
 import { SegmentFrame } from './strip/segment-frame';
 
 const GHOST_SIDE_PX = 640;
-const FILTER_IDS = FILTER_CHOICES.map(({ id }) => id);
 
 interface LivePictureProps {
   rig: CameraRig;
@@ -26,6 +25,7 @@ interface LivePictureProps {
 /** The viewfinder, the aids for framing that lie over it, and the gestures that it takes. */
 export function LivePicture({ rig, draft, retakeId, rolling, locked }: LivePictureProps) {
   const { grid, ghost, filterId } = useCameraChoices();
+  const filterIds = useFilterChoices().map(({ id }) => id);
   const { segments } = draft.edit;
   const comesAfter =
     segments[(retakeId ? segmentIndexOf(draft.edit, retakeId) : segments.length) - 1];
@@ -49,7 +49,7 @@ export function LivePicture({ rig, draft, retakeId, rolling, locked }: LivePictu
         locked={locked}
         onFocus={rig.focusAt}
         onFlip={flipFacing}
-        onSwipe={(steps) => choose({ filterId: stepThrough(FILTER_IDS, filterId, steps) })}
+        onSwipe={(steps) => choose({ filterId: stepThrough(filterIds, filterId, steps) })}
       />
       <FilterName />
     </>

@@ -11,12 +11,14 @@ import { LensChips } from './controls/lens-chips';
 import { PicturePill } from './controls/picture-pill';
 import { Shutter } from './controls/shutter';
 import { ShutterRow } from './controls/shutter-row';
+import { SoundChoices } from './controls/sound-choices';
 import type { CameraAbilities } from './device/camera-types';
 import type { CameraRig } from './device/use-camera-rig';
 import type { GalleryImport } from './import/use-gallery-import';
 import { FilterTray } from './looks/filter-tray';
 import { STRIP_SPACE_PT } from './strip/take-strip';
 import type { CaptureState } from './takes/capture-state';
+import type { NextTake } from './takes/use-next-take';
 import type { ShutterHandlers } from './takes/use-takes';
 
 export type Drawer = 'filters' | 'sounds' | null;
@@ -39,29 +41,38 @@ interface ShootingControlsProps {
   shutter: ShutterHandlers;
   gallery: GalleryImport;
   drawer: Drawer;
-  retakeId: string | null;
+  next: NextTake;
   /** The bin has taken the shutter's place. */
   dragging: boolean;
   onDrawerChange(drawer: Drawer): void;
-  onCancelRetake(): void;
 }
 
 /** Everything between the running total and the clip strip, while there is a picture. */
 export function ShootingControls(props: ShootingControlsProps) {
-  const { draft, rig, capture, gallery, drawer, retakeId, onDrawerChange } = props;
+  const { draft, rig, capture, gallery, drawer, next, onDrawerChange } = props;
+  const { retakeId } = next;
   const { abilities, viewfinder } = rig;
   const clipCount = draft.edit.segments.length;
   const locked = capture.phase !== 'idle';
   return (
     <>
       <View style={styles.middle}>
-        {retakeId === null ? null : (
+        {retakeId === null ? (
+          <SoundChoices
+            draft={draft}
+            effectId={next.effectId}
+            open={drawer === 'sounds'}
+            locked={locked}
+            onEffectChange={next.setEffectId}
+            onOpenChange={(open) => onDrawerChange(open ? 'sounds' : null)}
+          />
+        ) : (
           <PicturePill
             icon={X}
             text={`Retaking clip ${segmentIndexOf(draft.edit, retakeId) + 1}`}
             aria-label="Cancel retake"
             disabled={locked}
-            onPress={props.onCancelRetake}
+            onPress={() => next.setRetakeId(null)}
           />
         )}
         <ControlRail

@@ -1,4 +1,3 @@
-import { segmentIndexOf } from '@svs/edit';
 import { useKeepAwake } from 'expo-keep-awake';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -21,8 +20,10 @@ import { useGalleryImport } from './import/use-gallery-import';
 import { LivePicture } from './live-picture';
 import { ShootingControls, type Drawer } from './shooting-controls';
 import { TakeStrip } from './strip/take-strip';
+import { useClipId } from './strip/use-clip-id';
 import { useMarkedAsOpen } from './takes/recovery';
 import { createTakeRunner } from './takes/take-runner';
+import { useNextTake } from './takes/use-next-take';
 import { useTakes } from './takes/use-takes';
 import { useWaysOut } from './use-ways-out';
 
@@ -31,20 +32,13 @@ const TakeReview = withSkia(
   <LoadingState />,
 );
 
-/** Holds the id of a clip, for as long as the draft has that clip. */
-function useClipId(draft: Draft, initial: string | null) {
-  const [id, setId] = useState(initial);
-  const gone = id !== null && segmentIndexOf(draft.edit, id) === -1;
-  if (gone) setId(null);
-  return [gone ? null : id, setId] as const;
-}
-
 export function Studio({ draft, firstRetakeId }: { draft: Draft; firstRetakeId: string | null }) {
   const insets = useSafeAreaInsets();
   const [runner] = useState(createTakeRunner);
   const [drawer, setDrawer] = useState<Drawer>(null);
   const [reviewId, setReviewId] = useClipId(draft, null);
-  const [retakeId, setRetakeId] = useClipId(draft, firstRetakeId);
+  const next = useNextTake(draft, firstRetakeId);
+  const { retakeId } = next;
   const [dragging, setDragging] = useState(false);
   const [silently, setSilently] = useState(false);
   const capture = useStore(runner.progress, (progress) => progress.capture);
@@ -60,14 +54,14 @@ export function Studio({ draft, firstRetakeId }: { draft: Draft; firstRetakeId: 
     playingBack: reviewId !== null || drawer === 'sounds',
     wantsScene: drawer === 'filters',
   });
-  const shutter = useTakes({ runner, rig, draft, retakeId, onRetaken: () => setRetakeId(null) });
+  const shutter = useTakes({ runner, rig, draft, next });
   const gallery = useGalleryImport(draft.id);
 
   function closeOverlays() {
     setDrawer(null);
     setReviewId(null);
   }
-  const { close, next } = useWaysOut(draft, runner, drawer || reviewId ? closeOverlays : null);
+  const { close, goOn } = useWaysOut(draft, runner, drawer || reviewId ? closeOverlays : null);
 
   const locked = capture.phase !== 'idle';
   const obstacle = status === 'granted' && rig.gaveUp && !locked ? 'broken' : status;
@@ -76,7 +70,7 @@ export function Studio({ draft, firstRetakeId }: { draft: Draft; firstRetakeId: 
   function middle() {
     if (reviewId !== null) {
       const retake = (segmentId: string) => {
-        setRetakeId(segmentId);
+        next.setRetakeId(segmentId);
         closeOverlays();
       };
       return (
@@ -103,9 +97,8 @@ export function Studio({ draft, firstRetakeId }: { draft: Draft; firstRetakeId: 
     }
     return (
       <ShootingControls
-        {...{ draft, rig, capture, shutter, gallery, drawer, retakeId, dragging }}
+        {...{ draft, rig, capture, shutter, gallery, drawer, next, dragging }}
         onDrawerChange={setDrawer}
-        onCancelRetake={() => setRetakeId(null)}
       />
     );
   }
@@ -144,7 +137,7 @@ export function Studio({ draft, firstRetakeId }: { draft: Draft; firstRetakeId: 
             onOpen={setReviewId}
             onNext={() => {
               closeOverlays();
-              next();
+              goOn();
             }}
           />
         )}

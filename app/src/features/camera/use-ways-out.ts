@@ -39,7 +39,7 @@ export function useWaysOut(draft: Draft, runner: TakeRunner, stepBack: (() => vo
     }, [stepBack, close]),
   );
 
-  function next() {
+  function goOn() {
     // A video that is too long goes on, since the editor is where it gets trimmed.
     const tooShort = editLengthMs(draft.edit) < SHORTEST_VIDEO_MS && lengthNotice(draft.edit);
     if (tooShort) return showNotice(tooShort);
@@ -48,5 +48,5 @@ export function useWaysOut(draft: Draft, runner: TakeRunner, stepBack: (() => vo
     else router.navigate(`/editor/${draftId}`);
   }
 
-  return { close, next };
+  return { close, goOn };
 }

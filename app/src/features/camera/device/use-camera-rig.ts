@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useReducer, useRef, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -19,6 +18,7 @@ import type {
   ViewfinderProps,
   ViewPoint,
 } from './camera-types';
+import { useRecordingAudio } from './use-recording-audio';
 
 const NO_ABILITIES: CameraAbilities = {
   flip: false,
@@ -69,7 +69,6 @@ export function useCameraRig({ runner, mayFilm, mayListen, playingBack, wantsSce
   const [skiaFailed, setSkiaFailed] = useState(false);
   const [scene, setScene] = useState<{ scene: Scene } | null>(null);
   const [health, tellHealth] = useReducer(nextHealth, HEALTHY);
-  const focused = useIsFocused();
   const inFront = useSyncExternalStore(
     onAppStateChange,
     () => AppState.currentState !== 'background',
@@ -77,6 +76,8 @@ export function useCameraRig({ runner, mayFilm, mayListen, playingBack, wantsSce
   const rolling = useStore(runner.progress, ({ capture }) =>
     /starting|recording|stopping/.test(capture.phase),
   );
+
+  const audio = useRecordingAudio(playingBack);
 
   const tryAgain = () => tellHealth({ type: 'try-again' });
   // A call that has ended sends no word, so each return to the app is a fresh chance.
@@ -101,7 +102,7 @@ export function useCameraRig({ runner, mayFilm, mayListen, playingBack, wantsSce
   const onScene = useCallback((seen: Scene) => setScene({ scene: seen }), []);
 
   const listening = choices.microphone && mayListen && !health.microphoneTaken;
-  const wanted = mayFilm && focused && inFront && !playingBack && !health.gaveUp;
+  const wanted = mayFilm && inFront && audio.ready && !health.gaveUp;
   const viewfinder: ViewfinderProps = {
     ref: camera,
     active: useSteady(wanted, rolling),
@@ -144,6 +145,7 @@ export function useCameraRig({ runner, mayFilm, mayListen, playingBack, wantsSce
     report,
     focusAt: (point: ViewPoint) => camera.current?.focusAt(point),
     async record(order: RecordingOrder) {
+      await audio.restore();
       if (!ready || !camera.current) throw new Error('The camera is not ready.');
       return camera.current.record(order);
     },

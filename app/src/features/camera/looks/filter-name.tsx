@@ -13,8 +13,10 @@ import { AppText } from '@/components/app-text';
 
 import { useCameraChoices } from '../camera-choices';
 import { OVER_PICTURE } from '../controls/measures';
+import { NO_FILTER } from './filter-choices';
 
-const nameOf = (filterId: string | null) => (filterId && findFilter(filterId)?.name) || 'Original';
+const nameOf = (filterId: string | null) =>
+  (filterId && findFilter(filterId)?.name) || NO_FILTER.name;
 
 /** Names each newly chosen filter over the picture, for a moment. */
 export function FilterName() {

@@ -1,4 +1,3 @@
-import { FILTERS } from '@svs/edit';
 import { Image } from 'expo-image';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useRef, useState } from 'react';
@@ -11,13 +10,12 @@ import { DARK, RADIUS, SCRIM, SPACE } from '@/constants/design-tokens';
 
 import { choose, useCameraChoices } from '../camera-choices';
 import type { Scene } from '../device/camera-types';
+import { useFilterChoices, type FilterChoice } from './filter-choices';
 
 const TILE_PT = 68;
 
-export const FILTER_CHOICES = [{ id: null, name: 'Original' }, ...FILTERS];
-
 interface TileProps {
-  filter: (typeof FILTER_CHOICES)[number];
+  filter: FilterChoice;
   scene: Scene | null;
   chosen: boolean;
 }
@@ -48,10 +46,11 @@ function FilterTile({ filter: { id, name }, scene, chosen }: TileProps) {
 
 export function FilterTray({ scene, onClose }: { scene: Scene | null; onClose(): void }) {
   const filterId = useCameraChoices((choices) => choices.filterId);
+  const filters = useFilterChoices();
   const list = useRef<FlatList>(null);
   const index = Math.max(
     0,
-    FILTER_CHOICES.findIndex(({ id }) => id === filterId),
+    filters.findIndex(({ id }) => id === filterId),
   );
   const centreChoice = () => list.current?.scrollToIndex({ index, viewPosition: 0.5 });
   useEffect(centreChoice, [index]);
@@ -69,7 +68,7 @@ export function FilterTray({ scene, onClose }: { scene: Scene | null; onClose():
         horizontal
         role="radiogroup"
         showsHorizontalScrollIndicator={false}
-        data={FILTER_CHOICES}
+        data={filters}
         extraData={filterId}
         initialNumToRender={6}
         maxToRenderPerBatch={2}

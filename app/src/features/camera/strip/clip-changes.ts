@@ -14,9 +14,8 @@ import { changeDraft, findDraft } from '@/features/drafts';
 
 const editOf = (draftId: string) => findDraft(draftId)?.edit;
 
-/** The drafts store itself reports a failure to save. */
 const changeEdit = (draftId: string, change: (edit: Edit) => Edit) =>
-  void changeDraft(draftId, (draft) => ({ ...draft, edit: change(draft.edit) })).catch(() => {});
+  void changeDraft(draftId, (draft) => ({ ...draft, edit: change(draft.edit) }));
 
 /** Offers to bring back a clip that `before` had, keeping anything recorded in the meantime. */
 export function offerUndo(draftId: string, before: Edit, segmentId: string, message: string): void {

@@ -1,4 +1,11 @@
-import { appendSegments, keepTakesOnSong, replaceSegment, segmentIndexOf, urisOf } from '@svs/edit';
+import {
+  addLaneItem,
+  appendSegments,
+  keepTakesOnSong,
+  replaceSegment,
+  segmentIndexOf,
+  urisOf,
+} from '@svs/edit';
 import type { Edit, SegmentInput } from '@svs/edit';
 
 import { beginDraft, changeDraft, findDraft, type Draft } from '@/features/drafts';
@@ -7,7 +14,7 @@ import { putDraft } from '@/features/drafts/draft-store';
 import { fileStore, readFacts, UnusableFileError } from '@/features/media';
 
 import { keepTakeFile } from '../device/take-files';
-import { segmentOfTake } from './take-plan';
+import { segmentOfTake, type TakePlan } from './take-plan';
 import { dropTakeNote, storeTakeNote, type TakeNote } from './unsaved-takes';
 
 export type SaveOutcome =
@@ -24,13 +31,17 @@ function draftFor(note: TakeNote): Draft {
   return noted ?? beginDraft();
 }
 
-function withTake(edit: Edit, segment: SegmentInput, replacesId: string | null): Edit {
+function withTake({ edit, sounds }: Draft, segment: SegmentInput, plan: TakePlan): Edit {
   // An earlier try got this far, and failed only to store the draft or drop the note.
   if (urisOf(edit).includes(segment.uri)) return edit;
-  if (replacesId === null || segmentIndexOf(edit, replacesId) === -1) {
-    return appendSegments(edit, [segment]);
-  }
-  return keepTakesOnSong(edit, replaceSegment(edit, replacesId, segment));
+  const { replacesId, effectId: soundId, atMs } = plan;
+  const placed =
+    replacesId === null || segmentIndexOf(edit, replacesId) === -1
+      ? appendSegments(edit, [segment])
+      : keepTakesOnSong(edit, replaceSegment(edit, replacesId, segment));
+  return soundId !== null && soundId in sounds
+    ? addLaneItem(placed, 'soundEffects', { soundId, atMs, volume: 1 })
+    : placed;
 }
 
 const factsIfPlayable = (uri: string) =>
@@ -63,7 +74,7 @@ export async function saveTake(note: TakeNote, { mayYetClose = false } = {}): Pr
     const { id: draftId } = draftFor(note);
     await changeDraft(draftId, (draft) => ({
       ...draft,
-      edit: withTake(draft.edit, segment, note.plan.replacesId),
+      edit: withTake(draft, segment, note.plan),
       sources: { ...draft.sources, [segment.uri]: facts },
     }));
     await dropTakeNote(note);

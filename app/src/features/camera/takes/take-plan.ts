@@ -25,6 +25,8 @@ export interface TakePlan extends TakeSlot {
   speed: number;
   filterId: string | null;
   mirror: boolean;
+  /** A sound effect to open with. */
+  effectId: string | null;
 }
 
 /** Null when the video is full. */

@@ -15,6 +15,7 @@ import { takeNotice, VIDEO_IS_FULL } from './take-notice';
 import { takeSlot, type TakePlan } from './take-plan';
 import { TakeRefusal, type FinishedTake, type SongPlayer, type TakeWorld } from './take-runner';
 import { storeTakeNote, type TakeNote } from './unsaved-takes';
+import type { NextTake } from './use-next-take';
 
 /** Left free, so that the file can be closed and the draft stored. */
 const RESERVED_BYTES = 20_000_000;
@@ -26,14 +27,13 @@ const TEARDOWN_MS = 1_500;
 
 interface Surroundings {
   draft: Draft;
-  retakeId: string | null;
+  next: NextTake;
   rig: CameraRig;
   song: SongPlayer;
-  onRetaken(): void;
 }
 
 /** Joins the take runner to the camera, the draft and the creator. */
-export function takeWorld({ draft, retakeId, rig, song, onRetaken }: Surroundings): TakeWorld {
+export function takeWorld({ draft, next, rig, song }: Surroundings): TakeWorld {
   // A take queued behind another begins before the screen has drawn the last one's draft.
   const latest = () => findDraft(draft.id) ?? draft;
 
@@ -59,8 +59,8 @@ export function takeWorld({ draft, retakeId, rig, song, onRetaken }: Surrounding
     }
     const message = takeNotice(take.ending, outcome.result);
     const { replacesId } = take.plan;
+    if (outcome.result === 'kept') next.clear();
     if (outcome.result === 'kept' && replacesId !== null) {
-      onRetaken();
       const replaced = `Clip ${segmentIndexOf(before, replacesId) + 1} replaced.`;
       offerUndo(draft.id, before, replacesId, message ?? replaced);
     } else if (message) showNotice(message);
@@ -72,7 +72,7 @@ export function takeWorld({ draft, retakeId, rig, song, onRetaken }: Surrounding
     restartCamera: () => rig.report('failed'),
 
     planTake() {
-      const slot = takeSlot(latest().edit, retakeId);
+      const slot = takeSlot(latest().edit, next.retakeId);
       const { speed, filterId } = useCameraChoices.getState();
       return (
         slot && {
@@ -81,6 +81,7 @@ export function takeWorld({ draft, retakeId, rig, song, onRetaken }: Surrounding
           speed,
           filterId: findFilter(filterId ?? '')?.id ?? null,
           mirror: rig.abilities.needsMirroring,
+          effectId: next.effectId,
         }
       );
     },

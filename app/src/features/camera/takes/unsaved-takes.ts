@@ -16,6 +16,7 @@ const noteSchema = z.object({
     speed: z.number(),
     filterId: z.string().nullable(),
     mirror: z.boolean(),
+    effectId: z.string().nullable(),
   }),
   songMs: z.number().nullable(),
   /** Set once the recorder's file is in the app's store. */

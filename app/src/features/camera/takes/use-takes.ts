@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { showNotice } from '@/components/notice';
 import type { Draft } from '@/features/drafts';
 import { useFileUrl } from '@/features/media';
+import { musicOf } from '@/features/sounds/draft-sounds';
 
 import { useCameraChoices } from '../camera-choices';
 import type { CameraRig } from '../device/use-camera-rig';
@@ -14,19 +15,19 @@ import { VIDEO_IS_FULL } from './take-notice';
 import { takeSlot } from './take-plan';
 import type { TakeRunner } from './take-runner';
 import { takeWorld } from './take-world';
+import type { NextTake } from './use-next-take';
 import { useSongPlayer } from './use-song-player';
 
 interface TakeSetting {
   runner: TakeRunner;
   rig: CameraRig;
   draft: Draft;
-  retakeId: string | null;
-  onRetaken(): void;
+  next: NextTake;
 }
 
 /** Runs takes for a screen, and gives the shutter its two handlers. */
 export function useTakes({ runner, ...setting }: TakeSetting) {
-  const music = setting.draft.sounds[setting.draft.edit.soundId ?? ''];
+  const music = musicOf(setting.draft);
   const song = useSongPlayer(useFileUrl(music?.uri ?? null) ?? null, music?.durationMs ?? 0);
   useLayoutEffect(() => runner.connect(takeWorld({ ...setting, song })));
 
@@ -53,7 +54,8 @@ export function useTakes({ runner, ...setting }: TakeSetting) {
   return {
     onPress(trigger: ShutterPress['trigger']) {
       const idle = runner.progress.getState().capture.phase === 'idle';
-      if (idle && !takeSlot(setting.draft.edit, setting.retakeId)) return showNotice(VIDEO_IS_FULL);
+      if (idle && !takeSlot(setting.draft.edit, setting.next.retakeId))
+        return showNotice(VIDEO_IS_FULL);
       runner.send({
         type: 'press',
         trigger,
