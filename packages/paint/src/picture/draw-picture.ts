@@ -19,6 +19,8 @@ import { CLAMP, smoothShader } from './skia-api';
 const MOST_REPEATED_OPS = 6;
 /** A cube reads two more textures. */
 const CUBE_OPS = 3;
+/** A small canvas blurs a smaller copy still, so long as the blur spans this many of its pixels. */
+const LEAST_SMOOTH_SIGMA = 1.5;
 const BRIGHTNESS = [0.2126, 0.7152, 0.0722, 0];
 const ALPHA = [0, 0, 0, 1];
 
@@ -72,7 +74,8 @@ export function drawPicture(
   }
 
   function blurShader({ input, move, shrink, sigmaX, sigmaY }: PictureOp<'blur'>): SkShader {
-    const small = Math.min(scale, 1 / shrink);
+    const finest = LEAST_SMOOTH_SIGMA / Math.max(sigmaX, sigmaY);
+    const small = Math.min(scale, 1 / shrink, Math.max(scale / shrink, finest));
     const bounds = easel.boundsAt(small);
     const blur = easel.paint();
     const filter = easel.skia.ImageFilter.MakeBlur(sigmaX * small, sigmaY * small, CLAMP, null);

@@ -2,7 +2,8 @@ import { rgbOf } from '../bitmaps';
 import { between, gently, saturated } from '../easing';
 import { HUE_CENTRES, type Grade } from './grade';
 
-// These loops run in an interpreter on phones, so each control is first reduced to a table.
+// These loops run in an interpreter on phones, so controls are first reduced to tables, and the
+// loops make few calls.
 
 const [RED_SHARE, GREEN_SHARE, BLUE_SHARE] = [0.2126, 0.7152, 0.0722];
 const TABLE_STEPS = 64;
@@ -12,13 +13,6 @@ const tableOf = (valueAt: (level: number) => number): Float32Array =>
   Float32Array.from({ length: TABLE_STEPS + 2 }, (_, step) =>
     valueAt(saturated(step / TABLE_STEPS)),
   );
-
-function lookUp(table: Float32Array, level: number): number {
-  const position = (level < 0 ? 0 : level > 1 ? 1 : level) * TABLE_STEPS;
-  const step = position | 0;
-  const low = table[step]!;
-  return low + (table[step + 1]! - low) * (position - step);
-}
 
 /** Like multiplying, but brightening rolls off towards white and never clips. */
 const amplified = (level: number, gain: number): number =>
@@ -36,14 +30,19 @@ function toneCurve(grade: Grade, balance: number): Float32Array {
 
 function applyTone(colours: Float32Array, grade: Grade): void {
   const { warmth = 0, tint = 0 } = grade;
-  const red = toneCurve(grade, warmth * 0.16 + tint * 0.07);
-  const green = toneCurve(grade, -warmth * 0.025 - tint * 0.04);
-  const blue = toneCurve(grade, -warmth * 0.22 + tint * 0.09);
-  for (let at = 0; at < colours.length; at += 3) {
-    colours[at] = lookUp(red, colours[at]!);
-    colours[at + 1] = lookUp(green, colours[at + 1]!);
-    colours[at + 2] = lookUp(blue, colours[at + 2]!);
-  }
+  const balances = [
+    warmth * 0.16 + tint * 0.07,
+    -warmth * 0.025 - tint * 0.04,
+    -warmth * 0.22 + tint * 0.09,
+  ];
+  balances.forEach((balance, channel) => {
+    const curve = toneCurve(grade, balance);
+    for (let at = channel; at < colours.length; at += 3) {
+      const position = colours[at]! * TABLE_STEPS;
+      const step = position | 0;
+      colours[at] = curve[step]! + (curve[step + 1]! - curve[step]!) * (position - step);
+    }
+  });
 }
 
 /** For each step of hue: the turn's cosine and sine, saturation, lightness and vibrance. */
@@ -127,25 +126,38 @@ function toningCurve(grade: Grade, channel: 0 | 1 | 2): Float32Array {
 }
 
 function applyToning(colours: Float32Array, grade: Grade): void {
-  const { fade = 0, dim = 0 } = grade;
   const greyed = Boolean(grade.grey ?? grade.palette);
   const [redShare, greenShare, blueShare] = grade.grey ?? [RED_SHARE, GREEN_SHARE, BLUE_SHARE];
-  const curves = [toningCurve(grade, 0), toningCurve(grade, 1), toningCurve(grade, 2)];
-  // Fading lifts the deepest shadows and leaves the mid-tones, where faces are, as they were.
-  const ends = tableOf((level) => level + fade * (1 - level) ** 4 - dim * level ** 3);
+  const [red, green, blue] = [toningCurve(grade, 0), toningCurve(grade, 1), toningCurve(grade, 2)];
   for (let at = 0; at < colours.length; at += 3) {
-    const luma =
-      redShare * colours[at]! + greenShare * colours[at + 1]! + blueShare * colours[at + 2]!;
-    for (let channel = 0; channel < 3; channel++) {
-      const level = greyed ? luma : colours[at + channel]!;
-      colours[at + channel] = lookUp(ends, level + lookUp(curves[channel]!, luma));
-    }
+    const r = colours[at]!;
+    const g = colours[at + 1]!;
+    const b = colours[at + 2]!;
+    const luma = saturated(redShare * r + greenShare * g + blueShare * b);
+    const step = (luma * TABLE_STEPS) | 0;
+    const part = luma * TABLE_STEPS - step;
+    const rest = 1 - part;
+    colours[at] = (greyed ? luma : r) + red[step]! * rest + red[step + 1]! * part;
+    colours[at + 1] = (greyed ? luma : g) + green[step]! * rest + green[step + 1]! * part;
+    colours[at + 2] = (greyed ? luma : b) + blue[step]! * rest + blue[step + 1]! * part;
   }
 }
 
-/** Grades a list of red, green and blue levels in place. */
+/** Fading lifts the deepest shadows and leaves the mid-tones, where faces are, as they were. */
+function applyFade(colours: Float32Array, { fade = 0, dim = 0 }: Grade): void {
+  for (let at = 0; at < colours.length; at++) {
+    const raw = colours[at]!;
+    const level = raw < 0 ? 0 : raw > 1 ? 1 : raw;
+    const dark = (1 - level) * (1 - level);
+    colours[at] = level + fade * dark * dark - dim * level * level * level;
+  }
+}
+
+/** Grades a list of red, green and blue levels, from 0 to 1, in place. */
 export function applyGrade(colours: Float32Array, grade: Grade): void {
+  const { shadowTone, midTone, highlightTone, grey, palette } = grade;
   applyTone(colours, grade);
   if (grade.hues || grade.saturation || grade.vibrance) applyHues(colours, grade);
-  applyToning(colours, grade);
+  if (shadowTone ?? midTone ?? highlightTone ?? grey ?? palette) applyToning(colours, grade);
+  applyFade(colours, grade);
 }

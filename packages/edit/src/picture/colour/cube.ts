@@ -4,11 +4,13 @@ import { applyGrade } from './apply-grade';
 import type { Grade } from './grade';
 
 /** Grades are smooth, so 17 steps hold them, and a phone bakes a cube between two frames. */
-export const CUBE_SIDE = 17;
+const CUBE_SIDE = 17;
 /** Enough for a picker that shows every filter beside the edit's own. */
 const CUBES_KEPT = 64;
 
 const baked = new RecentlyUsed<string, Bitmap>(CUBES_KEPT);
+/** Spares a moving slider from working out its filter again. */
+const fullyGraded = new RecentlyUsed<Grade | null, Float32Array>(4);
 
 function everyColour(): Float32Array {
   const colours = new Float32Array(CUBE_SIDE ** 3 * 3);
@@ -25,12 +27,19 @@ function everyColour(): Float32Array {
   return colours;
 }
 
+const coloursUnder = (grade: Grade | null): Float32Array =>
+  fullyGraded.get(grade, () => {
+    if (!grade) return everyColour();
+    const colours = coloursUnder(null).slice();
+    applyGrade(colours, grade);
+    return colours;
+  });
+
 /** Bakes a grade at some strength, and then a second grade in full, into one colour cube. */
-export function bakeCube(grade: Grade | null, strength: number, after: Grade | null): Bitmap {
-  const colours = everyColour();
+function bakeCube(grade: Grade | null, strength: number, after: Grade | null): Bitmap {
+  const colours = coloursUnder(null).slice();
   if (grade) {
-    const graded = colours.slice();
-    applyGrade(graded, grade);
+    const graded = coloursUnder(grade);
     for (let at = 0; at < colours.length; at++) {
       colours[at]! += (graded[at]! - colours[at]!) * strength;
     }
