@@ -80,6 +80,11 @@ describe('svs serve', () => {
     expect((await svs('restore', scratch.path('backup'))).stderr).toBe('Stop the server first.');
   });
 
+  it('does not start without ffmpeg', async () => {
+    const { stderr } = await runSvs({ ...settings, PATH: scratch.path() }, 'serve');
+    expect(stderr).toMatch(/^ffmpeg is not on the PATH/);
+  });
+
   it('logs no password, token, email or search', async () => {
     await user.get('/search?q=something-private');
     await until('the log', () => server.log.some((entry) => entry.path === '/search'));

@@ -1,3 +1,6 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
 import type { Feature } from './feature';
 import { FEATURES } from './features';
 import { openStudio, type Studio } from './features/rendering/studio';
@@ -15,6 +18,19 @@ import type { Settings } from './settings';
 
 /** Under the ten seconds after which Docker kills a container that it has asked to stop. */
 const SHUTDOWN_GRACE_MS = 8_000;
+/** A database or store that has stopped answering must not keep the process alive. */
+const LONGEST_SHUTDOWN_MS = 30_000;
+
+/** Without them every post would fail, and only the log would say why. */
+function requireFfmpeg(): void {
+  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  for (const program of ['ffmpeg', 'ffprobe']) {
+    if (folders.some((folder) => existsSync(path.join(folder, program)))) continue;
+    throw new OperatorError(
+      `${program} is not on the PATH. Install it with \`apt install ffmpeg\` or \`brew install ffmpeg\`.`,
+    );
+  }
+}
 
 function stopOnSignal(services: Services, stopWork: () => Promise<unknown>): void {
   const signals = ['SIGINT', 'SIGTERM'] as const;
@@ -24,6 +40,10 @@ function stopOnSignal(services: Services, stopWork: () => Promise<unknown>): voi
     if (stopping) return;
     stopping = true;
     services.log.info({ signal }, 'shutting down');
+    setTimeout(() => {
+      services.log.error('the shutdown did not finish');
+      process.exit(1);
+    }, LONGEST_SHUTDOWN_MS);
     await stopWork();
     await services.close();
     services.log.info('stopped');
@@ -73,6 +93,7 @@ export async function serve(given: Settings, options: ServeOptions, createStudio
   if (settings.RENDER_SLOTS === 0 && !settings.DATABASE_URL) {
     throw new OperatorError('RENDER_SLOTS can be 0 only with DATABASE_URL and an `svs worker`.');
   }
+  if (settings.RENDER_SLOTS > 0) requireFfmpeg();
   const services = await openInstallation(settings, createLog(settings.LOG_LEVEL));
   const identity = await loadTlsIdentity(settings);
   const work = await startBackgroundWork(services, createStudio);
@@ -91,6 +112,7 @@ export async function work(settings: Settings, createStudio = openStudio): Promi
     );
   }
   if (settings.RENDER_SLOTS === 0) throw new OperatorError('RENDER_SLOTS must be 1 or more here.');
+  requireFfmpeg();
   const services = await openInstallation(settings, createLog(settings.LOG_LEVEL));
   const background = await startBackgroundWork(services, createStudio);
   stopOnSignal(services, background.stop);

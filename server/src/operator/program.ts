@@ -5,10 +5,20 @@ import type { CommandInput, OperatorCommand } from '../feature';
 import { commandName, OPERATOR_COMMANDS } from '../features';
 import { openInstallation } from '../installation';
 import { createLog } from '../log';
-import { readSettings, SETTING_NAMES } from '../settings';
+import { readSettings } from '../settings';
 import { connectToHolder } from './data-folder';
 import { OperatorError } from './operator-error';
 import { askHolder, runCommand } from './run-command';
+
+const SETTINGS_HELP = `
+Settings are environment variables. The usual ones:
+  PORT          plain HTTP, on loopback only (default 8080)
+  HTTPS_PORT    TLS (default 8443)
+  DATA_DIR      the database, media and certificates (default ./data)
+  PUBLIC_URL    the https address that people use
+  DATABASE_URL  PostgreSQL, in place of the embedded database
+  S3_BUCKET     an S3-compatible store, in place of the disk
+docs/operations.md has them all.`;
 
 /** Runs in the server if that holds the embedded database, and otherwise here. */
 async function runOperatorCommand(command: OperatorCommand, input: CommandInput): Promise<string> {
@@ -24,7 +34,7 @@ async function runOperatorCommand(command: OperatorCommand, input: CommandInput)
 export function createProgram(): Command {
   const program = new Command('svs')
     .description('Short Video Sharing: the server, its workers and the tools to run them')
-    .addHelpText('after', `\nSettings are environment variables:\n  ${SETTING_NAMES.join(' ')}`);
+    .addHelpText('after', SETTINGS_HELP);
 
   program
     .command('serve')

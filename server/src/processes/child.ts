@@ -26,7 +26,9 @@ function killGroup({ pid }: ChildProcess): void {
 
 function spawnChild(role: ChildRole) {
   // Children read users' files, so they are not given the database's address or any key.
-  const env = Object.entries(process.env).filter(([name]) => !SETTING_NAMES.includes(name));
+  const env = Object.entries(process.env).filter(
+    ([name]) => !SETTING_NAMES.includes(name) && !name.startsWith('PG'),
+  );
   const child = spawn(process.execPath, [...SVS_NODE_ARGUMENTS, 'child', role], {
     cwd: SVS_FOLDER,
     env: Object.fromEntries(env),

@@ -20,6 +20,7 @@ import { workFolderOf } from './work-folders';
 /** Far more often than the lease needs, since each renewal also reports progress. */
 const RENEWAL_MS = 500;
 const LONGEST_ATTEMPT_MS = 30 * 60_000;
+const TOO_SLOW = 'This video takes too long to process. Try fewer or smaller clips.';
 const SOUND_REMOVED = 'A sound in this video is no longer in the library. Choose another.';
 
 export type AttemptOutcome = 'live' | 'underReview' | 'removed' | Setback['kind'];
@@ -83,7 +84,7 @@ export async function runAttempt(
   const folder = workFolderOf(services.settings, lease.attemptId);
   const over = new AbortController();
   const stop = () => over.abort('stopped');
-  const deadline = setTimeout(() => over.abort('took too long'), LONGEST_ATTEMPT_MS);
+  const deadline = setTimeout(() => over.abort(TOO_SLOW), LONGEST_ATTEMPT_MS);
   stopping.addEventListener('abort', stop);
   if (stopping.aborted) stop();
 
@@ -94,6 +95,7 @@ export async function runAttempt(
 
   function setbackFor(err: unknown): Setback {
     if (over.signal.reason === 'stopped') return { kind: 'stopped' };
+    if (over.signal.reason === TOO_SLOW) return { kind: 'refused', reason: TOO_SLOW };
     log.error({ err, video: lease.videoId, attempt: lease.attempts }, 'a render failed');
     return { kind: 'failed', reason: isDiskFull(err) ? storageFull().message : undefined };
   }
