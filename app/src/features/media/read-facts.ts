@@ -35,7 +35,9 @@ async function timedFacts(uri: string, kind: 'video' | 'audio'): Promise<SourceF
     }
     return {
       kind,
-      durationMs: Math.round(picture.seconds * 1000),
+      durationMs: Math.round(
+        (picture.seconds - Math.max(0, await input.getFirstTimestamp())) * 1000,
+      ),
       width: await picture.track.getDisplayWidth(),
       height: await picture.track.getDisplayHeight(),
       hasAudio: audio !== null,

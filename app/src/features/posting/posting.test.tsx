@@ -38,11 +38,12 @@ beforeEach(async () => {
 });
 
 describe('what is sent', () => {
+  /** A digest of the frame that starts at about that time. */
   const frameAt = (bytes, ms) =>
-    ffmpegBytes(
-      ['-ss', String(ms / 1000 - 0.001), '-frames:v', '1', '-f', 'rawvideo'],
-      'yuv',
-      bytes,
+    String(
+      Buffer.from(
+        ffmpegBytes(['-ss', String((ms - 12) / 1000), '-frames:v', '1', '-f', 'md5'], 'txt', bytes),
+      ),
     );
 
   it.each(['mp4', 'webm'])(
@@ -224,7 +225,7 @@ describe('a post', () => {
     expect((await ownVideos())[0].status).toBe('live');
   });
 
-  it.skip('shows why the server refused it, keeps the draft, and can be cancelled', async () => {
+  it('shows why the server refused it, keeps the draft, and can be cancelled', async () => {
     const picked = new File('file:///mock/cache/notes.txt');
     picked.write('not a video');
     const facts = { kind: 'video', durationMs: 4000, width: 90, height: 160, hasAudio: false };

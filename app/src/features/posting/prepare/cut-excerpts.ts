@@ -2,8 +2,6 @@ import { joinedFootage, type Excerpt, type Footage } from '@svs/edit';
 import {
   Conversion,
   EncodedPacketSink,
-  MkvOutputFormat,
-  MatroskaInputFormat,
   Mp4OutputFormat,
   Output,
   StreamTarget,
@@ -17,6 +15,7 @@ import { movingPicture, withContainer } from '@/features/media/container';
 
 /** When more of a file than this is used, cutting saves too little to be worth the wait. */
 const WORTHWHILE_SHARE = 0.85;
+const TIME_SLACK_MS = 50;
 const WRITE_BYTES = 4 * 1024 * 1024;
 
 /** The picture and the sound that a renderer would use. The first leads the cut. */
@@ -42,8 +41,8 @@ async function copyStretch(
   tracks: InputTrack[],
   { startMs, endMs }: Footage,
 ): Promise<string> {
-  const isMatroska = (await input.getFormat()) instanceof MatroskaInputFormat;
-  const file = fileStore.create(isMatroska ? 'mkv' : 'mp4');
+  // MP4 whatever the source, since its edit list can hide the sound that precedes the keyframe.
+  const file = fileStore.create('mp4');
   const writable = new WritableStream<StreamTargetChunk>({
     write: ({ position, data }) => file.write(position, data),
   });
@@ -52,7 +51,7 @@ async function copyStretch(
     const conversion = await Conversion.init({
       input,
       output: new Output({
-        format: isMatroska ? new MkvOutputFormat() : new Mp4OutputFormat(),
+        format: new Mp4OutputFormat(),
         target: new StreamTarget(writable, { chunked: true, chunkSize: WRITE_BYTES }),
       }),
       video: keepIfUsed,
@@ -74,6 +73,20 @@ async function copyStretch(
   return file.finish();
 }
 
+/** A stream with misleading keyframe marks is copied without error, but with frames missing. */
+async function holdsAll(excerpt: Excerpt, leader: InputTrack, lengthMs: number): Promise<boolean> {
+  const wantedMs = Math.min(lengthMs, excerpt.endMs) - excerpt.startMs;
+  const wantedStartMs = Math.max(0, (await leader.getFirstTimestamp()) * 1000 - excerpt.startMs);
+  return withContainer(excerpt.excerptUri, async (input) => {
+    const copy = (await input.getTracks()).find((track) => track.type === leader.type);
+    return (
+      copy !== undefined &&
+      (await copy.getFirstTimestamp()) * 1000 <= wantedStartMs + TIME_SLACK_MS &&
+      (await copy.computeDuration()) * 1000 >= wantedMs - TIME_SLACK_MS
+    );
+  });
+}
+
 /** Copies the used stretches of one file, from keyframes and without decoding. None means all of it. */
 export function cutExcerpts(
   uri: string,
@@ -83,7 +96,8 @@ export function cutExcerpts(
   return withContainer(uri, async (input) => {
     const tracks = await usedTracks(input, soundOnly);
     const [leader] = tracks;
-    if (leader === undefined) return [];
+    // A renderer counts time from a file's first packet, and a cut counts it from zero.
+    if (leader === undefined || (await input.getFirstTimestamp()) * 1000 > TIME_SLACK_MS) return [];
     const stretches = joinedFootage(
       await Promise.all(used.map((stretch) => fromKeyframe(leader, stretch))),
     );
@@ -96,6 +110,9 @@ export function cutExcerpts(
     const excerpts: Excerpt[] = [];
     for (const stretch of stretches)
       excerpts.push({ ...stretch, excerptUri: await copyStretch(input, tracks, stretch) });
-    return excerpts;
+    const whole = await Promise.all(excerpts.map((excerpt) => holdsAll(excerpt, leader, lengthMs)));
+    if (whole.every(Boolean)) return excerpts;
+    for (const { excerptUri } of excerpts) await fileStore.remove(excerptUri);
+    return [];
   });
 }
