@@ -13,12 +13,12 @@ export const FASTEST_BPM = 200;
 /** Between a tempo and its half or double, listeners tap the one nearer to this. */
 const USUAL_BPM = 108;
 /** A true beat recurs at these multiples, and a 3+3+2 figure does not. */
-const MULTIPLES = [1, 2, 4, 8];
+const MULTIPLES = [0.5, 1, 2, 4, 8, 16];
 /** Below this correlation, as in speech or drones, there is no steady beat. */
 const LEAST_REGULARITY = 0.1;
 const FEWEST_BEATS = 8;
 /** What it costs to stray from the tempo. */
-const STIFFNESS = 900;
+const STIFFNESS = 4000;
 const TEMPO_STEPS = 24_000;
 
 const periodOf = (bpm: number) => 60_000 / bpm / ONSET_STEP_MS;

@@ -8,8 +8,9 @@ const STEP = (ANALYSIS_RATE * ONSET_STEP_MS) / 1000;
 const WINDOW_STEPS = 4;
 /** The bass counts most, since cymbals and chords often play between the beats. */
 const BANDS = [
-  { hertz: 70, weight: 3 },
-  { hertz: 180, weight: 1.5 },
+  { hertz: 50, weight: 3 },
+  { hertz: 100, weight: 1 },
+  { hertz: 200, weight: 1.5 },
   { hertz: 450, weight: 1 },
   { hertz: 1100, weight: 1 },
   { hertz: 2600, weight: 1 },
@@ -43,7 +44,7 @@ export async function onsetStrengths(samples: Float32Array): Promise<Float32Arra
     const totals = bandEnergy(samples, hertz);
     const usual = (totals.at(-1)! / totals.length + power * STEP * 0.01) * WINDOW_STEPS + 1e-12;
     const levelOf = (from: number, to: number) =>
-      Math.log1p((4 * (totals[to]! - totals[Math.max(0, from)]!)) / usual);
+      Math.log1p((totals[to]! - totals[Math.max(0, from)]!) / usual);
     for (let step = 0; step + WINDOW_STEPS < totals.length; step++) {
       const rise = levelOf(step, step + WINDOW_STEPS) - levelOf(step - WINDOW_STEPS, step);
       strengths[step]! += weight * Math.max(0, rise);
