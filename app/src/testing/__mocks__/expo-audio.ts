@@ -19,7 +19,9 @@ export const audioDevice = startingState();
 export const audioPlayers: FakeAudioPlayer[] = [];
 export const audioRecorders: FakeAudioRecorder[] = [];
 
-afterEach(() => Object.assign(audioDevice, startingState()));
+// A lazy route may load this in the middle of a test, where Jest allows no new hooks.
+if (!expect.getState().currentTestName)
+  afterEach(() => Object.assign(audioDevice, startingState()));
 
 export async function setAudioModeAsync(mode: Record<string, unknown>) {
   if (audioDevice.inCall && Platform.OS === 'ios') throw new Error('Session activation failed');

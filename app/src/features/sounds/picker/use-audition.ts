@@ -1,9 +1,9 @@
 import type { Sound } from '@svs/api';
-import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { playableSource } from '../keep-sound';
+import { playOnce } from './play-once';
 
 export type AuditionPhase = 'loading' | 'playing' | 'stopped' | 'failed';
 
@@ -14,7 +14,7 @@ export function useAudition() {
 
   useEffect(() => {
     if (sounding === null) return;
-    let player: AudioPlayer | undefined;
+    let end: (() => void) | undefined;
     let wanted = true;
     const reach = (phase: AuditionPhase) =>
       wanted &&
@@ -22,15 +22,7 @@ export function useAudition() {
 
     playableSource(sounding)
       .then((source) => {
-        if (!wanted) return;
-        // Otherwise its end would close iOS's audio session under the camera.
-        player = createAudioPlayer(source, { keepAudioSessionActive: true });
-        player.addListener('playbackStatusUpdate', (status) => {
-          if (status.error) reach('failed');
-          else if (status.didJustFinish) reach('stopped');
-          else if (status.isLoaded) reach('playing');
-        });
-        player.play();
+        if (wanted) end = playOnce(source, reach);
       })
       .catch(() => reach('failed'));
     const leaving = AppState.addEventListener(
@@ -41,9 +33,7 @@ export function useAudition() {
     return () => {
       wanted = false;
       leaving.remove();
-      player?.pause();
-      player?.remove();
-      player?.release();
+      end?.();
     };
   }, [sounding]);
 
