@@ -9,12 +9,12 @@ import { sampledFrames, shrinkToSample } from './sample-frames';
 interface Pipeline {
   footage: Footage;
   compositor: Compositor;
-  encoder: Encoder;
+  encoder: Pick<Encoder, 'addFrame'>;
 }
 
 /** Takes every frame of the video from the decoders, through the kernels, to the encoder. */
 export async function drawFrames(
-  { edit, onProgress, onSampleFrame }: RenderJob,
+  { edit, onProgress, onSampleFrame }: Pick<RenderJob, 'edit' | 'onProgress' | 'onSampleFrame'>,
   context: PlanContext,
   { footage, compositor, encoder }: Pipeline,
 ): Promise<void> {

@@ -92,7 +92,7 @@ const SDR_CLIPS = {
     QUICK_H264,
   ],
   '10-bit': ['sdr', '180x320', 'bt709', 'tv', `format=yuv420p10le,${tags('bt709')}`, HEVC],
-  RGB: ['sdr', '180x320', 'auto', 'pc', 'format=rgb24', ['-c:v', 'png']],
+  RGB: ['sdr', '180x320', 'bt601', 'pc', 'format=rgb24', ['-c:v', 'png']],
 } as const;
 const HDR_CLIPS = {
   PQ: ['pq', '180x320', 'bt2020', 'tv', `format=yuv420p10le,${hdr('smpte2084')}`, HEVC],

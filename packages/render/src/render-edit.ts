@@ -1,5 +1,11 @@
-import { editFrameCount, editProblem, frameTimeMs, nearestFrame } from '@svs/edit';
-import { soundIdsOf, soundPlan, type PlanContext } from '@svs/edit';
+import {
+  editFrameCount,
+  editProblem,
+  frameTimeMs,
+  nearestFrame,
+  soundIdsOf,
+  soundPlan,
+} from '@svs/edit';
 import { setMaxListeners } from 'node:events';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -11,7 +17,7 @@ import { startEncoder } from './encode/encoder';
 import { COVER_FILE } from './encode/renditions';
 import { openCompositor } from './kernels';
 import { mixSound } from './mix/mix-sound';
-import { openSources, type Sources } from './probe/open-sources';
+import { openSources, planContextOf } from './probe/open-sources';
 import type { RenderJob, RenderResult } from './render-job';
 import { RenderRefusal } from './render-refusal';
 
@@ -30,21 +36,14 @@ function checkJob({ edit, sounds }: RenderJob): void {
   if (unknown) throw new RenderRefusal(`There is no sound called ${JSON.stringify(unknown)}.`);
 }
 
-function contextOf({ edit, sounds }: RenderJob, sources: Sources): PlanContext {
-  const song = edit.soundUri === null && edit.soundId !== null ? sounds[edit.soundId] : undefined;
-  return {
-    sources: Object.fromEntries([...sources].map(([uri, { facts }]) => [uri, facts])),
-    songBeatsMs: song?.beatsMs ?? [],
-  };
-}
-
 async function renderInto(job: RenderJob, place: Workplace): Promise<void> {
   const { edit, sounds, coverMs = 0 } = job;
   const [sources, compositor] = await Promise.all([
     openSources(edit, job.files, place.signal),
     openCompositor(edit),
   ]);
-  const context = contextOf(job, sources);
+  const song = edit.soundUri === null && edit.soundId !== null ? sounds[edit.soundId] : undefined;
+  const context = planContextOf(sources, song?.beatsMs);
   const coverFrame = Math.max(0, Math.min(nearestFrame(coverMs), editFrameCount(edit) - 1));
   const encoder = startEncoder(place.stagingDir, coverFrame, place.signal);
   const footage = await openFootage(edit, context, sources, place);

@@ -15,7 +15,7 @@ import {
 } from '../testing';
 import { loudnessOf } from './mix/loudness';
 import { mixSound } from './mix/mix-sound';
-import { openSources } from './probe/open-sources';
+import { openSources, planContextOf } from './probe/open-sources';
 import type { RenderJob } from './render-job';
 import { beeps, patchFile } from './testing/patterns';
 import { openStudio } from './testing/studio';
@@ -33,8 +33,8 @@ async function mix(input: EditInput) {
   const tools = { scratchDir: file('.'), signal: new AbortController().signal };
   const files = Object.fromEntries(urisOf(edit).map((uri) => [uri, file(uri)]));
   const sources = await openSources(edit, files, tools.signal);
-  const facts = Object.fromEntries([...sources].map(([uri, source]) => [uri, source.facts]));
-  const plan = soundPlan(edit, { sources: facts, songBeatsMs: [] }, library);
+
+  const plan = soundPlan(edit, planContextOf(sources), library);
   const stereo = await mixSound(plan, sources, library, tools);
   const left = stereo.filter((_, at) => at % 2 === 0);
   const level = (hertz: number, fromMs: number, toMs: number) =>
@@ -132,6 +132,8 @@ it('plays AMR, which is what basic phones record', async () => {
   await runFfmpeg([
     '-i',
     file('silent.mp4'),
+    '-f',
+    'amr',
     '-i',
     file('call.amr'),
     '-c',

@@ -7,6 +7,7 @@ import type { PictureTrack, Source } from '../probe/source';
 import type { Pass } from './decode-schedule';
 import { framePicker } from './frame-picker';
 
+export const SCALER = 'bicubic';
 const FULL_HD_PIXELS = 1920 * 1088;
 
 function turnFilters({ transposed, flipX, flipY }: Orientation): string[] {
@@ -23,7 +24,7 @@ function windowFilters({ orientation, colour }: PictureTrack, pass: Pass): strin
   const range = `in_range=${colour.fullRange ? 'pc' : 'tv'}:out_range=tv`;
   return [
     `crop=${side('iw', crop.width)}:${side('ih', crop.height)}:iw*${crop.x}:ih*${crop.y}`,
-    `scale=${width}:${height}:flags=bicubic:${matrix}:${range}`,
+    `scale=${width}:${height}:flags=${SCALER}:${matrix}:${range}`,
     // Any other colours are converted afterwards, and ten bits keep that from banding.
     `format=${isStandardColour(colour) ? 'yuv420p' : 'yuv420p10le'}`,
     ...turnFilters(turn),

@@ -1,4 +1,4 @@
-import { urisOf, type Edit } from '@svs/edit';
+import { urisOf, type Edit, type PlanContext } from '@svs/edit';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
@@ -72,3 +72,11 @@ export async function openSources(
   checkUses(edit, sources);
   return sources;
 }
+
+export const planContextOf = (
+  sources: Sources,
+  songBeatsMs: readonly number[] = [],
+): PlanContext => ({
+  sources: Object.fromEntries([...sources].map(([uri, { facts }]) => [uri, facts])),
+  songBeatsMs,
+});
