@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { runFfmpeg } from '@svs/render/testing';
+import { BT709_TAGS, runFfmpeg } from '@svs/render/testing';
 
 const BITS = 11;
 /** The top bits hold the clip's number, and the rest the frame's. */
@@ -18,7 +18,7 @@ export async function makeNumberedClip(
   const graph = [
     `testsrc2=size=${size}:rate=30[picture]`,
     `nullsrc=size=${BITS}x1:rate=30,format=gray,geq=lum='255*${bit}',scale=${width}:${height! / 8}:flags=neighbor[band]`,
-    '[picture][band]overlay=0:(H-h)/2,format=yuv420p',
+    `[picture][band]overlay=0:(H-h)/2,scale=out_color_matrix=bt709,format=yuv420p,${BT709_TAGS}`,
     `sine=frequency=${300 + 100 * clip}`,
   ].join(';');
   const h264 = ['-c:v', 'libx264', '-preset', 'veryfast', '-g', '30'];
@@ -53,11 +53,13 @@ export function watchPreview(page) {
         kit = loaded;
         const flush = kit.Surface.prototype.flush;
         kit.Surface.prototype.flush = function (...args) {
+          const flushedAt = performance.now();
           flush.apply(this, args);
           const canvas = document.querySelector('[aria-label="Video preview"] canvas');
           if (!canvas) return;
           const seen = window.readsBand ? readBand(canvas) : {};
-          const picture = { ...seen, width: canvas.width, at: performance.now() };
+          const at = performance.now();
+          const picture = { ...seen, width: canvas.width, at, drawMs: at - flushedAt };
           window.pictures.push(picture);
           window.onPicture?.(picture);
         };

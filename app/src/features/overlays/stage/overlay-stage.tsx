@@ -100,6 +100,7 @@ export function OverlayStage(props: OverlayStageProps) {
               geometry.boxStyle(
                 live?.index === each.index ? live.overlay : each.overlay,
                 each.size,
+                each.index === framedIndex,
               ),
               each.index === framedIndex && styles.framed,
             ]}

@@ -6,6 +6,8 @@ import { TOUCH_TARGET_PT } from '@/constants/design-tokens';
 import { centreOf, cornerOf, type Size } from './placing';
 
 const MARGIN_PT = 6;
+/** A smaller frame would be all corner buttons, with nothing left to drag it by. */
+const SMALLEST_FRAME_PT = 68;
 /** Keeps a corner's button whole when the corner itself is out of the frame. */
 const CORNER_INSET_PT = 16;
 
@@ -20,9 +22,10 @@ export function stageGeometry(width: number) {
   const pixelsPerPoint = FRAME_WIDTH / Math.max(1, width);
 
   /** What can be touched of an overlay, in frame pixels. It is never smaller than a thumb. */
-  function boxOf({ scale }: Overlay, size: Size): Size {
+  function boxOf({ scale }: Overlay, size: Size, isFramed: boolean): Size {
+    const leastPt = isFramed ? SMALLEST_FRAME_PT : TOUCH_TARGET_PT;
     const side = (length: number) =>
-      Math.max(TOUCH_TARGET_PT * pixelsPerPoint, length * scale + 2 * MARGIN_PT * pixelsPerPoint);
+      Math.max(leastPt * pixelsPerPoint, length * scale + 2 * MARGIN_PT * pixelsPerPoint);
     return { width: side(size.width), height: side(size.height) };
   }
 
@@ -37,7 +40,7 @@ export function stageGeometry(width: number) {
   }
 
   function cornerPoint(overlay: Overlay, size: Size, corner: Point): Point {
-    const { x, y } = cornerOf(overlay, boxOf(overlay, size), corner);
+    const { x, y } = cornerOf(overlay, boxOf(overlay, size, true), corner);
     const inset = CORNER_INSET_PT * pixelsPerPoint;
     const inside = (value: number, end: number) => Math.min(end - inset, Math.max(inset, value));
     return { x: inside(x, FRAME_WIDTH), y: inside(y, FRAME_HEIGHT) };
@@ -50,8 +53,8 @@ export function stageGeometry(width: number) {
     toFrame: ({ x, y }: Point): Point => ({ x: x * pixelsPerPoint, y: y * pixelsPerPoint }),
     isUnderThumb: (one: Point, other: Point) =>
       Math.hypot(one.x - other.x, one.y - other.y) <= thumb / 2,
-    boxStyle: (overlay: Overlay, size: Size): ViewStyle => ({
-      ...styleAround(centreOf(overlay), boxOf(overlay, size)),
+    boxStyle: (overlay: Overlay, size: Size, isFramed: boolean): ViewStyle => ({
+      ...styleAround(centreOf(overlay), boxOf(overlay, size, isFramed)),
       transform: [{ rotate: `${overlay.rotation}deg` }],
     }),
     cornerStyle: (overlay: Overlay, size: Size, corner: Point): ViewStyle =>

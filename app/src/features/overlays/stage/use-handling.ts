@@ -42,10 +42,14 @@ export function useHandling({
     if (selected && knob && geometry.isUnderThumb(point, knob)) return { ...selected, knob: point };
     // The selected one comes first, so that one lying under others can still be moved.
     const topFirst = [...(selected ? [selected] : []), ...[...shown].reverse()];
-    return (
-      topFirst.find(({ overlay, size }) => isOn(overlay, geometry.boxOf(overlay, size), point)) ??
-      null
-    );
+    const isUnderFinger = (each: ShownOverlay) =>
+      isOn(each.overlay, geometry.boxOf(each.overlay, each.size, each === selected), point);
+    return topFirst.find(isUnderFinger) ?? null;
+  }
+
+  function show(index: number, overlay: Overlay) {
+    const tried = overlays.map((each, at) => (at === index ? overlay : each));
+    player.tryEdit({ ...player.draft.edit, overlays: tried });
   }
 
   function update(change: Partial<Handling>) {
@@ -55,18 +59,15 @@ export function useHandling({
     if (snapCount(handled) > snapCount(live)) selectionAsync().catch(() => {});
     setLive(handled);
     // At rest, so that it stays under the finger even in the middle of its entrance.
-    const resting = { ...handled.overlay, entrance: 'none' } as const;
-    player.tryEdit({
-      ...player.draft.edit,
-      overlays: overlays.map((each, index) => (index === handled.index ? resting : each)),
-    });
+    show(handled.index, { ...handled.overlay, entrance: 'none' });
   }
 
   function end(finger: Parameters<HandlingSession['end']>[0]) {
     const outcome = session.end(finger);
     if (!outcome) return;
     setLive(null);
-    player.tryEdit(null);
+    // It stays where it was let go until the stored edit reaches the player.
+    show(outcome.index, outcome.overlay);
     onDone(outcome.index, outcome.overlay);
   }
 

@@ -13,7 +13,7 @@ import { useColumnSize } from '@/hooks/use-column-size';
 import { rememberedStore } from '@/utils/remembered-store';
 
 import { ColorStrip } from '../color-strip';
-import { useNativeFonts } from '../use-native-fonts';
+import { useNativeFont } from '../use-native-font';
 import { EMOJI_GROUPS } from './emoji-groups';
 import { ShapeGlyph } from './shape-glyph';
 
@@ -65,7 +65,7 @@ function Shapes({ onPick }: Picking) {
 }
 
 function Emoji({ choices, onPick }: Picking & { choices: string[] }) {
-  const fontFamily = useNativeFonts(['emoji'])('emoji');
+  const fontFamily = useNativeFont(['emoji']);
   const side = useCellSide(LEAST_CELL_PT);
   const [error, setError] = useState<string>();
 

@@ -24,16 +24,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/icon-button';
 import { Tappable } from '@/components/tappable';
-import { DARK, RADIUS, SCRIM, SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
+import {
+  DARK,
+  RADIUS,
+  SCRIM,
+  SPACE,
+  TOUCH_TARGET_PT,
+  VIDEO_ASPECT,
+} from '@/constants/design-tokens';
 import { EditStill, type EditPlayer } from '@/features/preview';
 import { useColumnSize } from '@/hooks/use-column-size';
 import { AlwaysDark } from '@/hooks/use-palette';
 
-import { useNativeFonts } from '../use-native-fonts';
+import { useNativeFont } from '../use-native-font';
 import { blankText, rememberLook, withText } from './composing';
 import { TextControls } from './text-controls';
 import { TextProof } from './text-proof';
-import { useFontWarning } from './use-font-warning';
+import { useTextFonts } from './use-text-fonts';
 import { WordsInput } from './words-input';
 
 interface TextComposerProps {
@@ -57,7 +64,7 @@ const BACKDROP_ZOOM = 2;
 /** Types and styles a text on the frame at the playhead. Every way out keeps what was typed. */
 export function TextComposer({ player, overlays, index, onDone }: TextComposerProps) {
   const insets = useSafeAreaInsets();
-  const { width } = useColumnSize();
+  const { width, height } = useColumnSize();
   const input = useRef<TextInput>(null);
   const [opening] = useState(() => {
     const existing = index === null ? undefined : overlays[index];
@@ -66,8 +73,8 @@ export function TextComposer({ player, overlays, index, onDone }: TextComposerPr
   });
   const [overlay, setOverlay] = useState(opening.overlay);
   const [showing, setShowing] = useState<'input' | 'proof' | 'entrance'>('input');
-  const familyOf = useNativeFonts(Object.values(LATIN_FONTS));
-  const warning = useFontWarning(overlay);
+  const { files, warning } = useTextFonts(overlay);
+  const fontFamily = useNativeFont([LATIN_FONTS[overlay.font], ...files]);
   const { pause } = player;
   useEffect(pause, [pause]);
 
@@ -99,6 +106,7 @@ export function TextComposer({ player, overlays, index, onDone }: TextComposerPr
   const nextAlign =
     TEXT_ALIGNMENTS[(TEXT_ALIGNMENTS.indexOf(overlay.align) + 1) % TEXT_ALIGNMENTS.length];
   const showsProof = showing !== 'input' && overlay.text.trim() !== '';
+  const coverZoom = Math.max(1, (height * VIDEO_ASPECT) / width);
   const others = overlays.filter((_, at) => at !== index);
 
   return (
@@ -121,7 +129,7 @@ export function TextComposer({ player, overlays, index, onDone }: TextComposerPr
                   edit={{ ...player.draft.edit, overlays: others }}
                   timeMs={opening.timeMs}
                   width={width / BACKDROP_ZOOM}
-                  style={{ transform: [{ scale: BACKDROP_ZOOM }] }}
+                  style={{ transform: [{ scale: BACKDROP_ZOOM * coverZoom }] }}
                 />
               </View>
               <Pressable aria-hidden tabIndex={-1} style={styles.dimming} onPress={finish} />
@@ -143,7 +151,7 @@ export function TextComposer({ player, overlays, index, onDone }: TextComposerPr
                 <WordsInput
                   ref={input}
                   overlay={overlay}
-                  fontFamily={familyOf(LATIN_FONTS[overlay.font])}
+                  fontFamily={fontFamily}
                   width={width}
                   unseen={showsProof}
                   onType={type}
@@ -159,7 +167,7 @@ export function TextComposer({ player, overlays, index, onDone }: TextComposerPr
                 </AppText>
               )}
             </View>
-            <TextControls overlay={overlay} familyOf={familyOf} onChange={restyle} />
+            <TextControls overlay={overlay} onChange={restyle} />
           </KeyboardAvoidingView>
           <View style={{ height: insets.bottom }} />
         </GestureHandlerRootView>

@@ -20,10 +20,10 @@ import { Tappable } from '@/components/tappable';
 import { DARK, RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
 
 import { ColorStrip } from '../color-strip';
+import { useNativeFont } from '../use-native-font';
 
 interface TextControlsProps {
   overlay: TextOverlay;
-  familyOf: (file: (typeof LATIN_FONTS)[TextFont]) => string | undefined;
   onChange: (fields: Partial<TextOverlay>) => void;
 }
 
@@ -42,31 +42,24 @@ const ENTRANCE_NAMES: Record<Entrance, string> = {
   type: 'Type out',
 };
 
-function FontStrip({ overlay, familyOf, onChange }: TextControlsProps) {
+function FontChip({ font, overlay, onChange }: TextControlsProps & { font: TextFont }) {
+  const fontFamily = useNativeFont([LATIN_FONTS[font]]);
+  const isChosen = font === overlay.font;
   return (
-    <ChipStrip>
-      {TEXT_FONTS.map((font) => (
-        <Tappable
-          key={font}
-          role="radio"
-          aria-label={titled(font)}
-          aria-checked={font === overlay.font}
-          style={styles.fontTarget}
-          onPress={() => onChange({ font })}>
-          <View style={[styles.fontChip, font === overlay.font && { backgroundColor: DARK.text }]}>
-            <AppText
-              variant="detail"
-              style={[
-                styles.fontName,
-                { fontFamily: familyOf(LATIN_FONTS[font]) },
-                font === overlay.font && { color: DARK.ground },
-              ]}>
-              {titled(font)}
-            </AppText>
-          </View>
-        </Tappable>
-      ))}
-    </ChipStrip>
+    <Tappable
+      role="radio"
+      aria-label={titled(font)}
+      aria-checked={isChosen}
+      style={styles.fontTarget}
+      onPress={() => onChange({ font })}>
+      <View style={[styles.fontChip, isChosen && { backgroundColor: DARK.text }]}>
+        <AppText
+          variant="detail"
+          style={[styles.fontName, { fontFamily }, isChosen && { color: DARK.ground }]}>
+          {titled(font)}
+        </AppText>
+      </View>
+    </Tappable>
   );
 }
 
@@ -74,7 +67,13 @@ function Choices({ tab, ...props }: TextControlsProps & { tab: (typeof TABS)[num
   const { overlay, onChange } = props;
   switch (tab) {
     case 'Font':
-      return <FontStrip {...props} />;
+      return (
+        <ChipStrip>
+          {TEXT_FONTS.map((font) => (
+            <FontChip key={font} font={font} {...props} />
+          ))}
+        </ChipStrip>
+      );
     case 'Style':
       return (
         <ChipStrip>
