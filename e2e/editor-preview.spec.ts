@@ -82,14 +82,13 @@ test('shows a photo upright, and names a clip that the browser cannot decode', a
   page,
   creator,
 }) => {
-  const photo = path.join(folder, 'sideways.jpg');
-  const redLeft = {
-    input: { create: { width: 160, height: 180, channels: 3, background: '#c82828' } },
-    gravity: 'west',
-  };
-  await sharp({ create: { width: 320, height: 180, channels: 3, background: '#2828c8' } })
-    .composite([redLeft])
-    .withMetadata({ orientation: 6 })
+  const photo = path.join(folder, 'upside-down.jpg');
+  const flat = (height: number, background: string) => ({
+    create: { width: 180, height, channels: 3, background },
+  });
+  await sharp(flat(320, '#2828c8'))
+    .composite([{ input: flat(160, '#c82828'), gravity: 'south' }])
+    .withMetadata({ orientation: 3 })
     .toFile(photo);
   const undecodable = await makeClip(path.join(folder, 'mpeg4.mp4'), { encode: ['-c:v', 'mpeg4'] });
   await openDraftOf(page, creator, {

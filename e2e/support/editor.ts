@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 import { builtInSound } from '@svs/render/library';
-import { probeFile } from '@svs/render/testing';
+import { probeFile, readFrames } from '@svs/render/testing';
 import sharp from 'sharp';
 
 import { button, storedDraft } from './camera';
@@ -133,7 +133,9 @@ export async function pinchOpen(locator, spread: number) {
 async function factsOf(file: string) {
   const { format, video, audio } = await probeFile(file);
   const kind = /\.(png|jpg)$/.test(file) ? 'photo' : video ? 'video' : 'audio';
-  const durationMs = kind === 'photo' ? 0 : Math.round(format.duration * 1000);
+  // A WebM as browsers record it states no length.
+  const seconds = format.duration ?? (await readFrames(file)).length / 30;
+  const durationMs = kind === 'photo' ? 0 : Math.round(seconds * 1000);
   return {
     kind,
     durationMs,

@@ -20,14 +20,22 @@ type Finger = 'drag' | 'pinch' | 'turn';
 /** Joins a drag, a pinch and a turn, which begin and end apart, into one change to one overlay. */
 export class HandlingSession {
   private grip: Grip | null = null;
+  private landing: Point = { x: 0, y: 0 };
   private readonly active = new Set<Finger>();
   /** What gestures that have already ended did, such as a first pinch before a second. */
   private banked = UNHANDLED;
   private current = UNHANDLED;
 
   /** Notes what the first finger landed on. It cannot change once a gesture is under way. */
-  aimAt(grip: Grip | null): void {
-    if (this.active.size === 0) this.grip = grip;
+  aimAt(grip: Grip | null, landing: Point): void {
+    if (this.active.size > 0) return;
+    this.grip = grip;
+    this.landing = landing;
+  }
+
+  /** A drag is measured from where it was recognised, which would leave the overlay lagging. */
+  countDragFrom({ x, y }: Point): void {
+    this.banked = { ...this.banked, dx: x - this.landing.x, dy: y - this.landing.y };
   }
 
   /** Two fingers need not land on the selected overlay to handle it. */
@@ -61,10 +69,11 @@ export class HandlingSession {
   private result(): Handled | null {
     if (!this.grip) return null;
     const { index, overlay, knob } = this.grip;
-    const { dx, dy, stretch, turn } = this.current;
+    const { banked, current } = this;
+    const [dx, dy] = [banked.dx + current.dx, banked.dy + current.dy];
     const handling = knob
       ? knobHandling(overlay, knob, { x: dx, y: dy })
-      : { dx, dy, stretch: this.banked.stretch * stretch, turn: this.banked.turn + turn };
+      : { dx, dy, stretch: banked.stretch * current.stretch, turn: banked.turn + current.turn };
     return { index, ...snapped(overlay, handling) };
   }
 }

@@ -34,7 +34,8 @@ function TapArea({ id, onTap, ...view }: ViewProps & { id: string; onTap: () => 
     .onEnd((_touch, isTap) => isTap && onTap());
   return (
     <GestureDetector gesture={tap}>
-      <View collapsable={false} {...view} />
+      {/* A browser would follow the tap with a click on whatever it has just brought up. */}
+      <View collapsable={false} onTouchEnd={(touch) => touch.preventDefault()} {...view} />
     </GestureDetector>
   );
 }

@@ -76,8 +76,12 @@ export function useHandling({
     .runOnJS(true)
     .minDistance(DRAG_SLOP_PT)
     .averageTouches(true)
-    .onBegin((touch) => session.aimAt(gripAt(touch)))
-    .onStart(() => session.begin('drag', null))
+    .onBegin((touch) => session.aimAt(gripAt(touch), geometry.toFrame(touch)))
+    .onStart(({ x, y, translationX, translationY, numberOfPointers }) => {
+      session.begin('drag', null);
+      if (numberOfPointers > 1) return;
+      session.countDragFrom(geometry.toFrame({ x: x - translationX, y: y - translationY }));
+    })
     .onUpdate(({ translationX, translationY }) => {
       const { x: dx, y: dy } = geometry.toFrame({ x: translationX, y: translationY });
       update({ dx, dy });

@@ -1,4 +1,4 @@
-import { cueGain, type PlanSource, type SourceFacts } from '@svs/edit';
+import { cueGain, LATE_FRAME_MS, type PlanSource, type SourceFacts } from '@svs/edit';
 
 import type { Cue } from '../players/follower';
 import { lapsAhead, type Playhead } from './playhead';
@@ -18,8 +18,6 @@ const START_UP_MS = 30;
 
 export const playerKeyOf = (scene: Scene, segmentIndex: number, lap: number): string =>
   `${scene.appearances[segmentIndex]?.playerKey} ${lap}`;
-
-const LATE_FRAME_MS = 4;
 
 /** Where a player stands to show the very frame of a source that the renderer picks. */
 export function standingMs({ sources }: Pick<Scene, 'sources'>, source: PlanSource): number {
