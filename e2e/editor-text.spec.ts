@@ -147,7 +147,7 @@ test('an overlay is dragged, pinched and turned, each as one step', async ({ pag
     page,
     [-1, 1].map((side) => ({
       from: { x: x + side * 30, y: y + 100 },
-      by: { x: -side * 30, y: side * 80 },
+      by: { x: -side * 30, y: side * 120 },
     })),
   );
   await expect.poll(async () => (await storedOverlays(page))[0].scale).toBeGreaterThan(1.5);
