@@ -103,6 +103,10 @@ export async function serve(given: Settings, options: ServeOptions, createStudio
   stopOnSignal(services, () => Promise.all([listening.close(SHUTDOWN_GRACE_MS), work.stop()]));
   console.log(banner(settings, listening, identity, options.lan ?? false));
   work.settleIn();
+  if (options.demo) {
+    await (await import('./features/demo')).addDemoContent(services);
+    console.log('The sample videos appear in the feed as they are rendered.');
+  }
 }
 
 export async function work(settings: Settings, createStudio = openStudio): Promise<void> {

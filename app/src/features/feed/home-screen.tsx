@@ -44,8 +44,8 @@ export function HomeScreen() {
     <DarkStage>
       <Feed key={`${userId} ${tab}`} tab={tab} />
       <LinearGradient
-        colors={[SCRIM.light, 'transparent']}
-        style={[styles.top, styles.shade, { height: top + 96 }]}
+        colors={[SCRIM.heavy, 'transparent']}
+        style={[styles.top, styles.shade, { height: top + 120 }]}
       />
       <View role="tablist" style={[styles.top, styles.toggles, { marginTop: top + SPACE.sm }]}>
         {toggle('for_you', 'For You')}

@@ -28,7 +28,11 @@ export function VideoPage({ video, bottomInset, onOpen }: VideoPageProps) {
           message={video.failureReason ?? undefined}
         />
       )}
-      <LinearGradient colors={['transparent', SCRIM.heavy]} style={styles.shade} />
+      <LinearGradient
+        colors={['transparent', SCRIM.light, SCRIM.heavy, SCRIM.heavy]}
+        locations={[0, 0.35, 0.7, 1]}
+        style={styles.shade}
+      />
       <View style={[styles.details, { paddingBottom: bottomInset + SPACE.md }]}>
         <VideoWords video={video} />
         <ActionRail video={video} onOpen={onOpen} />
@@ -39,7 +43,7 @@ export function VideoPage({ video, bottomInset, onOpen }: VideoPageProps) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, pointerEvents: 'box-none' },
-  shade: { position: 'absolute', inset: 0, top: '62%', pointerEvents: 'none' },
+  shade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 380, pointerEvents: 'none' },
   details: {
     position: 'absolute',
     left: SPACE.md,

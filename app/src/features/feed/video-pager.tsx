@@ -22,7 +22,7 @@ import { reportWatch } from './watch-reports';
 /** More is asked for when this many are left, which is one more than is preloaded. */
 const LOW_STOCK = 3;
 /** A video fills a screen that is near its shape, and is shown whole on any other. */
-const MOST_CROPPED = 0.15;
+const MOST_CROPPED = 0.2;
 
 interface VideoPagerProps {
   videos: Video[];

@@ -56,6 +56,7 @@ export class Viewing {
 
   setPlaying(playing: boolean): void {
     if (playing === this.playing) return;
+    if (!playing) this.check();
     this.playing = playing;
     if (this.phase === 'opening') return;
     if (playing) this.surface.play();

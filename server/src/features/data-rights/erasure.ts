@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { queryRows, type Db } from '../../db/database';
@@ -93,7 +94,7 @@ async function retractBatch(tx: Db, userId: string, trace: Trace): Promise<boole
     ), gone as (
       select id, count(*) as amount from deleted where counted group by id
     ), lowered as (
-      update ${count.table} set ${sql.identifier(count.name)} = ${count} - amount
+      update ${count.table} set ${sql.identifier(toSnakeCase(count.name))} = ${count} - amount
       from gone where gone.id = ${count.table}.id
     ) ${count === videos.likeCount ? ownersToo : sql`select`}`);
   return true;

@@ -1,0 +1,77 @@
+import { createHash } from 'node:crypto';
+
+import { generateKeyPair, UnsecuredJWT } from 'jose';
+import { afterAll, expect, it } from 'vitest';
+
+import { startGoogleStandIn } from '../../testing/google-stand-in';
+import { startStandIn } from '../../testing/stand-in';
+import { idTokenChecker } from './id-token';
+
+const google = await startGoogleStandIn();
+const server = await startStandIn({ settings: google.settings });
+afterAll(async () => {
+  google.stop();
+  await server.stop();
+});
+
+const nonce = createHash('sha256').update('the secret').digest('hex');
+const signIn = async (token, secret?) =>
+  server.guest.post('/auth/google', { idToken: await token, secret });
+
+it('makes an account once, and finds it again after its email changes', async () => {
+  const { body: first } = await signIn(google.idToken({ email: 'New@Example.com' }));
+  expect(first.user).toMatchObject({ email: 'new@example.com', handle: null });
+  const later = google.idToken({ email: 'moved@example.com', iss: 'accounts.google.com', nonce });
+  expect((await signIn(later, 'the secret')).body.user.id).toBe(first.user.id);
+});
+
+it.each([
+  [
+    'another signature',
+    async () => google.idToken({}, (await generateKeyPair('RS256')).privateKey),
+  ],
+  ['no signature', () => new UnsecuredJWT({ sub: '1001' }).encode()],
+  ['another issuer', () => google.idToken({ iss: 'https://example.com' })],
+  ['another audience', () => google.idToken({ aud: 'another-app' })],
+  ['a past expiry', () => google.idToken({ exp: Math.floor(Date.now() / 1000) - 120 })],
+  ['no expiry', () => google.idToken({ exp: undefined })],
+  ['an unverified email', () => google.idToken({ email_verified: false })],
+  ['a nonce whose secret is not given', () => google.idToken({ nonce })],
+  ['no meaning', () => 'nonsense'],
+])('refuses a token with %s', async (_fault, token) => {
+  expect(await signIn(token())).toMatchObject({
+    status: 401,
+    body: { error: { code: 'wrong_credentials' } },
+  });
+});
+
+it('never signs in to a password account that has the same email', async () => {
+  const token = google.idToken({ sub: '2002', email: server.users.creator.email });
+  expect((await signIn(token)).body.error.code).toBe('email_taken');
+});
+
+it('blames the network, not the user, when the keys cannot be had', async () => {
+  const { GOOGLE_CLIENT_ID, GOOGLE_SIGN_IN_URL: notKeys } = google.settings;
+  const check = idTokenChecker(GOOGLE_CLIENT_ID, notKeys);
+  await expect(check(await google.idToken())).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+it("sends a phone's browser to Google, and its answer back to the app and nowhere else", async () => {
+  const go = (path, init = {}) => fetch(server.url + path, { redirect: 'manual', ...init });
+  const there = new URL(
+    (await go(`/auth/google/start?client=phone&nonce=${nonce}`)).headers.get('location'),
+  );
+  expect(Object.fromEntries(there.searchParams)).toMatchObject({
+    client_id: google.settings.GOOGLE_CLIENT_ID,
+    redirect_uri: `${server.url}/auth/google/return`,
+    state: 'phone',
+    nonce,
+  });
+  const answer = (state) =>
+    go('/auth/google/return', {
+      method: 'POST',
+      body: new URLSearchParams({ state, id_token: 'a.b.c' }),
+    });
+  expect((await answer('phone')).headers.get('location')).toBe('svs://sign-in#id_token=a.b.c');
+  expect((await answer('https://example.com')).status).toBe(400);
+});

@@ -1,0 +1,62 @@
+import { afterAll, expect, it } from 'vitest';
+
+import { startStandIn } from '../../testing/stand-in';
+
+const server = await startStandIn();
+afterAll(server.stop);
+
+const river = await server.addUser({ handle: 'river_cam', followerCount: 1 });
+await server.addUser({ handle: 'river_cam.fans', followerCount: 50 });
+await server.addUser({ handle: 'riverxcam', followerCount: 9 });
+const { creator } = server.users;
+for (const [owner, category, caption] of [
+  [creator, 'music', 'Rooftop #Dance practice'],
+  [creator, 'comedy', 'I cannot dance, but #dancers can'],
+  [creator, 'lifestyle', 'सुबह की चाय #नमस्ते'],
+  [creator, 'lifestyle', 'வணக்கம் Café ☕️'],
+  [creator, 'tech', "50%: it's <b>off</b>"],
+  [river, 'fitness', 'Swim'],
+]) {
+  await server.addVideo(owner, { category, caption });
+}
+
+const search = (query) => server.guest.ok('GET', `/search?${new URLSearchParams(query)}`);
+const firstWords = ({ items }) => items.map(({ caption }) => caption.split(' ')[0]).sort();
+
+it.each([
+  [{ q: 'DANCE' }, ['I', 'Rooftop']],
+  [{ q: ' #Dance ' }, ['Rooftop']],
+  [{ q: 'prac roof' }, ['Rooftop']],
+  [{ q: 'dance', category: 'comedy' }, ['I']],
+  [{ category: 'lifestyle' }, ['सुबह', 'வணக்கம்']],
+  [{ q: '#नमस्ते' }, ['सुबह']],
+  [{ q: 'नमस्' }, ['सुबह']],
+  [{ q: 'चाय' }, ['सुबह']],
+  [{ q: 'வணக்கம்' }, ['வணக்கம்']],
+  [{ q: 'cafe' }, ['வணக்கம்']],
+  [{ q: '☕' }, ['வணக்கம்']],
+  [{ q: "50%: it's <b>" }, ['50%:']],
+  [{ q: '@River_Cam' }, ['Swim']],
+  [{ q: 'river' }, ['Swim']],
+  [{ q: '@dance' }, []],
+  [{ q: '%' }, []],
+  [{ q: "' | !:* \\" }, []],
+])('%j finds %j', async (query, expected) => {
+  expect(firstWords(await search(query))).toEqual(expected);
+});
+
+it.each([
+  ['@River_Cam', ['river_cam', 'river_cam.fans']],
+  ['river cam', ['river_cam.fans', 'riverxcam', 'river_cam']],
+  ['fans', ['river_cam.fans']],
+  ['am', []],
+])('%j finds the people %j', async (q, handles) => {
+  expect((await search({ q })).users.map((user) => user.handle)).toEqual(handles);
+});
+
+it('pages through every video once', async () => {
+  const first = await search({ limit: 4 });
+  const second = await search({ limit: 4, cursor: first.nextCursor });
+  expect(new Set([...firstWords(first), ...firstWords(second)]).size).toBe(6);
+  expect(second.nextCursor).toBeNull();
+});
