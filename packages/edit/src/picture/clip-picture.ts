@@ -6,7 +6,7 @@ import { blurredAndMoved, moved, pieceIn, recoloured, tinted, warp } from './com
 import { between } from './easing';
 import { boxOnto, inTurn, scaled } from './geometry';
 import type { Picture } from './primitives';
-import { PUSH_IN_ZOOM, type SegmentWindow } from './segment-window';
+import { PUSH_IN_ZOOM, type SegmentWindow } from './clip-framing';
 
 const BACKDROP_SIGMA = 32;
 const BACKDROP_SHADE = 0.25;

@@ -10,7 +10,7 @@ import { framePlan, planSources } from './frame-plan';
 import { movedPoint } from './geometry';
 import { plainView } from './plain-view';
 import { readCounts, sizeOf } from './primitives';
-import { segmentWindow } from './segment-window';
+import { segmentWindow } from './clip-framing';
 import { transitionSpans } from './transition-spans';
 
 const SEED = 20270106;

@@ -12,7 +12,7 @@ import { clipPicture } from './clip-picture';
 import { wash } from './compose';
 import { progressOf } from './easing';
 import type { Picture } from './primitives';
-import { segmentWindow, type SegmentWindow } from './segment-window';
+import { segmentWindow, type SegmentWindow } from './clip-framing';
 import { transitionSpans } from './transition-spans';
 
 /** One frame of footage that a plan needs. */

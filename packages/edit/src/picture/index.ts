@@ -5,5 +5,5 @@ export * from './geometry';
 export * from './plain-view';
 export * from './primitives';
 export * from './recently-used';
-export * from './segment-window';
+export * from './clip-framing';
 export * from './transition-spans';

@@ -1,4 +1,4 @@
-import { framePlan, type Edit } from '@svs/edit';
+import { framePlan, TRANSITIONS, type Edit } from '@svs/edit';
 import { createDiskOverlayPainter } from '@svs/paint/overlay-bitmaps';
 import { describe, expect, it } from 'vitest';
 
@@ -82,6 +82,13 @@ describe.each([
     }
     expect(alike).toEqual([]);
   });
+});
+
+it.each(TRANSITIONS)('$id leaves one clip and reaches the next without a jump', async ({ id }) => {
+  const ends = [30, 89];
+  const edit = sampleEdit({ transitions: [{ id, durationMs: 2000 }] });
+  const gap = difference(await fingerprint(edit, ends), await fingerprint(sampleEdit(), ends));
+  expect(gap).toBeLessThan(LEAST_DIFFERENCE);
 });
 
 describe('stacked looks are the same in Skia and in the kernels', () => {

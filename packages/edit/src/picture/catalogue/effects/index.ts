@@ -6,8 +6,8 @@ import { retroEffects } from './retro';
 import { rhythmEffects } from './rhythm';
 
 export const EFFECTS: readonly EffectLook[] = [
-  ...rhythmEffects,
   ...celebrationEffects,
+  ...rhythmEffects,
   ...lensEffects,
   ...retroEffects,
   ...distortionEffects,

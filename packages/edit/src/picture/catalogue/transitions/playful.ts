@@ -33,7 +33,7 @@ export const playfulTransitions = inGroup<TransitionLook>('Playful', [
     draw(moment) {
       const { progress } = moment;
       const front = between(-140, CORNER_REACH + 140, progress);
-      const height = 34 * Math.sin(Math.PI * progress);
+      const height = 22 * Math.sin(Math.PI * progress);
       const spreading = revealed(moment, (x, y) => front - Math.hypot(x, y), 260);
       return bent(spreading, 20, (x, y) => {
         const radius = Math.hypot(x, y) + 1;

@@ -1,0 +1,118 @@
+import { editSchema, framePlan, MOST_LANE_ITEMS, nearestFrame, TRANSITIONS } from '@svs/edit';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { hideNotice } from '@/components/notice';
+import { api } from '@/features/session';
+
+import { EffectPanel, FilterPanel, TransitionPanel } from '.';
+import { acrossCut } from './tile-scenes';
+
+// The browser tests look at the tiles' pictures.
+jest.mock('@/features/preview', () => ({ EditStill: () => null }));
+
+const clip = (id, endMs = 2000) => ({ id, uri: 'take.mp4', startMs: 0, endMs });
+const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+const desk = { edit: null, played: null };
+
+function Editor({ fields, playheadMs, panel }) {
+  const [edit, setEdit] = useState(() => editSchema.parse(fields));
+  const [index, onIndexChange] = useState(null);
+  const player = {
+    timeMs: { get: () => playheadMs },
+    playRange: (...range) => Object.assign(desk, { played: range.slice(0, 2) }),
+  };
+  const apply = (change) => setEdit(Object.assign(desk, { edit: change(edit) }).edit);
+  const editing = { draft: { edit, sources: {}, sounds: {} }, player, apply, tryOut() {} };
+  return panel({ editing, index, onIndexChange });
+}
+
+function open(panel, fields = {}, playheadMs = 0) {
+  Object.assign(desk, { edit: null, played: null });
+  render(
+    <QueryClientProvider client={queryClient}>
+      <GestureHandlerRootView>
+        <Editor
+          {...{ panel, playheadMs }}
+          fields={{ segments: [clip('a'), clip('b'), clip('c', 400)], ...fields }}
+        />
+      </GestureHandlerRootView>
+    </QueryClientProvider>,
+  );
+}
+
+const press = (label) => fireEvent.press(screen.getByLabelText(label));
+const step = (label, actionName) =>
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
+
+// The server never answers, so the bundled looks are the ones on offer.
+beforeAll(() => jest.spyOn(api, 'get').mockReturnValue(new Promise(() => {})));
+afterEach(() => hideNotice());
+
+it('filters one clip and plays it, then spreads that to all and remembers it', () => {
+  const panel = ({ editing }) => <FilterPanel editing={editing} segmentId="b" />;
+  const filters = () => desk.edit.segments.map((one) => `${one.filterId} ${one.filterStrength}`);
+  open(panel);
+  press('Warm');
+  press('Diya');
+  step('Strength', 'decrement');
+  expect(filters()).toEqual(['null 1', 'diya 0.95', 'null 1']);
+  expect(desk.played).toEqual([2000, 4000]);
+  press('Apply to all');
+  expect(filters()).toEqual(Array(3).fill('diya 0.95'));
+  expect(screen.getByLabelText('Apply to all')).toBeDisabled();
+
+  screen.unmount();
+  open(panel);
+  expect(
+    screen.getAllByLabelText(/, recent$/).map((tile) => tile.props.accessibilityLabel),
+  ).toEqual(['Diya, recent']);
+});
+
+it('offers a transition no longer than its clips have room for', () => {
+  open(({ editing }) => <TransitionPanel editing={editing} cut={1} />);
+  press('Spin');
+  step('Length', 'increment');
+  expect(desk.edit.transitions).toEqual([{ id: 'none' }, { id: 'spin', durationMs: 400 }]);
+  expect(desk.played).toEqual([3300, 4400]);
+  press('None');
+  expect(desk.edit.transitions[1]).toEqual({ id: 'none' });
+});
+
+it('stacks a new effect over the whole video, and never freezes all of it', () => {
+  open((props) => <EffectPanel {...props} />, { effects: ['grain'] });
+  press('Rain');
+  expect(desk.edit.effects.slice(1)).toEqual([{ id: 'rain', startMs: 0 }]);
+  press('Freeze');
+  expect(desk.edit.effects.slice(1)).toEqual([{ id: 'freeze', startMs: 0, endMs: 1000 }]);
+  press('None');
+  expect(desk.edit.effects).toEqual([{ id: 'grain', startMs: 0 }]);
+});
+
+it('gives an effect added at the very end a second to be seen in', () => {
+  open((props) => <EffectPanel {...props} />, {}, 4400);
+  press('Rain');
+  expect(desk.edit.effects).toEqual([{ id: 'rain', startMs: 3400 }]);
+});
+
+it('adds no effect past the limit', () => {
+  open((props) => <EffectPanel {...props} />, { effects: Array(MOST_LANE_ITEMS).fill('grain') });
+  press('Rain');
+  expect(desk).toEqual({ edit: null, played: null });
+});
+
+it('draws every transition tile from the same two frames', () => {
+  const edit = editSchema.parse({ segments: [clip('a'), clip('b', 150)] });
+  const frames = TRANSITIONS.slice(1).map(({ id }) => {
+    const scene = acrossCut(edit, 0, id);
+    const plan = framePlan(
+      scene.edit,
+      { sources: {}, songBeatsMs: [] },
+      nearestFrame(scene.timeMs),
+    );
+    return plan.sources.map(({ sourceMs }) => Math.round(sourceMs)).join();
+  });
+  expect(new Set(frames)).toEqual(new Set(['1967,0']));
+});
