@@ -1,14 +1,17 @@
-import Forward from 'lucide-react-native/icons/forward';
+import Flag from 'lucide-react-native/icons/flag';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Share from 'lucide-react-native/icons/share-2';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { DARK, SCRIM } from '@/constants/design-tokens';
+import { DARK } from '@/constants/design-tokens';
 
 import { COVERED_AREAS, type Snaps } from './placing';
 
 const GUIDE_COLOR = '#FFD60A';
+/** A grey, so that it shows on dark footage and on light. */
+const COVER_COLOR = 'rgba(80,80,86,0.62)';
 const GHOST_COLOR = 'rgba(255,255,255,0.75)';
 
 const laidOver = ({ x, y, width, height }: typeof COVERED_AREAS.tabs) =>
@@ -23,9 +26,11 @@ const laidOver = ({ x, y, width, height }: typeof COVERED_AREAS.tabs) =>
 export function Guides({ snaps, stageWidth }: { snaps: Snaps; stageWidth: number }) {
   return (
     <View aria-hidden style={styles.guides}>
-      <View style={[styles.covered, laidOver(COVERED_AREAS.tabs)]} />
+      {(['tabs', 'left', 'right'] as const).map((area) => (
+        <View key={area} style={[styles.covered, laidOver(COVERED_AREAS[area])]} />
+      ))}
       <View style={[styles.covered, laidOver(COVERED_AREAS.buttons)]}>
-        {[Heart, MessageCircle, Forward].map((Glyph, index) => (
+        {[Heart, MessageCircle, Share, Flag].map((Glyph, index) => (
           <Glyph key={index} size={stageWidth * 0.08} color={GHOST_COLOR} />
         ))}
       </View>
@@ -46,10 +51,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'space-evenly',
-    borderWidth: StyleSheet.hairlineWidth,
-    borderStyle: 'dashed',
-    borderColor: GHOST_COLOR,
-    backgroundColor: SCRIM.light,
+    backgroundColor: COVER_COLOR,
   },
   line: { position: 'absolute', backgroundColor: GUIDE_COLOR },
   upright: { left: '50%', marginLeft: -0.5, width: 1, height: '100%' },

@@ -97,11 +97,13 @@ export function knobHandling(overlay: Overlay, from: Point, by: Point): Handling
   return { ...UNHANDLED, stretch, turn: (radians * 180) / Math.PI };
 }
 
-/** Parts of the frame, as fractions, that the feed draws its own controls over. */
+/** Parts of the frame, as fractions, that the feed draws over or that a tall phone crops off. */
 export const COVERED_AREAS = {
-  tabs: { x: 0, y: 0, width: 1, height: 0.1 },
-  buttons: { x: 0.82, y: 0.48, width: 0.18, height: 0.52 },
-  caption: { x: 0, y: 0.82, width: 0.82, height: 0.18 },
+  tabs: { x: 0, y: 0, width: 1, height: 0.12 },
+  left: { x: 0, y: 0.12, width: 0.06, height: 0.7 },
+  right: { x: 0.94, y: 0.12, width: 0.06, height: 0.43 },
+  buttons: { x: 0.8, y: 0.55, width: 0.2, height: 0.45 },
+  caption: { x: 0, y: 0.82, width: 0.8, height: 0.18 },
 };
 
 export const isCovered = ({ x, y }: Overlay): boolean =>
