@@ -17,7 +17,7 @@ function filmTheSongsClock(bits) {
   HTMLAudioElement.prototype.play = async function () {
     // eslint-disable-next-line @typescript-eslint/no-this-alias
     song = this;
-    if (this.loop) await new Promise((resolve) => setTimeout(resolve, 150 + 100 * (takes++ % 3)));
+    if (this.src.startsWith('blob:')) await new Promise((resolve) => setTimeout(resolve, 150 + 100 * (takes++ % 3)));
     return play.call(this).catch(() => {});
   };
 

@@ -13,25 +13,26 @@ function whileOpen(act: () => void): void {
   } catch {}
 }
 
-function loopingSong(player: AudioPlayer, lengthMs: number): SongPlayer {
+function songOn(player: AudioPlayer, lengthMs: number): SongPlayer {
   let lastMs = 0;
+  let playing = false;
   return {
     async cue(positionMs, rate) {
       lastMs = positionMs;
-      player.loop = true;
+      playing = false;
       player.shouldCorrectPitch = true;
       player.setPlaybackRate(rate, 'high');
       // With any tolerance, iOS seeks only to somewhere near.
-      await player.seekTo((positionMs % lengthMs) / 1000, 0, 0);
+      await player.seekTo(Math.min(positionMs, lengthMs) / 1000, 0, 0);
     },
-    play: () => whileOpen(() => player.play()),
+    // The video is silent past the song's end, where a browser's player would start over.
+    play() {
+      playing = lastMs < lengthMs;
+      if (playing) whileOpen(() => player.play());
+    },
     pause: () => whileOpen(() => player.pause()),
     positionMs() {
-      whileOpen(() => {
-        // Keeps counting when the song starts over, as the finished video does.
-        const inSongMs = player.currentTime * 1000;
-        lastMs = inSongMs + Math.round((lastMs - inSongMs) / lengthMs) * lengthMs;
-      });
+      if (playing) whileOpen(() => (lastMs = player.currentTime * 1000));
       return lastMs;
     },
   };
@@ -39,5 +40,5 @@ function loopingSong(player: AudioPlayer, lengthMs: number): SongPlayer {
 
 export function useSongPlayer(url: string | null, lengthMs: number): SongPlayer {
   const player = useAudioPlayer(url, SHARE_AUDIO_SESSION);
-  return useMemo(() => loopingSong(player, lengthMs), [player, lengthMs]);
+  return useMemo(() => songOn(player, lengthMs), [player, lengthMs]);
 }

@@ -49,7 +49,6 @@ const asNew = () => ({
 
 /** The state of the fake camera hardware, for tests to set and read. */
 export const phoneCamera = {
-  ...asNew(),
   get session() {
     return this.sessions.findLast((session) => session.isRunning);
   },
@@ -59,3 +58,4 @@ export const phoneCamera = {
 };
 
 export const resetPhoneCamera = () => void Object.assign(phoneCamera, asNew());
+resetPhoneCamera();
