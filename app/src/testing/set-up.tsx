@@ -30,3 +30,11 @@ beforeAll(() =>
     origin: process.env.STAND_IN_URL,
   }),
 );
+// Jest loads the web build of worklets, which has no memory to share between threads.
+jest.mock('react-native-worklets/lib/module/memory/synchronizable', () => ({
+  createSynchronizable: (value) => ({
+    getDirty: () => value,
+    getBlocking: () => value,
+    setBlocking: (next) => void (value = next),
+  }),
+}));
