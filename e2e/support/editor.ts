@@ -98,7 +98,7 @@ export async function centreOf(locator) {
  * they move, and `whenMoved` before they lift.
  */
 export async function touchDrag(page, fingers, { whenHeld, whenMoved } = {}) {
-  const STEPS = 10;
+  const [STEPS, RESTING_MS] = [10, 150];
   const device = await page.context().newCDPSession(page);
   const touch = (type: string, part: number) =>
     device.send('Input.dispatchTouchEvent', {
@@ -113,6 +113,8 @@ export async function touchDrag(page, fingers, { whenHeld, whenMoved } = {}) {
   await whenHeld?.();
   for (let step = 1; step <= STEPS; step += 1) await touch('touchMove', step / STEPS);
   await whenMoved?.();
+  // A finger that lifts while moving is a fling, and Chromium takes the next tap for stopping it.
+  await page.waitForTimeout(RESTING_MS);
   await device.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await device.detach();
 }
