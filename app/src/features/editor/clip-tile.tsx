@@ -7,6 +7,8 @@ import type { Draft } from '@/features/drafts';
 import { ClipThumbnail } from '@/features/media';
 import { tenthsOfSeconds } from '@/utils/readouts';
 
+import { turnedLike } from './filmstrip';
+
 export const TILE_WIDTH_PT = 48;
 export const TILE_HEIGHT_PT = 64;
 
@@ -24,7 +26,7 @@ export const ClipTile = ({ draft, clip, number, marked }: ClipTileProps) => (
       uri={clip.uri}
       kind={draft.sources[clip.uri]?.kind}
       atMs={Math.round(clip.startMs)}
-      style={StyleSheet.absoluteFill}
+      style={[styles.picture, turnedLike(clip)]}
     />
     {marked && <View style={styles.mark} />}
     <AppText variant="tiny" tabular allowFontScaling={false} style={styles.badge}>
@@ -46,6 +48,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.thumbnail,
     overflow: 'hidden',
   },
+  picture: { position: 'absolute', top: 0, width: TILE_HEIGHT_PT, height: TILE_HEIGHT_PT },
   mark: {
     position: 'absolute',
     inset: 0,

@@ -8,11 +8,12 @@ import { IconButton } from '@/components/icon-button';
 import { showNotice } from '@/components/notice';
 import { SPACE } from '@/constants/design-tokens';
 import { changeDraft } from '@/features/drafts';
-import { leaveFor, leaveScreen } from '@/utils/leave-screen';
+import { leaveScreen } from '@/utils/leave-screen';
 
 function showDrafts() {
   showNotice('Draft saved.');
-  leaveFor('/drafts');
+  if (router.canDismiss()) router.dismissAll();
+  router.push('/drafts');
 }
 
 export function EditorHeader({ draftId, canPost }: { draftId: string; canPost: boolean }) {

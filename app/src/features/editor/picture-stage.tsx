@@ -12,7 +12,7 @@ import type { Desk } from './desk';
 
 const HINTS = {
   'editor-clips': 'Tap a clip to trim it. Hold it to move it.',
-  'editor-timeline': 'Slide the timeline to find a moment, and pinch it to zoom.',
+  'editor-timeline': 'Slide the timeline. Pinch it to zoom.',
 };
 
 function PictureTouches({ desk: { editing, focus, setFocus } }: { desk: Desk }) {
@@ -59,7 +59,8 @@ export function PictureStage({ desk, problem }: { desk: Desk; problem: string | 
           </AppText>
         </View>
       ) : (
-        !desk.focus.tray && <OneTimeHint hints={HINTS} style={styles.note} />
+        !desk.focus.tray &&
+        !desk.focus.selection && <OneTimeHint hints={HINTS} style={styles.note} />
       )}
     </View>
   );
@@ -67,7 +68,13 @@ export function PictureStage({ desk, problem }: { desk: Desk; problem: string | 
 
 const styles = StyleSheet.create({
   stage: { flex: 1, paddingTop: SPACE.xs },
-  note: { position: 'absolute', bottom: SPACE.sm, alignSelf: 'center', pointerEvents: 'none' },
+  note: {
+    position: 'absolute',
+    bottom: SPACE.sm,
+    alignSelf: 'center',
+    backgroundColor: DARK.raised,
+    pointerEvents: 'none',
+  },
   problem: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -76,7 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card,
-    backgroundColor: DARK.raised,
   },
   problemText: { flexShrink: 1 },
 });

@@ -51,6 +51,8 @@ function CompareButton({ editing: { player } }: { editing: Editing }) {
       iconColor={comparing ? DARK.accent : undefined}
       onPressIn={() => compare(true)}
       onPressOut={() => compare(false)}
+      // Without this, a phone's browser ends a long press to show its own menu.
+      onLongPress={() => {}}
       // A screen reader cannot hold, so there it switches.
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => compare(!comparing)}

@@ -5,6 +5,7 @@ import {
   startHistory,
   takesThrownOffSong,
   undoEdit,
+  withoutIdleSkips,
   type Edit,
   type EditHistory,
 } from '@svs/edit';
@@ -45,7 +46,7 @@ function keepHistory(opened: Draft, tryEdit: EditPlayer['tryEdit']) {
     const thrown = takesThrownOffSong(before, after);
     if (thrown.length > 0) {
       void agreeToBreakSync(thrown.length).then((agreed) => {
-        record(agreed ? after : before);
+        record(agreed ? withoutIdleSkips(after) : before);
         if (!agreed) onDeclined?.();
       });
       return;

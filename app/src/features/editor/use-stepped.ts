@@ -4,7 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 /** A running value rounded down to whole steps, so that React renders once a step, not a frame. */
 export function useStepped(value: DerivedValue<number>, step: number): number {
-  const [stepped, setStepped] = useState(0);
+  const [stepped, setStepped] = useState(() => Math.floor(value.get() / step) * step);
   useAnimatedReaction(
     // The nudge keeps a frame time such as 1999.9999 on its step.
     () => Math.floor(value.get() / step + 1e-6) * step,

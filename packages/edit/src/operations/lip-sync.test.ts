@@ -17,6 +17,7 @@ import {
   takesThrownOffSong,
   trimSegment,
   videoBeatsMs,
+  withoutIdleSkips,
 } from '../index';
 import { beatsEvery, sources, threeClips, threeTakes } from './testing/sample-edits';
 
@@ -51,6 +52,12 @@ describe('lip-sync', () => {
     ]);
     expect(videoBeatsMs(trimmed, [5000, 6000, 6800, 7000, 8000])).toEqual([0, 1000, 1500, 2500]);
     expect(trimSegment(trimmed, 'a', 'end', 2000, sources)).toEqual(takes);
+  });
+
+  it('drops a skip that no take needs any more', () => {
+    const trimmed = trimSegment(takes, 'b', 'end', 1500, sources);
+    expect(withoutIdleSkips(trimmed)).toEqual(trimmed);
+    expect(songPassages(withoutIdleSkips(moveSegment(trimmed, 'c', 1)))).toHaveLength(1);
   });
 
   it('survives a split and a delete', () => {

@@ -67,6 +67,15 @@ export function keepTakesOnSong(before: Edit, after: Edit): Edit {
   return anchored ? { ...after, segments, soundOffsetMs } : after;
 }
 
+/** Lets the song play straight on once no later take depends on its skipping. */
+export function withoutIdleSkips(edit: Edit): Edit {
+  const lastSung = edit.segments.map(({ id }) => id).indexOf(takesOnSong(edit).at(-1) ?? '');
+  const segments = edit.segments.map((clip, index) =>
+    index > lastSung ? withSkip(clip, 0) : clip,
+  );
+  return { ...edit, segments };
+}
+
 /** Sets or removes the music. Takes recorded to another song forget their places in it. */
 export function chooseMusic(
   edit: Edit,

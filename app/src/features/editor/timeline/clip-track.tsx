@@ -38,9 +38,10 @@ interface ClipProps {
   index: number;
   span: SegmentSpan;
   selected: boolean;
+  height: number;
 }
 
-function Clip({ track, index, span, selected }: ClipProps) {
+function Clip({ track, index, span, selected, height }: ClipProps) {
   const { desk, edit, scale } = track;
   const clip = edit.segments[index]!;
   const length = tenthsOfSeconds(playedLengthMs(clip));
@@ -61,11 +62,12 @@ function Clip({ track, index, span, selected }: ClipProps) {
   return (
     <Tappable
       aria-label={`Clip ${index + 1}, ${length}`}
-      aria-selected={selected}
+      accessibilityState={{ selected }}
       style={[styles.clip, box, !selected && styles.rounded]}
       onPress={() => (selected ? desk.setFocus({}) : focusClip(desk, index))}>
       <Filmstrip
-        uri={clip.uri}
+        clip={clip}
+        height={height}
         facts={desk.editing.draft.sources[clip.uri]}
         originMs={clip.startMs}
         drawn={drawn}
@@ -135,6 +137,7 @@ export function ClipTrack({
               index={index}
               span={spans[index]!}
               selected={index === selected}
+              height={height}
             />
           ))}
         </View>

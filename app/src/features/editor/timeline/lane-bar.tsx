@@ -9,6 +9,8 @@ import { LANE_BAR_PT, LANE_PITCH_PT, type Scale } from './scale';
 import { StickyLabel } from './sticky-label';
 import type { Track } from './track';
 
+const NARROWEST_NAMED_PT = 52;
+
 export const barBox = ({ xOf, ptPerMs }: Scale, { startMs, endMs }: Stretch, row: number) => ({
   left: xOf(startMs),
   top: row * LANE_PITCH_PT + SPACE.hair,
@@ -38,9 +40,15 @@ interface BarLabelProps {
 export const BarLabel = ({ track, box, icon: Glyph, name }: BarLabelProps) => (
   <StickyLabel track={track} box={box} style={barStyles.label}>
     <Glyph size={14} color={DARK.text} style={barStyles.icon} />
-    <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={barStyles.name}>
-      {name}
-    </AppText>
+    {box.width >= NARROWEST_NAMED_PT && (
+      <AppText
+        variant="caption"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={barStyles.name}>
+        {name}
+      </AppText>
+    )}
   </StickyLabel>
 );
 

@@ -8,7 +8,7 @@ import { stepperProps } from '@/components/stepper-props';
 import { SPACE } from '@/constants/design-tokens';
 import { tenthsOfSeconds } from '@/utils/readouts';
 
-import { planContextOf, type Desk } from '../desk';
+import type { Desk } from '../desk';
 import { useStepped } from '../use-stepped';
 import { ClipTrack } from './clip-track';
 import { HeldClips, useClipHold } from './held-clips';
@@ -59,7 +59,7 @@ export function Timeline({
   const savedMs = editLengthMs(draft.edit);
   const scrub = useScrub(desk, savedMs, ptPerMs);
   const { positionMs } = scrub;
-  const { underway, gripFor } = useDrags(editing, planContextOf(draft), scrub, ptPerMs, width);
+  const { underway, gripFor } = useDrags(desk, scrub, ptPerMs, width);
   const { edit, shiftMs, snapped } = underway ?? { edit: draft.edit, shiftMs: 0, snapped: false };
 
   const screenMs = width / ptPerMs;

@@ -1,9 +1,9 @@
-import { FRAME_MS, nearestStopMs, within, type Edit, type PlanContext } from '@svs/edit';
+import { FRAME_MS, nearestStopMs, within, type Edit } from '@svs/edit';
 import { selectionAsync } from 'expo-haptics';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { Editing } from '../editing';
+import { planContextOf, type Desk } from '../desk';
 import { STEP_MS, type GripActions } from '../grip';
 import type { Drag, DragMaker } from './drags';
 import type { Scrub } from './use-scrub';
@@ -31,21 +31,14 @@ interface Underway {
 }
 
 /** Runs any drag on the timeline: snapping, scrolling at the sides, and one undo step at its end. */
-export function useDrags(
-  editing: Editing,
-  context: PlanContext,
-  scrub: Scrub,
-  ptPerMs: number,
-  width: number,
-) {
+export function useDrags({ editing, focus }: Desk, scrub: Scrub, ptPerMs: number, width: number) {
   const { draft, player } = editing;
   const [underway, setUnderway] = useState<Underway | null>(null);
   const hold = useRef<Hold>(null);
   const centreX = useWindowDimensions().width / 2;
-  useEffect(() => () => clearInterval(hold.current?.ticker), []);
 
   const dragNow = (make: DragMaker) =>
-    make({ edit: draft.edit, context, playheadMs: scrub.positionMs.get() });
+    make({ edit: draft.edit, context: planContextOf(draft), playheadMs: scrub.positionMs.get() });
   const reachedMs = (held: Hold) => (held.x - held.fromX) / ptPerMs + held.scrolledMs;
 
   const show = (held: Hold) => {
@@ -75,6 +68,19 @@ export function useDrags(
     show(held);
   };
 
+  const letGo = () => {
+    if (!hold.current) return;
+    const { drag, byMs, fromMs, scrolledMs, ticker } = hold.current;
+    hold.current = null;
+    clearInterval(ticker);
+    editing.apply((edit) => (byMs === 0 ? edit : drag.editAt(byMs)));
+    setUnderway(null);
+    scrub.releaseAt(Math.max(0, fromMs + scrolledMs - (drag.movesTimeline ? byMs : 0)));
+  };
+  // Another finger can deselect what is held, and then its gesture never reports an end.
+  const letGoUnasked = useEffectEvent(letGo);
+  useEffect(() => () => letGoUnasked(), [focus]);
+
   const gripFor = (make: DragMaker): GripActions => ({
     onBegin(x) {
       if (hold.current) return;
@@ -89,15 +95,7 @@ export function useDrags(
       hold.current.x = x;
       show(hold.current);
     },
-    onEnd() {
-      if (!hold.current) return;
-      const { drag, byMs, fromMs, scrolledMs, ticker } = hold.current;
-      hold.current = null;
-      clearInterval(ticker);
-      editing.apply((edit) => (byMs === 0 ? edit : drag.editAt(byMs)));
-      setUnderway(null);
-      scrub.releaseAt(Math.max(0, fromMs + scrolledMs - (drag.movesTimeline ? byMs : 0)));
-    },
+    onEnd: letGo,
     onStep(direction) {
       const drag = dragNow(make);
       editing.apply(() => drag.editAt(within(direction * STEP_MS, drag.leastMs, drag.mostMs)));

@@ -2,6 +2,8 @@ import {
   FASTEST_SPEED,
   fastestSpeedOf,
   playedLengthMs,
+  segmentIndexOf,
+  segmentSpans,
   setSegmentSpeed,
   SLOWEST_SPEED,
   type Edit,
@@ -21,6 +23,11 @@ const speedAt = (doublings: number) => Math.round(2 ** doublings * 20) / 20;
 
 export function SpeedPanel({ editing, clip }: ClipPanelProps) {
   const changeTo = (speed: number) => (edit: Edit) => setSegmentSpeed(edit, clip.id, speed);
+  const playAt = (speed: number) => {
+    const edit = changeTo(speed)(editing.draft.edit);
+    const { startMs, endMs } = segmentSpans(edit)[segmentIndexOf(edit, clip.id)]!;
+    editing.player.playRange(startMs, endMs, { loop: true });
+  };
   return (
     <PanelBody>
       <PanelRow>
@@ -30,7 +37,10 @@ export function SpeedPanel({ editing, clip }: ClipPanelProps) {
             label={speedReadout(speed)}
             selected={speed === clip.speed}
             disabled={speed > fastestSpeedOf(clip)}
-            onPress={() => editing.apply(changeTo(speed))}
+            onPress={() => {
+              editing.apply(changeTo(speed), editing.player.pause);
+              playAt(speed);
+            }}
           />
         ))}
       </PanelRow>
@@ -42,6 +52,7 @@ export function SpeedPanel({ editing, clip }: ClipPanelProps) {
         value={Math.log2(clip.speed)}
         readoutOf={(doublings) => speedReadout(speedAt(doublings))}
         changeTo={(doublings) => changeTo(speedAt(doublings))}
+        onApplied={(doublings) => playAt(speedAt(doublings))}
       />
       <PanelNote>This clip lasts {tenthsOfSeconds(playedLengthMs(clip))}</PanelNote>
     </PanelBody>

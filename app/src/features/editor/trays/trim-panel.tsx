@@ -89,7 +89,8 @@ export function TrimPanel({ editing, clip: saved }: ClipPanelProps) {
           actions={actionsFor()}
           style={styles.strip}>
           <Filmstrip
-            uri={clip.uri}
+            clip={clip}
+            height={STRIP_PT}
             facts={sources[clip.uri]}
             originMs={0}
             drawn={footage}
@@ -119,6 +120,7 @@ export function TrimPanel({ editing, clip: saved }: ClipPanelProps) {
 
 export function PhotoLengthPanel({ editing, clip }: ClipPanelProps) {
   const { id, pushIn, startMs, speed } = clip;
+  const { edit, sources } = editing.draft;
   return (
     <PanelBody>
       <EditSlider
@@ -129,16 +131,15 @@ export function PhotoLengthPanel({ editing, clip }: ClipPanelProps) {
         step={STEP_MS}
         value={playedLengthMs(clip)}
         readoutOf={tenthsOfSeconds}
-        changeTo={(ms) => (edit) =>
-          trimSegment(edit, id, 'end', startMs + ms * speed, editing.draft.sources)
-        }
+        onApplied={() => editing.player.seek(segmentSpans(edit)[segmentIndexOf(edit, id)]!.startMs)}
+        changeTo={(ms) => (saved) => trimSegment(saved, id, 'end', startMs + ms * speed, sources)}
       />
       <PanelRow>
         <Chip
           role="checkbox"
           label="Slow zoom"
           selected={pushIn}
-          onPress={() => editing.apply((edit) => patchSegment(edit, id, { pushIn: !pushIn }))}
+          onPress={() => editing.apply((saved) => patchSegment(saved, id, { pushIn: !pushIn }))}
         />
       </PanelRow>
     </PanelBody>
