@@ -8,7 +8,7 @@ import {
 } from '@svs/edit';
 import { setMaxListeners } from 'node:events';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+
 import path from 'node:path';
 
 import { openFootage } from './decode/footage';
@@ -22,10 +22,8 @@ import type { RenderJob, RenderResult } from './render-job';
 import { RenderRefusal } from './render-refusal';
 
 interface Workplace {
-  /** Short enough a path to hold sockets. */
-  scratchDir: string;
   /** On the same disk as the results, so that moving them there is instant. */
-  stagingDir: string;
+  scratchDir: string;
   signal: AbortSignal;
 }
 
@@ -45,8 +43,8 @@ async function renderInto(job: RenderJob, place: Workplace): Promise<void> {
   const song = edit.soundUri === null && edit.soundId !== null ? sounds[edit.soundId] : undefined;
   const context = planContextOf(sources, song?.beatsMs);
   const coverFrame = Math.max(0, Math.min(nearestFrame(coverMs), editFrameCount(edit) - 1));
-  const encoder = startEncoder(place.stagingDir, coverFrame, place.signal);
-  const footage = await openFootage(edit, context, sources, place);
+  const encoder = startEncoder(place.scratchDir, coverFrame, place.signal);
+  const footage = await openFootage(edit, context, sources, place.signal);
   try {
     await Promise.all([
       mixSound(soundPlan(edit, context, sounds), sources, sounds, place).then(encoder.addSound),
@@ -64,8 +62,7 @@ export async function renderEdit(job: RenderJob): Promise<RenderResult> {
   checkJob(job);
   job.signal?.throwIfAborted();
   await mkdir(job.outDir, { recursive: true });
-  const stagingDir = await mkdtemp(path.join(job.outDir, '.rendering-'));
-  const scratchDir = await mkdtemp(path.join(tmpdir(), 'svs-'));
+  const scratchDir = await mkdtemp(path.resolve(job.outDir, '.rendering-'));
   const over = new AbortController();
   const abort = () => over.abort(job.signal?.reason);
   job.signal?.addEventListener('abort', abort);
@@ -73,11 +70,11 @@ export async function renderEdit(job: RenderJob): Promise<RenderResult> {
   setMaxListeners(0, over.signal);
 
   const publish = async (name: string) => {
-    await rename(path.join(stagingDir, name), path.join(job.outDir, name));
+    await rename(path.join(scratchDir, name), path.join(job.outDir, name));
     return path.join(job.outDir, name);
   };
   try {
-    await renderInto(job, { scratchDir, stagingDir, signal: over.signal });
+    await renderInto(job, { scratchDir, signal: over.signal });
     const frameCount = editFrameCount(job.edit);
     const result = {
       frameCount,
@@ -94,8 +91,6 @@ export async function renderEdit(job: RenderJob): Promise<RenderResult> {
   } finally {
     job.signal?.removeEventListener('abort', abort);
     over.abort();
-    for (const dir of [stagingDir, scratchDir]) {
-      await rm(dir, { recursive: true, force: true, maxRetries: 3 });
-    }
+    await rm(scratchDir, { recursive: true, force: true, maxRetries: 3 });
   }
 }

@@ -95,7 +95,7 @@ describe('sizes and tracks', () => {
     '4k.mp4': ['3840x2160', 'format=yuv420p', 16 / 9],
     'interlaced.mp4': ['320x240', 'format=yuv420p,setfield=tff', 4 / 3],
   } as const;
-  const TRACKS = ['cover-first.mp4', 'still-first.mp4', 'text-first.mp4'];
+  const TRACKS = ['cover-first.mp4', 'still-first.mp4', 'text-first.mp4', 'empty-first.webm'];
   let shown: Record<string, RgbFrame>;
 
   beforeAll(async () => {
@@ -116,6 +116,8 @@ describe('sizes and tracks', () => {
     await runFfmpeg(black, both, ['-disposition:v:0', 'default', file(TRACKS[1]!)]);
     const subtitle = `data:,1\n00:00:00,000 --> 00:00:01,000\nHello\n`;
     await runFfmpeg(['-f', 'srt', '-i', subtitle], both, ['-c:s', 'mov_text', file(TRACKS[2]!)]);
+    const nothing = ['-f', 'lavfi', '-i', 'color=d=1,trim=end_frame=0', '-i', moving];
+    await runFfmpeg(nothing, ['-map', '0', '-map', '1', '-c:v', 'libvpx', file(TRACKS[3]!)]);
     const names = [...Object.keys(SHAPES), ...TRACKS];
     shown = await frameOfEach(Object.fromEntries(names.map((name) => [name, {}])), {
       width: 90,

@@ -56,6 +56,7 @@ describe('awkward timing', () => {
     'late-sound.mp4': { times: timesAt(30) },
     'starts-at-100s.mkv': { times: timesAt(30) },
     'broadcast.ts': { times: timesAt(30) },
+    'fragmented.mp4': { times: timesAt(30) },
     'clock.mp4': { times: timesAt(30) },
   };
   let parts: Awaited<ReturnType<typeof play>>['parts'];
@@ -132,6 +133,14 @@ describe('awkward timing', () => {
       '1',
       file('broadcast.ts'),
     ]);
+    const fragments = ['-movflags', 'frag_keyframe+empty_moov', '-avoid_negative_ts', 'make_zero'];
+    await runFfmpeg(
+      source,
+      QUICK_H264,
+      ['-c:a', 'flac', '-strict', '-2'],
+      fragments,
+      file('fragmented.mp4'),
+    );
     const segments = Object.entries(CASES).map(([uri, { startMs = 810 }]) => ({
       uri,
       startMs,

@@ -22,11 +22,9 @@ const TRANSFERS: Names<'transfer'> = { smpte2084: 'pq', 'arib-std-b67': 'hlg' };
 /** The primaries of standard definition are close enough to BT.709 that players treat them so. */
 const PRIMARIES: Names<'primaries'> = { bt2020: 'bt2020', smpte431: 'p3', smpte432: 'p3' };
 
-/** What players assume of an untagged picture. */
-function usualMatrix({ width = 0, height = 0, codec_name }: ProbedTrack): SourceColour['matrix'] {
-  const highDefinition = Math.max(width, height) >= 1280 || Math.min(width, height) > 576;
-  return highDefinition && codec_name !== 'vp8' && codec_name !== 'mjpeg' ? 'bt709' : 'bt601';
-}
+/** What browsers assume of an untagged picture, and so what the preview showed. */
+const usualMatrix = ({ height = 0, codec_name = '' }: ProbedTrack): SourceColour['matrix'] =>
+  height >= 720 && !['vp8', 'vp9', 'mjpeg'].includes(codec_name) ? 'bt709' : 'bt601';
 
 export function colourOfTrack(track: ProbedTrack): SourceColour {
   const transfer = TRANSFERS[track.color_transfer ?? ''] ?? 'sdr';

@@ -1,5 +1,6 @@
 import { soundIdsOf, urisOf } from '@svs/edit';
 import path from 'node:path';
+import { fileURLToPath } from 'node:url';
 
 import { builtInSound } from '../library';
 import { renderEdit } from '../render-edit';
@@ -41,7 +42,10 @@ export async function renderFromFiles(
 
   try {
     const edit = await readEditFile(editFile);
-    const files = urisOf(edit).map((uri) => [uri, path.resolve(path.dirname(editFile), uri)]);
+    const files = urisOf(edit).map((uri) => [
+      uri,
+      uri.startsWith('file://') ? fileURLToPath(uri) : path.resolve(path.dirname(editFile), uri),
+    ]);
     const sounds = soundIdsOf(edit).flatMap((id) => builtInSound(id) ?? []);
     const { durationMs } = await renderEdit({
       edit,

@@ -1,6 +1,6 @@
 import type { ColourConverter } from '../colour/colour-converter';
 import { isStandardColour } from '../colour/source-colour';
-import { ProgramGaveUp, startChild } from '../ffmpeg/child';
+import { ProgramGaveUp, startChild, type Child } from '../ffmpeg/child';
 import { frameBytes, type YuvFrame } from '../kernels/planes';
 import type { PictureTrack, Source } from '../probe/source';
 import { refusalOf } from '../render-refusal';
@@ -18,7 +18,6 @@ export interface PassReader {
 }
 
 export interface ReaderTools {
-  socketPath: string;
   converter: ColourConverter;
   signal: AbortSignal;
 }
@@ -28,14 +27,18 @@ export async function openClipReader(
   source: Source,
   picture: PictureTrack,
   pass: Pass,
-  { socketPath, converter, signal }: ReaderTools,
+  { converter, signal }: ReaderTools,
 ): Promise<PassReader> {
   const { width, height } = pass.window;
   const standard = isStandardColour(picture.colour);
-  const socket = await openFrameSocket(socketPath, frameBytes(pass.window) * (standard ? 1 : 2));
+  const socket = await openFrameSocket(frameBytes(pass.window) * (standard ? 1 : 2));
   const args = decoderArgs(source, picture, pass);
-  const decoder = startChild('ffmpeg', args, { signal, stdout: socket.writeEnd });
-  socket.writeEnd.destroy();
+  let decoder: Child;
+  try {
+    decoder = startChild('ffmpeg', args, { signal, stdout: socket.writeEnd });
+  } finally {
+    socket.writeEnd.destroy();
+  }
 
   let frame: YuvFrame | undefined;
   let converted: Uint8Array | undefined;

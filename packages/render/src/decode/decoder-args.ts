@@ -8,6 +8,7 @@ import type { Pass } from './decode-schedule';
 import { framePicker } from './frame-picker';
 
 export const SCALER = 'bicubic';
+const MOST_THREADS = 4;
 const FULL_HD_PIXELS = 1920 * 1088;
 
 function turnFilters({ transposed, flipX, flipY }: Orientation): string[] {
@@ -31,9 +32,11 @@ function windowFilters({ orientation, colour }: PictureTrack, pass: Pass): strin
   ];
 }
 
-/** Each thread holds frames of its own, so only a picture that is slow to decode gets many. */
-const threadsFor = ({ width, height }: PictureTrack) =>
-  Math.min(availableParallelism(), width * height > FULL_HD_PIXELS ? 4 : 2);
+/** Threads cost memory and CPU, and decoding is under half the work unless the picture is huge. */
+function threadsFor({ width, height }: PictureTrack): number {
+  const share = width * height > FULL_HD_PIXELS ? 1 : 0.5;
+  return Math.ceil(share * Math.min(MOST_THREADS, availableParallelism()));
+}
 
 /** Has ffmpeg print a pass's frames, raw. They end early if the footage does. */
 export function decoderArgs(source: Source, picture: PictureTrack, pass: Pass): string[] {

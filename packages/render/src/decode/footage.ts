@@ -1,5 +1,4 @@
 import type { Edit, PlanContext } from '@svs/edit';
-import path from 'node:path';
 
 import { openColourConverter } from '../colour/colour-converter';
 import type { YuvFrame } from '../kernels';
@@ -22,7 +21,7 @@ export async function openFootage(
   edit: Edit,
   context: PlanContext,
   sources: Sources,
-  { scratchDir, signal }: { scratchDir: string; signal: AbortSignal },
+  signal: AbortSignal,
 ): Promise<Footage> {
   const { passes, picks } = decodeSchedule(edit, context);
   const converter = await openColourConverter();
@@ -32,8 +31,8 @@ export async function openFootage(
   function open(pass: Pass): Promise<PassReader> {
     const source = sources.get(pass.uri)!;
     if (source.photo) return openPhotoReader(source, source.photo, pass.window);
-    const socketPath = path.join(scratchDir, String(opened));
-    return openClipReader(source, source.picture!, pass, { socketPath, converter, signal });
+
+    return openClipReader(source, source.picture!, pass, { converter, signal });
   }
 
   function openThoseDue(frame: number): void {

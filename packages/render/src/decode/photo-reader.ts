@@ -5,6 +5,7 @@ import { frameBytes, type YuvFrame } from '../kernels/planes';
 import { storedWindow, type Orientation } from '../probe/orientation';
 import type { PhotoLayout, Source } from '../probe/source';
 import { refusalOf } from '../render-refusal';
+import { LONGEST_PROBE_MS } from '../source-limits';
 import type { PassReader } from './clip-reader';
 
 function wholePixels(length: number, start: number, share: number): [number, number] {
@@ -54,6 +55,7 @@ export async function openPhotoReader(
     .resize({ ...size, fit: 'fill' })
     .flatten({ background: 'black' })
     .toColourspace('srgb')
+    .timeout({ seconds: LONGEST_PROBE_MS / 1000 })
     .raw()
     .toBuffer()
     .catch((cause: unknown) => {

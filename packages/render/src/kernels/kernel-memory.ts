@@ -27,8 +27,8 @@ export type Kernels = Record<
 > & { cubeTableBytes(): number; heapStart(): number };
 
 const PAGE_BYTES = 65_536;
-/** Room for the kernels' own tables, below the heap. */
-const FIRST_PAGES = 4;
+/** Ample, since each growth sets off a full garbage collection, and unused pages cost nothing. */
+const FIRST_PAGES = 6144;
 /** Kernels touch whole vectors, and read up to two rows past the end of what they are given. */
 const SPARE_BYTES = 2048;
 /** Keeps frames that are read side by side from competing for the same lines of the cache. */

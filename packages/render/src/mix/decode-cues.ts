@@ -80,7 +80,9 @@ const rawFile = (scratchDir: string, index: number) => path.join(scratchDir, `${
 
 async function decodeToFiles(reads: Read[], tools: Tools): Promise<void> {
   const inputs = reads.flatMap(({ file, fromMs, toMs }) => [
-    ...['-threads', '1', ...seekArgs(fromMs), '-t', ((toMs - fromMs) / 1000).toFixed(6)],
+    // Opening a file would otherwise decode a frame of its picture.
+    ...['-skip_frame:v', 'all', '-threads', '1'],
+    ...[...seekArgs(fromMs), '-t', ((toMs - fromMs) / 1000).toFixed(6)],
     ...inputArgs(file.path),
   ]);
   const outputs = reads.flatMap((read, index) => [

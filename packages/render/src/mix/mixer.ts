@@ -81,8 +81,8 @@ export class Mixer {
     for (let step = 0; step < wave.length; step += GAIN_STEP_ENTRIES) {
       const gain = cueGain(this.plan, cue, cue.startMs + msOfEntries(step));
       for (let at = step, end = Math.min(wave.length, step + GAIN_STEP_ENTRIES); at < end; at++) {
-        // A float file can hold NaN, which would spread through the whole mix.
-        const value = wave[at]! * gain || 0;
+        // A float file can hold NaN or infinity, which would spread through the whole mix.
+        const value = Number.isFinite(wave[at]) ? wave[at]! * gain : 0;
         wave[at] = value;
         energy += value * value;
       }

@@ -3,7 +3,11 @@ import type { ProbedTrack } from './ffprobe';
 const preferDefault = (tracks: ProbedTrack[]): ProbedTrack | undefined =>
   tracks.find((track) => track.disposition?.default) ?? tracks[0];
 
-const isEmpty = (track: ProbedTrack) => track.nb_frames === '0' || Number(track.duration) === 0;
+/** NaN where the file does not say. */
+const secondsOf = ({ tags, duration }: ProbedTrack): number =>
+  tags?.DURATION?.split(':').reduce((sum, part) => 60 * sum + Number(part), 0) ?? Number(duration);
+
+const isEmpty = (track: ProbedTrack) => track.nb_frames === '0' || secondsOf(track) === 0;
 
 export const tracksOfType = (tracks: ProbedTrack[], type: 'video' | 'audio'): ProbedTrack[] =>
   tracks.filter(
@@ -14,9 +18,9 @@ export const tracksOfType = (tracks: ProbedTrack[], type: 'video' | 'audio'): Pr
 export function choosePicture(tracks: ProbedTrack[]): ProbedTrack | undefined {
   // A pixel or sample format is known only once a decoder has accepted the track.
   const readable = tracksOfType(tracks, 'video').filter((track) => track.pix_fmt && track.width);
-  const longest = Math.max(...readable.map((track) => Number(track.duration) || 0));
+  const longest = Math.max(...readable.map((track) => secondsOf(track) || 0));
   const moving = readable.filter(
-    (track) => track.nb_frames !== '1' && !(Number(track.duration) < longest / 2),
+    (track) => track.nb_frames !== '1' && !(secondsOf(track) < longest / 2),
   );
   return preferDefault(moving) ?? readable[0];
 }

@@ -22,7 +22,9 @@ export interface ProbedTrack {
   duration?: string;
   nb_frames?: string;
   disposition?: { default?: number; attached_pic?: number };
-  side_data_list?: { displaymatrix?: string }[];
+  side_data_list?: { displaymatrix?: string; dv_profile?: number }[];
+  /** Matroska gives a track's length only here, as hours:minutes:seconds. */
+  tags?: { DURATION?: string };
 }
 
 export interface ProbedFile {

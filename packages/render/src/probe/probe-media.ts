@@ -54,6 +54,11 @@ async function describeMedia(file: NamedFile, signal: AbortSignal): Promise<Sour
     throw refusalOf(file, 'has a picture that is damaged, too large or in an unknown format');
   }
 
+  // Unlike the profile that phones record, this one has no ordinary HDR picture beneath it.
+  if (picture?.side_data_list?.some((data) => data.dv_profile === 5)) {
+    throw refusalOf(file, 'is in Dolby Vision profile 5, whose colours cannot be converted');
+  }
+
   const endOf = await trackEnds(file, probed, signal);
   const matrix = picture?.side_data_list?.find((data) => data.displaymatrix)?.displaymatrix;
   const orientation = orientationOfMatrix(matrix);
