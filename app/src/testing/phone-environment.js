@@ -7,6 +7,8 @@ let canvasKit;
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    // Skia and mediabunny must agree on this symbol, which the sandbox lacks.
+    this.global.Symbol.dispose ??= Symbol.dispose;
     canvasKit ??= loadCanvasKit();
     this.global.CanvasKit = await canvasKit;
   }
