@@ -5,7 +5,9 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { isBlurred, loadNudityModel } from './nudity-model';
+import { seededRandom } from '../../testing/scratch';
+import { hasNoShapes, isBlurred, withCleanBackdrop } from './frame-traits';
+import { loadNudityModel } from './nudity-model';
 import { createPictureScore } from './picture-score';
 import { loadWordCheck } from './words';
 
@@ -72,17 +74,43 @@ describe("a picture's score", () => {
   });
 });
 
-it('the real model passes harmless frames, and tells a blurred one from a sharp one', async () => {
-  const circles = ['#e63', '#3a7', '#36c', '#fc3'].map(
-    (fill, n) => `<circle cx="${40 + n * 48}" cy="${50 + n * 40}" r="38" fill="${fill}"/>`,
-  );
-  const svg = `<svg width="224" height="224">${circles.join('')}</svg>`;
-  const frame = (blur) => sharp(Buffer.from(svg)).flatten().blur(blur).raw().toBuffer();
-  const [crisp, soft] = [await frame(false), await frame(4)];
-  expect([isBlurred(crisp), isBlurred(soft)]).toEqual([false, true]);
-
+describe('the real model', async () => {
   const scoreFrame = await loadNudityModel();
-  const scores = [await scoreFrame(new Uint8Array(crisp)), await scoreFrame(new Uint8Array(soft))];
-  expect(scores[0]).not.toBe(scores[1]);
-  expect(Math.max(...scores)).toBeLessThan(0.5);
+  const circles = ['#e63', '#3a7', '#36c', '#fc3']
+    .map((fill, n) => `<circle cx="${40 + n * 48}" cy="${50 + n * 40}" r="38" fill="${fill}"/>`)
+    .join('');
+  const letters = '<path d="M30 110h160" stroke="#fff" stroke-width="12" stroke-dasharray="3 6"/>';
+
+  async function frameOf(background: string, shapes = '', { blur = false, grain = 0 } = {}) {
+    const svg = Buffer.from(`<svg width="224" height="224">${shapes}</svg>`);
+    const rgb = await sharp(svg).flatten({ background }).blur(blur).raw().toBuffer();
+    const random = seededRandom(1);
+    const noise = Array.from({ length: 9973 }, () => (random() - 0.5) * grain);
+    return Uint8Array.from(rgb, (level, index) => Math.round(level + noise[index % noise.length]));
+  }
+
+  it('passes harmless frames, and tells a blurred one from a sharp one', async () => {
+    const [crisp, soft] = [
+      await frameOf('#000', circles),
+      await frameOf('#000', circles, { blur: 4 }),
+    ];
+    expect([isBlurred(crisp), isBlurred(soft)]).toEqual([false, true]);
+    const scores = [await scoreFrame(crisp), await scoreFrame(soft)];
+    expect(Math.min(...scores)).toBeGreaterThan(0);
+    expect(Math.max(...scores)).toBeLessThan(0.5);
+  });
+
+  it.each(['#101010', '#909090', '#e0ac69', '#8d5524', '#b04030'])(
+    'passes a grainy wall of %s, and a text card on it',
+    async (colour) => {
+      expect(await scoreFrame(await frameOf(colour, '', { grain: 16 }))).toBe(0);
+      expect(await scoreFrame(await frameOf(colour, letters, { grain: 16 }))).toBeLessThan(0.5);
+    },
+  );
+
+  it('sees a scene as it is, even in poor light', async () => {
+    const scene = await frameOf('#000', circles);
+    expect(withCleanBackdrop(scene)).toBe(scene);
+    expect(hasNoShapes(scene.map((level) => level / 4))).toBe(false);
+  });
 });
