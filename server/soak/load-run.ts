@@ -24,13 +24,14 @@ export async function runUnderLoad(scratch: Scratch, settings: Record<string, st
   const server = await startSvs(scratch, { DATA_DIR: scratch.path('data'), ...settings });
   const clip = readFileSync(await makeClip(scratch.path('clip.mp4')));
 
-  const people = [];
-  for (let index = 0; index < POSTERS + VIEWERS; index++) {
+  async function join(index: number) {
     const person = await signUp(server.url, `person${index}`);
     const interests = [VIDEO_CATEGORIES[index % VIDEO_CATEGORIES.length]];
     await person.ok('PUT', '/me/handle', { handle: `person${index}`, interests });
-    people.push(person);
+    return person;
   }
+  // All at once and from one address, as a school would.
+  const people = await Promise.all(Array.from({ length: POSTERS + VIEWERS }, (_, n) => join(n)));
   const [posters, viewers] = [people.slice(0, POSTERS), people.slice(POSTERS)];
 
   const expected = new Map();

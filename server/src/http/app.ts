@@ -16,6 +16,7 @@ import type { Api } from './api';
 import { replyWithError } from './error-replies';
 import { registerOpenApi } from './openapi';
 import { registerRateLimits } from './rate-limits';
+import { createTurnstile } from './turnstile';
 import { inlineScriptHashes, registerWebApp } from './web-app';
 
 /** Several times the largest valid edit. Routes that take files set their own limit. */
@@ -89,6 +90,13 @@ export async function createApi(
     xFrameOptions: { action: 'deny' },
   });
 
+  if (services.database.embedded) {
+    const turnstile = createTurnstile();
+    // The app takes a slow answer from /health for being offline.
+    api.addHook('onRequest', ({ url }, _reply, done) =>
+      url === '/health' ? done() : turnstile(done),
+    );
+  }
   api.addHook('onRequest', async (request, reply) => {
     setOrigins(request, settings);
     ignoreTypeOfEmptyBody(request);
