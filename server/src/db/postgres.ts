@@ -18,7 +18,11 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER }),
   );
 
-  const pool = new pg.Pool(connection);
+  const pool = new pg.Pool({
+    ...connection,
+    // Compiling the feed's query takes half a second, and running it about a millisecond.
+    onConnect: (client) => client.query('set jit = off'),
+  });
   const warn = (err: Error) => log.warn({ err }, 'lost a database connection');
   // A client in use reports a lost connection itself, and an idle one through the pool as well.
   pool.on('connect', (client) => client.on('error', warn)).on('error', () => {});

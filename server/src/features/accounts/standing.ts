@@ -6,7 +6,8 @@ import { users, type UserRow } from './tables';
 export const isInGoodStanding = (user: UserRow): boolean =>
   user.status === 'active' && user.removedAt === null;
 
-export const inGoodStanding = (userId: SQLWrapper): SQL => sql`exists (
+/** Asks after the few who are not, since the planner may read whichever set it is given whole. */
+export const inGoodStanding = (userId: SQLWrapper): SQL => sql`(not exists (
   select from ${users} person
-  where person.id = ${userId} and person.status = 'active' and person.removed_at is null
-)`;
+  where person.id = ${userId} and (person.status <> 'active' or person.removed_at is not null)
+))`;

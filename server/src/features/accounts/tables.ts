@@ -1,4 +1,5 @@
 import { USER_ROLES, USER_STATUSES, type Category } from '@svs/api';
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { countColumn, createdAtColumn, idColumn, timeColumn, wordsColumn } from '../../db/columns';
@@ -27,7 +28,12 @@ export const users = pgTable(
     mutedNotifications: wordsColumn(),
     createdAt: createdAtColumn(),
   },
-  (table) => [index('users_handle_prefix').on(table.handle.op('text_pattern_ops'))],
+  (table) => [
+    index('users_handle_prefix').on(table.handle.op('text_pattern_ops')),
+    index('users_hidden')
+      .on(table.id)
+      .where(sql`status <> 'active' or removed_at is not null`),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;

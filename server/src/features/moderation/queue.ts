@@ -43,10 +43,8 @@ function waitingEntries(db: Db, where: SQL, limit: number) {
         union all
         select target_id, target_type, accused_id, created_at, 1 from ${reports}
         where status = 'open' and case target_type
-          when 'video' then exists (
-            select from ${videos} where id = target_id and status = 'live'
-          )
-          when 'comment' then exists (select from ${comments} where id = target_id)
+          when 'video' then (select status = 'live' from ${videos} where id = target_id)
+          when 'comment' then (select true from ${comments} where id = target_id)
           else true end
       ) flag
       where ${inGoodStanding(sql`flag.user_id`)}

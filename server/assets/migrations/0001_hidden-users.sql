@@ -1,0 +1,1 @@
+CREATE INDEX "users_hidden" ON "users" USING btree ("id") WHERE status <> 'active' or removed_at is not null;
