@@ -7,8 +7,10 @@ export { expect };
 
 /** `server` is the real server. `creator` is a new account, with `page` signed in to it. */
 export const test = base.extend({
+  /** Test files that set another name get another server. */
+  serverName: ['shared', { scope: 'worker', option: true }],
   server: [
-    async ({}, provide) => {
+    async ({ serverName: _ }, provide) => {
       const server = await startRealServer();
       await provide(server);
       await server.stop();

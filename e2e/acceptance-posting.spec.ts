@@ -1,0 +1,137 @@
+import { stat } from 'node:fs/promises';
+
+import { makeClip, onsetsMs, readFrames, readSamples, rgbAt } from '@svs/render/testing';
+
+import { button, storedDraft } from './support/camera';
+import { startCountingLink } from './support/counting-link';
+import { openDraftOf } from './support/editor';
+import { expect, test as base } from './support/fixtures';
+import { downloadNewest, expectLiveTile, goOnToPublish, pressPost } from './support/posting';
+
+const test = base.extend({
+  link: async ({ server }, provide) => {
+    const link = await startCountingLink(server.url);
+    await provide(link);
+    link.stop();
+  },
+  baseURL: ({ link }, provide) => provide(link.url),
+});
+
+const atBitRate = (bitRate: string) => ({
+  picture: 'testsrc2=s=180x320:r=30,noise=alls=40:allf=t',
+  encode: ['-preset', 'ultrafast', '-b:v', bitRate, '-g', '30'],
+});
+const totalOf = (chunks) => chunks.reduce((sum, { length }) => sum + length, 0);
+const wholeOf = (uri: string) => ({ segments: [{ uri, startMs: 0, endMs: 4000 }] });
+
+test('check 4: an upload that goes offline resumes where it was', async ({
+  page,
+  creator,
+  link,
+}, info) => {
+  const clip = await makeClip(info.outputPath('clip.mp4'), atBitRate('4M'));
+  await openDraftOf(page, creator, wholeOf(clip));
+  await goOnToPublish(page);
+  const held = link.holdChunk(2);
+  await pressPost(page);
+
+  const { drop } = await held;
+  await page.context().setOffline(true);
+  drop();
+  await expect(page.getByText('Waiting for network')).toBeVisible();
+  await page.context().setOffline(false);
+  await expectLiveTile(page);
+
+  const [first, interrupted, resumed] = link.chunks;
+  expect(resumed.offset).toBeGreaterThanOrEqual(first.length);
+  expect(totalOf(link.chunks)).toBeLessThanOrEqual((await stat(clip)).size + interrupted.length);
+
+  await button(page, 'Drafts').click();
+  await expect(page.getByText(/^Posted · [\d.]+ MB$/)).toBeVisible();
+});
+
+test('five seconds of a long clip post over 400 kbps, in sync, after a restart', async ({
+  page,
+  creator,
+  link,
+}, info) => {
+  // Its brightness tells the time, and it beeps on each second.
+  const clip = await makeClip(info.outputPath('long.mp4'), {
+    seconds: 120,
+    picture: "color=s=90x160:r=30,geq=lum='16+mod(N,200)':cb=128:cr=128,noise=alls=4:allf=t",
+    filters: 'format=yuv420p',
+    sound: "aevalsrc='0.5*sin(6000*t)*lt(mod(t,1),0.05)':s=48000",
+    encode: ['-preset', 'ultrafast', '-b:v', '200k', '-g', '60'],
+  });
+  await openDraftOf(page, creator, { segments: [{ uri: clip, startMs: 100_700, endMs: 105_700 }] });
+  await goOnToPublish(page);
+  const device = await page.context().newCDPSession(page);
+  await device.send('Network.enable');
+  const slow = {
+    offline: false,
+    latency: 400,
+    downloadThroughput: 50_000,
+    uploadThroughput: 50_000,
+  };
+  const held = link.holdChunk(1);
+  await pressPost(page);
+
+  const { drop } = await held;
+  page.on('dialog', (dialog) => dialog.accept());
+  await page.goto('about:blank');
+  drop();
+  await page.route(
+    '**/videos/*',
+    async (route) => {
+      await device.send('Network.emulateNetworkConditions', slow);
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await page.goto('/profile');
+  await expectLiveTile(page);
+
+  expect((await creator.call('GET', '/videos')).items).toHaveLength(1);
+  expect(totalOf(link.chunks)).toBeLessThan((await stat(clip)).size * 0.1);
+  const posted = await downloadNewest(creator, info.outputPath('posted.mp4'));
+  const frames = await readFrames(posted, { width: 1, height: 1 });
+  const sourceFrameOf = (frame) => (rgbAt(frame)[1] * 219) / 255;
+  expect(frames).toHaveLength(150);
+  expect(Math.abs(sourceFrameOf(frames[0]) - 21)).toBeLessThan(2);
+  expect(Math.abs(sourceFrameOf(frames[149]) - 170)).toBeLessThan(2);
+  expect(onsetsMs(await readSamples(posted)).map((ms) => Math.round(ms / 20) * 20)).toEqual([
+    300, 1300, 2300, 3300, 4300,
+  ]);
+});
+
+test('a file that is not a video fails once, says why, and leaves the draft', async ({
+  page,
+  creator,
+  link,
+}, info) => {
+  await openDraftOf(page, creator, wholeOf(await makeClip(info.outputPath('clip.mp4'))));
+  const { edit } = await storedDraft(page);
+  await goOnToPublish(page);
+  // The gallery turns such a file away, so it is put in the clip's place behind the app's back.
+  await page.evaluate(async (uri) => {
+    const opening = indexedDB.open('media');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const writing = opening.result.transaction('files', 'readwrite');
+    writing.objectStore('files').put(new Blob(['A shopping list, not a video.']), uri);
+    await new Promise((resolve) => (writing.oncomplete = resolve));
+  }, edit.segments[0].uri);
+  await pressPost(page);
+
+  await expect(button(page, 'Retry')).toBeVisible();
+  const [video] = (await creator.call('GET', '/videos')).items;
+  expect(video).toMatchObject({
+    status: 'failed',
+    failureReason: expect.stringMatching(/^Clip 1 /),
+  });
+  await expect(page.getByText(video.failureReason, { exact: true }).first()).toBeVisible();
+  expect(link.chunks).toHaveLength(1);
+
+  await button(page, 'Open draft').click();
+  await expect(page).toHaveURL(/\/editor\//);
+  expect((await storedDraft(page)).edit).toEqual(edit);
+});
