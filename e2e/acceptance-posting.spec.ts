@@ -35,10 +35,11 @@ test('check 4: an upload that goes offline resumes where it was', async ({
   const held = link.holdChunk(2);
   await pressPost(page);
 
-  const { drop } = await held;
+  const { drop, restore } = await held;
   await page.context().setOffline(true);
   drop();
   await expect(page.getByText('Waiting for network')).toBeVisible();
+  restore();
   await page.context().setOffline(false);
   await expectLiveTile(page);
 
@@ -55,10 +56,11 @@ test('five seconds of a long clip post over 400 kbps, in sync, after a restart',
   creator,
   link,
 }, info) => {
-  // Its brightness tells the time, and it beeps on each second.
+  // The brightness of its top strip tells the time, and it beeps on each second.
   const clip = await makeClip(info.outputPath('long.mp4'), {
     seconds: 120,
-    picture: "color=s=90x160:r=30,geq=lum='16+mod(N,200)':cb=128:cr=128,noise=alls=4:allf=t",
+    picture:
+      "color=s=90x20:r=30,geq=lum='16+mod(N,200)':cb=128:cr=128[time];testsrc2=s=90x140:r=30[scene];[time][scene]vstack",
     filters: 'format=yuv420p',
     sound: "aevalsrc='0.5*sin(6000*t)*lt(mod(t,1),0.05)':s=48000",
     encode: ['-preset', 'ultrafast', '-b:v', '200k', '-g', '60'],
@@ -76,10 +78,11 @@ test('five seconds of a long clip post over 400 kbps, in sync, after a restart',
   const held = link.holdChunk(1);
   await pressPost(page);
 
-  const { drop } = await held;
+  const { drop, restore } = await held;
   page.on('dialog', (dialog) => dialog.accept());
-  await page.goto('about:blank');
   drop();
+  await page.goto('about:blank');
+  restore();
   await page.route(
     '**/videos/*',
     async (route) => {
@@ -94,8 +97,8 @@ test('five seconds of a long clip post over 400 kbps, in sync, after a restart',
   expect((await creator.call('GET', '/videos')).items).toHaveLength(1);
   expect(totalOf(link.chunks)).toBeLessThan((await stat(clip)).size * 0.1);
   const posted = await downloadNewest(creator, info.outputPath('posted.mp4'));
-  const frames = await readFrames(posted, { width: 1, height: 1 });
-  const sourceFrameOf = (frame) => (rgbAt(frame)[1] * 219) / 255;
+  const frames = await readFrames(posted);
+  const sourceFrameOf = (frame) => (rgbAt(frame, 0.5, 0.05)[1] * 219) / 255;
   expect(frames).toHaveLength(150);
   expect(Math.abs(sourceFrameOf(frames[0]) - 21)).toBeLessThan(2);
   expect(Math.abs(sourceFrameOf(frames[149]) - 170)).toBeLessThan(2);
@@ -110,8 +113,8 @@ test('a file that is not a video fails once, says why, and leaves the draft', as
   link,
 }, info) => {
   await openDraftOf(page, creator, wholeOf(await makeClip(info.outputPath('clip.mp4'))));
-  const { edit } = await storedDraft(page);
   await goOnToPublish(page);
+  const { edit } = await storedDraft(page);
   // The gallery turns such a file away, so it is put in the clip's place behind the app's back.
   await page.evaluate(async (uri) => {
     const opening = indexedDB.open('media');

@@ -5,7 +5,9 @@ import { createServer, request } from 'node:http';
 export async function startCountingLink(serverUrl: string) {
   const chunks = [];
   let holding = null;
+  let isDown = false;
   const proxy = createServer((incoming, outgoing) => {
+    if (isDown) return outgoing.destroy();
     const { method, url, headers } = incoming;
     const forwarded = request(serverUrl + url, { method, headers }, (reply) => {
       outgoing.writeHead(reply.statusCode, reply.headers);
@@ -20,7 +22,11 @@ export async function startCountingLink(serverUrl: string) {
     if (holding?.number !== chunks.length) return incoming.pipe(forwarded);
     incoming.toArray().then((parts) => {
       const firstHalf = Buffer.concat(parts).subarray(0, chunk.length / 2);
-      forwarded.write(firstHalf, () => holding.resolve({ drop: () => forwarded.destroy() }));
+      const drop = () => {
+        isDown = true;
+        forwarded.destroy();
+      };
+      forwarded.write(firstHalf, () => holding.resolve({ drop, restore: () => (isDown = false) }));
     });
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
