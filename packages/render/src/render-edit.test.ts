@@ -1,3 +1,6 @@
+import { editSchema, overlayLayers } from '@svs/edit';
+import { loadHeadlessSkia } from '@svs/paint/headless';
+import { openOverlayBitmaps } from '@svs/paint/overlay-bitmaps';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { beforeAll, describe, expect, it } from 'vitest';
 
@@ -144,4 +147,28 @@ describe('a render', () => {
     await expect(rendering).rejects.toThrow('Cancelled');
     expect(readdirSync(file('stopped'))).toEqual([]);
   });
+});
+
+it('posts text in any script exactly as the preview draws it', async () => {
+  const texts = ['नमस्ते दुनिया', 'வணக்கம்', 'নমস্কার', 'خوش آمدید', "50%: it's <b> 🎉"];
+  await clip('black.mp4', { colour: 'black', sound: null });
+  const input = {
+    segments: [{ uri: 'black.mp4', startMs: 0, endMs: 3000 }],
+    overlays: texts.map((text, line) => ({ kind: 'text', text, y: 0.1 + 0.2 * line })),
+  };
+  const [posted] = await readFrames((await render(input)).cover, { width: 720, height: 1280 });
+
+  const edit = editSchema.parse(input);
+  const previews = await openOverlayBitmaps(await loadHeadlessSkia(), edit.overlays);
+  for (const layer of overlayLayers(edit, 0)) {
+    const { x, y, width, height, rgba } = previews.bitmap(layer)!;
+    let [inked, wrong] = [0, 0];
+    for (let pixel = 0; pixel < width * height; pixel++) {
+      const at = (y + Math.floor(pixel / width)) * 720 + x + (pixel % width);
+      inked += Number(rgba[4 * pixel + 1]! > 127);
+      wrong += Number(Math.abs(rgba[4 * pixel + 1]! - posted!.rgb[3 * at + 1]!) > 64);
+    }
+    expect(inked).toBeGreaterThan(500);
+    expect(wrong).toBeLessThan(inked / 100);
+  }
 });

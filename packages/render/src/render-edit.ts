@@ -11,7 +11,7 @@ import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 
 import path from 'node:path';
 
-import { openFootage } from './decode/footage';
+import { openFootage, type Footage } from './decode/footage';
 import { drawFrames } from './draw-frames';
 import { startEncoder } from './encode/encoder';
 import { COVER_FILE } from './encode/renditions';
@@ -21,12 +21,6 @@ import { openSources, planContextOf } from './probe/open-sources';
 import type { RenderJob, RenderResult } from './render-job';
 import { RenderRefusal } from './render-refusal';
 
-interface Workplace {
-  /** On the same disk as the results, so that moving them there is instant. */
-  scratchDir: string;
-  signal: AbortSignal;
-}
-
 function checkJob({ edit, sounds }: RenderJob): void {
   const problem = editProblem(edit);
   if (problem) throw new RenderRefusal(problem);
@@ -34,47 +28,60 @@ function checkJob({ edit, sounds }: RenderJob): void {
   if (unknown) throw new RenderRefusal(`There is no sound called ${JSON.stringify(unknown)}.`);
 }
 
-async function renderInto(job: RenderJob, place: Workplace): Promise<void> {
+/** Aborts `over` when it ends, and has stopped all its work by the time that it fails. */
+async function renderInto(scratchDir: string, job: RenderJob, over: AbortController) {
   const { edit, sounds, coverMs = 0 } = job;
-  const [sources, compositor] = await Promise.all([
-    openSources(edit, job.files, place.signal),
-    openCompositor(edit),
-  ]);
-  const song = edit.soundUri === null && edit.soundId !== null ? sounds[edit.soundId] : undefined;
-  const context = planContextOf(sources, song?.beatsMs);
-  const coverFrame = Math.max(0, Math.min(nearestFrame(coverMs), editFrameCount(edit) - 1));
-  const encoder = startEncoder(place.scratchDir, coverFrame, place.signal);
-  const footage = await openFootage(edit, context, sources, place.signal);
+  const { signal } = over;
+  const opening = [openSources(edit, job.files, signal), openCompositor(edit)] as const;
+  const started: Promise<unknown>[] = [...opening];
+  let footage: Footage | undefined;
   try {
-    await Promise.all([
-      mixSound(soundPlan(edit, context, sounds), sources, sounds, place).then(encoder.addSound),
+    const [sources, compositor] = await Promise.all(opening);
+    const song = edit.soundUri === null && edit.soundId !== null ? sounds[edit.soundId] : undefined;
+    const context = planContextOf(sources, song?.beatsMs);
+    const coverFrame = Math.max(0, Math.min(nearestFrame(coverMs), editFrameCount(edit) - 1));
+    const encoder = startEncoder(scratchDir, coverFrame, signal);
+    footage = await openFootage(edit, context, sources, signal);
+    const mixing = mixSound(soundPlan(edit, context, sounds), sources, sounds, {
+      scratchDir,
+      signal,
+    });
+    started.push(
+      mixing.then(encoder.addSound),
       drawFrames(job, context, { footage, compositor, encoder }),
-    ]);
+    );
+    await Promise.all(started);
     await encoder.finish();
   } finally {
-    footage.close();
-    compositor.dispose();
+    over.abort();
+    await Promise.allSettled(started);
+    footage?.close();
+    await opening[1].then(
+      (compositor) => compositor.dispose(),
+      () => {},
+    );
   }
 }
 
 /** Renders an edit to three renditions and a cover. A render that fails writes none of them. */
 export async function renderEdit(job: RenderJob): Promise<RenderResult> {
   checkJob(job);
-  job.signal?.throwIfAborted();
   await mkdir(job.outDir, { recursive: true });
+  // On the same disk as the results, so that moving them there is instant.
   const scratchDir = await mkdtemp(path.resolve(job.outDir, '.rendering-'));
   const over = new AbortController();
-  const abort = () => over.abort(job.signal?.reason);
-  job.signal?.addEventListener('abort', abort);
-  if (job.signal?.aborted) abort();
   setMaxListeners(0, over.signal);
+  job.signal?.addEventListener('abort', () => over.abort(job.signal?.reason), {
+    signal: over.signal,
+  });
 
   const publish = async (name: string) => {
     await rename(path.join(scratchDir, name), path.join(job.outDir, name));
     return path.join(job.outDir, name);
   };
   try {
-    await renderInto(job, { scratchDir, signal: over.signal });
+    job.signal?.throwIfAborted();
+    await renderInto(scratchDir, job, over);
     const frameCount = editFrameCount(job.edit);
     const result = {
       frameCount,
@@ -89,8 +96,6 @@ export async function renderEdit(job: RenderJob): Promise<RenderResult> {
     job.onProgress?.(1);
     return result;
   } finally {
-    job.signal?.removeEventListener('abort', abort);
-    over.abort();
     await rm(scratchDir, { recursive: true, force: true, maxRetries: 3 });
   }
 }
