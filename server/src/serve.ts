@@ -20,6 +20,7 @@ import type { Settings } from './settings';
 const SHUTDOWN_GRACE_MS = 8_000;
 /** A database or store that has stopped answering must not keep the process alive. */
 const LONGEST_SHUTDOWN_MS = 30_000;
+const ECHOED_SIGNAL_MS = 500;
 
 /** Without them every post would fail, and only the log would say why. */
 function requireFfmpeg(): void {
@@ -34,11 +35,14 @@ function requireFfmpeg(): void {
 
 function stopOnSignal(services: Services, stopWork: () => Promise<unknown>): void {
   const signals = ['SIGINT', 'SIGTERM'] as const;
-  let stopping = false;
+  let firstAt: number | undefined;
   async function shutDown(signal: string) {
-    // npm passes on a Ctrl-C that the terminal has sent here already.
-    if (stopping) return;
-    stopping = true;
+    if (firstAt !== undefined) {
+      // A second Ctrl-C means now. One on the heels of the first is only npm passing that on.
+      if (Date.now() - firstAt > ECHOED_SIGNAL_MS) process.exit(1);
+      return;
+    }
+    firstAt = Date.now();
     services.log.info({ signal }, 'shutting down');
     setTimeout(() => {
       services.log.error('the shutdown did not finish');

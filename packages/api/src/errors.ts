@@ -15,7 +15,6 @@ export const ERROR_STATUS = {
   wrong_credentials: 401,
   forbidden: 403,
   account_suspended: 403,
-  handle_required: 403,
   quota_exceeded: 403,
   not_found: 404,
   upload_not_found: 404,

@@ -133,9 +133,12 @@ export async function runUnderFaults(scratch: Scratch, { posts, seed, databaseUr
   assert.equal(new Set(captions).size, posts);
   assert.deepEqual(rendered, posted);
 
-  const filesIn = (...names) => readdirSync(scratch.path('data', ...names), { recursive: true });
+  const filesIn = (...names) =>
+    readdirSync(scratch.path('data', ...names), { recursive: true, withFileTypes: true }).filter(
+      (entry) => entry.isFile(),
+    );
   const leftovers = () => [...filesIn('media', 'uploads'), ...filesIn('work')].length;
-  const outputs = () => filesIn('media', 'videos').filter((name) => /\.(mp4|jpg)$/.test(name));
+  const outputs = () => filesIn('media', 'videos');
   const isTidy = async () => leftovers() === 0 && outputs().length === posts * 4;
   await until('only the renditions and covers to be left', () => isTidy().catch(() => false));
   return faults;
