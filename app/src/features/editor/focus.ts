@@ -23,6 +23,7 @@ export type TrayName =
   | 'volume'
   | 'crop'
   | 'trim'
+  | 'length'
   | 'reorder';
 
 /** Opens over the whole editor. */
@@ -35,6 +36,8 @@ export interface Focus {
   cover?: CoverName;
   /** The tray was opened from the selection's own tools, so closing it goes back to them. */
   keepsSelection?: boolean;
+  /** The timeline scrolls to the newest item of this lane, which a tool has just been adding to. */
+  shownLane?: Lane;
 }
 
 function isIn(edit: Edit, selection: Selection): boolean {

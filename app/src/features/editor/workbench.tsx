@@ -44,7 +44,7 @@ export function Workbench({ draft }: { draft: Draft }) {
   const hidesHeader = focus.tray === 'voiceOver' || (focus.tray && trayHidesHeader);
   useAudioMode('play');
 
-  const isBusy = Object.values(focus).some(Boolean);
+  const isBusy = Boolean(focus.selection ?? focus.tray ?? focus.cover);
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'android' || !isBusy) return;

@@ -45,10 +45,11 @@ function Clip({ track, index, span, selected, height }: ClipProps) {
   const { desk, edit, scale } = track;
   const clip = edit.segments[index]!;
   const length = tenthsOfSeconds(playedLengthMs(clip));
-  const gapPt = selected ? 0 : GAP_PT;
+  const fullPt = playedLengthMs(clip) * scale.ptPerMs;
+  const gapPt = selected ? 0 : Math.min(GAP_PT, fullPt / 8);
   const box = {
     left: scale.xOf(span.startMs) + gapPt / 2,
-    width: playedLengthMs(clip) * scale.ptPerMs - gapPt,
+    width: fullPt - gapPt,
   };
   const drawn = {
     startMs: Math.max(clip.startMs, sourceTimeMs(clip, span, scale.drawn.startMs)),

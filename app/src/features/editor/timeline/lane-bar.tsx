@@ -10,11 +10,17 @@ import { StickyLabel } from './sticky-label';
 import type { Track } from './track';
 
 const NARROWEST_NAMED_PT = 52;
+const NARROWEST_BAR_PT = 3;
 
-export const barBox = ({ xOf, ptPerMs }: Scale, { startMs, endMs }: Stretch, row: number) => ({
+export const barBox = (
+  { xOf, ptPerMs }: Scale,
+  { startMs, endMs }: Stretch,
+  row: number,
+  narrowestPt = NARROWEST_BAR_PT,
+) => ({
   left: xOf(startMs),
   top: row * LANE_PITCH_PT + SPACE.hair,
-  width: Math.max(LANE_BAR_PT, (endMs - startMs) * ptPerMs),
+  width: Math.max(narrowestPt, (endMs - startMs) * ptPerMs),
   height: LANE_BAR_PT,
 });
 
@@ -37,24 +43,25 @@ interface BarLabelProps {
   name: string;
 }
 
-export const BarLabel = ({ track, box, icon: Glyph, name }: BarLabelProps) => (
-  <StickyLabel track={track} box={box} style={barStyles.label}>
-    <Glyph size={14} color={DARK.text} style={barStyles.icon} />
-    {box.width >= NARROWEST_NAMED_PT && (
-      <AppText
-        variant="caption"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={barStyles.name}>
-        {name}
-      </AppText>
-    )}
-  </StickyLabel>
-);
+export const BarLabel = ({ track, box, icon: Glyph, name }: BarLabelProps) =>
+  box.width >= LANE_BAR_PT && (
+    <StickyLabel track={track} box={box} style={barStyles.label}>
+      <Glyph size={14} color={DARK.text} style={barStyles.icon} />
+      {box.width >= NARROWEST_NAMED_PT && (
+        <AppText
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={barStyles.name}>
+          {name}
+        </AppText>
+      )}
+    </StickyLabel>
+  );
 
 export const barStyles = StyleSheet.create({
-  bar: { height: LANE_BAR_PT, borderRadius: RADIUS.thumbnail, overflow: 'hidden' },
-  framed: { borderRadius: 0 },
+  bar: { height: LANE_BAR_PT, marginRight: 1, borderRadius: RADIUS.thumbnail, overflow: 'hidden' },
+  framed: { marginRight: 0, borderRadius: 0 },
   outlined: { boxShadow: `0 0 0 2px ${DARK.accent}` },
   label: { top: 0, bottom: 0, paddingLeft: SPACE.xs },
   icon: { flexShrink: 0 },

@@ -13,7 +13,7 @@ import { itemDrag } from './drags';
 import { BarLabel, barBox, barStyles, barTarget } from './lane-bar';
 import { barStretch, LANE_ORDER, type LaneRows } from './lane-rows';
 import { MusicBar } from './music-bar';
-import { isDrawn } from './scale';
+import { isDrawn, LANE_BAR_PT } from './scale';
 import type { Track } from './track';
 
 interface ItemBarProps {
@@ -30,9 +30,11 @@ function ItemBar({ track, place, stretch, row, selected }: ItemBarProps) {
   const item = edit[place.lane][place.index]!;
   const name = laneItemName(item, draft);
   const { color, icon } = LANE_LOOKS[place.lane];
-  const box = barBox(scale, stretch, row);
+
   const readouts = { start: clockWithTenths(stretch.startMs), end: clockWithTenths(stretch.endMs) };
   const isResizable = place.lane !== 'soundEffects';
+  // A sound effect may be over in an instant, and still needs a bar to be dragged by.
+  const box = barBox(scale, stretch, row, isResizable ? undefined : LANE_BAR_PT);
   const bar = (
     <View
       style={[

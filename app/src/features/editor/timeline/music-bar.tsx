@@ -22,15 +22,18 @@ export function MusicBar({ track }: { track: Track }) {
   const beatsMs = videoBeatsMs(edit, music?.beatsMs ?? []).filter((ms) =>
     isDrawn(scale, { startMs: ms, endMs: ms }),
   );
+  const [first = 0, second = Infinity] = music?.beatsMs ?? [];
+  const areCrowded = (second - first) * scale.ptPerMs < 2 * BEAT_PT;
   return (
     <Tappable
       aria-label={music ? `Music: ${music.title}` : 'Add music'}
       style={barTarget(box)}
       onPress={() => desk.setFocus({ tray: 'music' })}>
       <View style={[barStyles.bar, { backgroundColor: music ? MUSIC_COLOR : DARK.card }]}>
-        {beatsMs.map((ms) => (
-          <View key={ms} style={[styles.beat, { left: ms * scale.ptPerMs - BEAT_PT / 2 }]} />
-        ))}
+        {!areCrowded &&
+          beatsMs.map((ms) => (
+            <View key={ms} style={[styles.beat, { left: ms * scale.ptPerMs - BEAT_PT / 2 }]} />
+          ))}
         <BarLabel
           track={track}
           box={box}

@@ -1,5 +1,5 @@
 import { editLengthMs, within } from '@svs/edit';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { useCallback, useEffect, useRef, type PropsWithChildren } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
@@ -89,13 +89,16 @@ export function Timeline({
   const rows = laneRows(draft);
   const lanes = useRef<ScrollView>(null);
   const lanesPt = height - RULER_PT - clipPt - SPACE.xs;
-  const { selection } = focus;
-  const selectedRow =
-    selection?.kind === 'item' ? rows.of[selection.lane][selection.index] : undefined;
-  useEffect(() => {
-    if (selectedRow === undefined) return;
-    lanes.current?.scrollTo({ y: Math.max(0, (selectedRow + 1.5) * LANE_PITCH_PT - lanesPt) });
-  }, [selectedRow, lanesPt]);
+  const { selection, shownLane } = focus;
+  const shownRow =
+    selection?.kind === 'item'
+      ? rows.of[selection.lane][selection.index]
+      : shownLane && rows.of[shownLane].at(-1);
+  const showRow = useCallback(() => {
+    if (shownRow === undefined) return;
+    lanes.current?.scrollTo({ y: Math.max(0, (shownRow + 1.5) * LANE_PITCH_PT - lanesPt) });
+  }, [shownRow, lanesPt]);
+  useEffect(showRow, [showRow]);
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(scrub.slide, pinch)} touchAction="pan-y">
@@ -111,7 +114,11 @@ export function Timeline({
         <Sliding {...sliding} height={clipPt}>
           <ClipTrack track={track} height={clipPt} hold={hold} />
         </Sliding>
-        <ScrollView ref={lanes} style={styles.lanes} contentContainerStyle={styles.laneContent}>
+        <ScrollView
+          ref={lanes}
+          onContentSizeChange={showRow}
+          style={styles.lanes}
+          contentContainerStyle={styles.laneContent}>
           <Pressable
             accessible={false}
             tabIndex={-1}

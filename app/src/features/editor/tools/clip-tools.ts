@@ -55,7 +55,11 @@ export function clipTools(desk: Desk, index: number): Tool[] {
   };
   return [
     { label: 'Split', icon: SquareSplitHorizontal, onPress: ifRoom(split) },
-    { label: isPhoto ? 'Length' : 'Trim', icon: Scissors, onPress: open('trim') },
+    {
+      label: isPhoto ? 'Length' : 'Trim',
+      icon: Scissors,
+      onPress: open(isPhoto ? 'length' : 'trim'),
+    },
     { label: 'Delete', icon: Trash2, onPress: remove },
     ...(isPhoto
       ? []

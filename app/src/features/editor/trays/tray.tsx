@@ -1,4 +1,4 @@
-import { segmentIndexOf } from '@svs/edit';
+import { segmentIndexOf, type Lane } from '@svs/edit';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +32,13 @@ const TITLES: Record<TrayName, string> = {
   volume: 'Volume',
   crop: 'Crop',
   trim: 'Trim',
+  length: 'Length',
   reorder: 'Reorder',
+};
+
+const ADDS_TO: Partial<Record<TrayName, Lane>> = {
+  voiceOver: 'voiceOvers',
+  soundEffect: 'soundEffects',
 };
 
 function panelFor(desk: Desk, name: TrayName): ReactNode {
@@ -57,8 +63,7 @@ function panelFor(desk: Desk, name: TrayName): ReactNode {
   if (selection?.kind === 'item')
     return <SoundVolumePanel editing={editing} selection={selection} />;
 
-  const { edit, sources } = editing.draft;
-  const clip = edit.segments.find(({ id }) => id === selection?.id);
+  const clip = editing.draft.edit.segments.find(({ id }) => id === selection?.id);
   if (!clip) return null;
   if (name === 'filter') return <FilterPanel editing={editing} segmentId={clip.id} />;
   const Panel = {
@@ -66,7 +71,8 @@ function panelFor(desk: Desk, name: TrayName): ReactNode {
     speed: SpeedPanel,
     volume: ClipVolumePanel,
     crop: CropPanel,
-    trim: sources[clip.uri]?.kind === 'photo' ? PhotoLengthPanel : TrimPanel,
+    trim: TrimPanel,
+    length: PhotoLengthPanel,
     transition: null,
   }[name];
   return Panel && <Panel editing={editing} clip={clip} />;
@@ -84,7 +90,7 @@ export function Tray({ desk, name, height }: { desk: Desk; name: TrayName; heigh
   const { selection, keepsSelection } = desk.focus;
   const close = () => {
     desk.editing.player.pause();
-    desk.setFocus(keepsSelection ? { selection } : {});
+    desk.setFocus(keepsSelection ? { selection } : { shownLane: ADDS_TO[name] });
   };
   return (
     <View testID="tray" style={{ height }}>
