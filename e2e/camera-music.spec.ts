@@ -17,7 +17,8 @@ function filmTheSongsClock(bits) {
   HTMLAudioElement.prototype.play = async function () {
     // eslint-disable-next-line @typescript-eslint/no-this-alias
     song = this;
-    if (this.src.startsWith('blob:')) await new Promise((resolve) => setTimeout(resolve, 150 + 100 * (takes++ % 3)));
+    if (this.src.startsWith('blob:'))
+      await new Promise((resolve) => setTimeout(resolve, 150 + 100 * (takes++ % 3)));
     return play.call(this).catch(() => {});
   };
 
@@ -63,6 +64,12 @@ test('six takes recorded to music each land at their place in the song', async (
   await button(page, 'Use').click();
   await expect(button(page, /^Sound: Mela/)).toBeVisible();
 
+  await button(page, /^Sound: Mela/).click();
+  await page.getByLabel('Search sounds').fill('boing');
+  await button(page, 'Preview Boing').click();
+  await button(page, 'Use').click();
+  await expect(page.getByText('Next take: Boing')).toBeVisible();
+
   const speeds = [1, 1, 2, 2, 0.5, 1];
   for (const [index, speed] of speeds.entries()) {
     if (index > 0 && speed !== speeds[index - 1]) await button(page, /^Speed/).click();
@@ -74,6 +81,7 @@ test('six takes recorded to music each land at their place in the song', async (
 
   const { edit } = await storedDraft(page);
   expect(edit.segments).toMatchObject(speeds.map((speed) => ({ speed, muted: true })));
+  expect(edit.soundEffects).toMatchObject([{ soundId: 'boing', atMs: 0 }]);
   const lipErrorsMs = [];
   for (const [index, span] of segmentSpans(edit).entries()) {
     const { uri, startMs, endMs, speed } = edit.segments[index];

@@ -1,4 +1,5 @@
 import { segmentIndexOf } from '@svs/edit';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
@@ -63,7 +64,7 @@ export function ShootingControls(props: ShootingControlsProps) {
             effectId={next.effectId}
             open={drawer === 'sounds'}
             locked={locked}
-            onEffectChange={next.setEffectId}
+            onEffectChange={(effectId) => next.set({ effectId })}
             onOpenChange={(open) => onDrawerChange(open ? 'sounds' : null)}
           />
         ) : (
@@ -72,7 +73,16 @@ export function ShootingControls(props: ShootingControlsProps) {
             text={`Retaking clip ${segmentIndexOf(draft.edit, retakeId) + 1}`}
             aria-label="Cancel retake"
             disabled={locked}
-            onPress={() => next.setRetakeId(null)}
+            onPress={() => next.set({ retakeId: null })}
+          />
+        )}
+        {rig.microphoneTaken && (
+          <PicturePill
+            icon={MicOff}
+            text="Microphone in use"
+            aria-label="Microphone in use, so takes have no sound. Try it again"
+            disabled={locked}
+            onPress={rig.tryAgain}
           />
         )}
         <ControlRail

@@ -1,3 +1,4 @@
+import { segmentIndexOf } from '@svs/edit';
 import { useKeepAwake } from 'expo-keep-awake';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
@@ -20,7 +21,6 @@ import { useGalleryImport } from './import/use-gallery-import';
 import { LivePicture } from './live-picture';
 import { ShootingControls, type Drawer } from './shooting-controls';
 import { TakeStrip } from './strip/take-strip';
-import { useClipId } from './strip/use-clip-id';
 import { useMarkedAsOpen } from './takes/recovery';
 import { createTakeRunner } from './takes/take-runner';
 import { useNextTake } from './takes/use-next-take';
@@ -36,7 +36,8 @@ export function Studio({ draft, firstRetakeId }: { draft: Draft; firstRetakeId: 
   const insets = useSafeAreaInsets();
   const [runner] = useState(createTakeRunner);
   const [drawer, setDrawer] = useState<Drawer>(null);
-  const [reviewId, setReviewId] = useClipId(draft, null);
+  const [reviewId, setReviewId] = useState<string | null>(null);
+  if (reviewId !== null && segmentIndexOf(draft.edit, reviewId) === -1) setReviewId(null);
   const next = useNextTake(draft, firstRetakeId);
   const { retakeId } = next;
   const [dragging, setDragging] = useState(false);
@@ -70,7 +71,7 @@ export function Studio({ draft, firstRetakeId }: { draft: Draft; firstRetakeId: 
   function middle() {
     if (reviewId !== null) {
       const retake = (segmentId: string) => {
-        next.setRetakeId(segmentId);
+        next.set({ retakeId: segmentId });
         closeOverlays();
       };
       return (

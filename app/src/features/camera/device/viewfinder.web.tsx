@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { LoadingState } from '@/components/screen-states';
 import { withSkia } from '@/components/with-skia';
 import { VIDEO_ASPECT } from '@/constants/design-tokens';
 import { useColumnSize } from '@/hooks/use-column-size';
@@ -14,7 +15,9 @@ import type { ViewfinderProps } from './camera-types';
 
 const FilteredStream = withSkia(
   async () => (await import('./filtered-stream')).FilteredStream,
-  null,
+  <View style={StyleSheet.absoluteFill}>
+    <LoadingState />
+  </View>,
 );
 
 function useBrowserCamera({ active, facing, microphone, onAbilities, onTrouble }: ViewfinderProps) {

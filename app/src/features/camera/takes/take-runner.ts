@@ -96,11 +96,11 @@ export function createTakeRunner() {
       if (!plan) return send({ type: 'file-closed', ending: 'limit' });
       const { ending, ...shot } = await shoot(plan);
       send({ type: 'file-closed', ending });
-      // A frozen recorder may close its file when its session is torn down.
-      if (!shot.fileClosed) world.restartCamera();
       const state = current();
-      const firstEnding = state.phase === 'saving' && ending !== 'frozen' ? state.ending : ending;
-      await world.save({ plan, ending: firstEnding, ...shot });
+      const cause = state.phase === 'saving' && shot.fileClosed ? state.ending : ending;
+      // A frozen recorder may yet close its file, as its session is torn down.
+      if (cause === 'frozen') world.restartCamera();
+      await world.save({ plan, ending: cause, ...shot });
     } finally {
       send({ type: 'saved' });
     }

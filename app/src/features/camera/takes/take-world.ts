@@ -59,7 +59,7 @@ export function takeWorld({ draft, next, rig, song }: Surroundings): TakeWorld {
     }
     const message = takeNotice(take.ending, outcome.result);
     const { replacesId } = take.plan;
-    if (outcome.result === 'kept') next.clear();
+    if (outcome.result === 'kept') next.set({ retakeId: null, effectId: null });
     if (outcome.result === 'kept' && replacesId !== null) {
       const replaced = `Clip ${segmentIndexOf(before, replacesId) + 1} replaced.`;
       offerUndo(draft.id, before, replacesId, message ?? replaced);
@@ -72,7 +72,8 @@ export function takeWorld({ draft, next, rig, song }: Surroundings): TakeWorld {
     restartCamera: () => rig.report('failed'),
 
     planTake() {
-      const slot = takeSlot(latest().edit, next.retakeId);
+      const { retakeId, effectId } = next.latest();
+      const slot = takeSlot(latest().edit, retakeId);
       const { speed, filterId } = useCameraChoices.getState();
       return (
         slot && {
@@ -81,7 +82,7 @@ export function takeWorld({ draft, next, rig, song }: Surroundings): TakeWorld {
           speed,
           filterId: findFilter(filterId ?? '')?.id ?? null,
           mirror: rig.abilities.needsMirroring,
-          effectId: next.effectId,
+          effectId,
         }
       );
     },

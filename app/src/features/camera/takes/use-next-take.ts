@@ -1,22 +1,30 @@
-import { useState } from 'react';
+import { segmentIndexOf } from '@svs/edit';
+import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import type { Draft } from '@/features/drafts';
 
-import { useClipId } from '../strip/use-clip-id';
+interface OneTakeChoices {
+  retakeId: string | null;
+  /** A sound effect to open with. */
+  effectId: string | null;
+}
 
-/** Choices that hold for one take only. */
+/** Choices that hold for one take. In a store, since a queued take reads them before a render. */
 export function useNextTake(draft: Draft, firstRetakeId: string | null) {
-  const [retakeId, setRetakeId] = useClipId(draft, firstRetakeId);
-  const [effectId, setEffectId] = useState<string | null>(null);
+  const [store] = useState(() =>
+    createStore<OneTakeChoices>(() => ({ retakeId: firstRetakeId, effectId: null })),
+  );
+  const { retakeId, effectId } = useStore(store);
+  const clipIsGone = retakeId !== null && segmentIndexOf(draft.edit, retakeId) === -1;
+  useEffect(() => {
+    if (clipIsGone) store.setState({ retakeId: null });
+  }, [clipIsGone, store]);
   return {
-    retakeId,
-    setRetakeId,
+    retakeId: clipIsGone ? null : retakeId,
     effectId,
-    setEffectId,
-    clear() {
-      setRetakeId(null);
-      setEffectId(null);
-    },
+    set: store.setState,
+    latest: store.getState,
   };
 }
 

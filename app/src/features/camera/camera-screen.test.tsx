@@ -1,0 +1,229 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Skia } from '@shopify/react-native-skia';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { audioDevice } from 'expo-audio';
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+
+import { draftOf } from '@/testing/drafts';
+import { openApp } from '@/testing/open-app';
+
+import { choose, useCameraChoices } from './camera-choices';
+import {
+  openCamera,
+  openDraft,
+  press,
+  recordTake,
+  setAppState,
+  shutterIsReady,
+  startTake,
+  storedClips,
+  takeIsOver,
+} from './testing/camera-driver';
+import { clipBytes } from './testing/clip-bytes';
+import { clip, gesture, isIos, spyOn } from './testing/fresh-phone';
+import { phoneCamera } from './testing/phone-camera';
+
+describe('controls', () => {
+  test('reach the camera, and one that the front camera lacks is neither shown nor used', async () => {
+    await openCamera();
+    const normal = isIos ? 2 : 1;
+    await waitFor(() => expect(phoneCamera.session.zoom).toBe(normal));
+    await press('Torch');
+    await waitFor(() => expect(phoneCamera.session.torch).toBe('on'));
+    await gesture('pinch-picture', { scale: 1 }, { scale: 3 }, { state: State.END });
+    await waitFor(() => expect(phoneCamera.session.zoom).toBe(normal * 3));
+    await press('Lens: 0.5×');
+    await waitFor(() => expect(phoneCamera.session.zoom).toBe(normal / 2));
+    await gesture(
+      'tap-picture',
+      ...[State.BEGAN, State.ACTIVE].map((state) => ({ state, x: 40, y: 90 })),
+    );
+    await waitFor(() => expect(phoneCamera.session.focus).toEqual({ x: 40, y: 90 }));
+    await press('More controls');
+    await press('Stabilisation');
+    await waitFor(() =>
+      expect(phoneCamera.session.constraints).toContainEqual({ videoStabilizationMode: 'off' }),
+    );
+
+    await gesture('double-tap-picture', {});
+    await waitFor(() => expect(phoneCamera.session?.device.id).toBe('front'));
+    await shutterIsReady();
+    expect(phoneCamera.session.zoom).toBe(1);
+    expect(screen.queryByLabelText(/Torch|Stabilisation|Lens/)).toBeNull();
+  });
+
+  test('sliding up from a held shutter zooms', async () => {
+    choose({ facing: 'front' });
+    await openCamera();
+    const shutter = screen.getByLabelText('Record');
+    fireEvent(shutter, 'longPress', { nativeEvent: { pageY: 700 } });
+    fireEvent(shutter, 'pressMove', { nativeEvent: { pageY: 580 } });
+    await waitFor(() => expect(phoneCamera.session.zoom).toBe(2));
+    fireEvent(shutter, 'pressOut');
+    await takeIsOver();
+  });
+
+  test('after a review has switched the audio to playback, the camera restarts ready to record', async () => {
+    await openCamera();
+    await recordTake();
+    await press(/^Clip 1,/);
+    await waitFor(() => expect(phoneCamera.session).toBeUndefined());
+    expect(audioDevice.mode.allowsRecording).toBe(false);
+    const [session] = phoneCamera.sessions;
+    let modeAtStart;
+    session.addOnStartedListener(() => (modeAtStart = audioDevice.mode));
+
+    await press('Retake');
+    const before = await storedClips();
+    await recordTake(3_000);
+    expect(modeAtStart.allowsRecording).toBe(true);
+    expect(await storedClips()).toMatchObject([{ uri: expect.not.stringMatching(before[0].uri) }]);
+    fireEvent.press(screen.getByText('Undo'));
+    await waitFor(async () => expect(await storedClips()).toEqual(before));
+  });
+
+  test('Undo brings a deleted take back to its place, and keeps what changed since', async () => {
+    const segments = [1_000, 2_000, 3_000].map((endMs) => ({ startMs: 0, endMs }));
+    await openCamera(await draftOf({ clip, segments }));
+    const ask = (label, actionName) =>
+      act(async () =>
+        fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+          nativeEvent: { actionName },
+        }),
+      );
+    await ask('Clip 1, 1.0s', 'delete');
+    await ask('Clip 2, 3.0s', 'earlier');
+    fireEvent.press(screen.getByText('Undo'));
+    expect((await storedClips()).map(({ endMs }) => endMs)).toEqual([1_000, 3_000, 2_000]);
+  });
+
+  test('a camera that keeps failing says so, and can be tried again', async () => {
+    phoneCamera.faults.add('fails-to-run');
+    await openApp('/camera');
+    await screen.findByText("The camera won't start");
+    phoneCamera.faults.clear();
+    await press('Try again');
+    expect((await recordTake()).shot.enableAudio).toBe(true);
+  });
+});
+
+describe('live looks', () => {
+  const colourOf = (image) => [...image.readPixels().slice(0, 3)];
+
+  test('swiping filters the viewfinder, the tray shows the scene, and the clip keeps only the id', async () => {
+    const surface = Skia.Surface.Make(18, 32);
+    surface.getCanvas().clear(Skia.Color('rgb(200, 60, 40)'));
+    phoneCamera.scene = surface.makeImageSnapshot();
+    spyOn(Skia.Image, 'MakeImageFromNativeBuffer').mockImplementation(() =>
+      surface.makeImageSnapshot(),
+    );
+    await openCamera();
+    await gesture('swipe-picture', { translationX: -100 });
+    await waitFor(() => expect(useCameraChoices.getState().filterId).toBe('warm'));
+    await act(() => choose({ filterId: 'mono' }));
+    await waitFor(() => expect(screen.queryByTestId('PreviewView')).toBeNull());
+    await shutterIsReady();
+
+    await press('Filters');
+    await act(async () => expect(phoneCamera.session.sendFrame()).toBe(true));
+    const shown = await waitFor(() =>
+      colourOf(screen.UNSAFE_getByProps({ fit: 'cover' }).props.image.get()),
+    );
+    expect(Math.max(...shown) - Math.min(...shown)).toBeLessThan(3);
+    const plainTile = await waitFor(
+      () =>
+        within(screen.getByLabelText('None'))
+          .UNSAFE_getByProps({ transition: 120 })
+          .props.source.split(',')[1],
+    );
+    expect(colourOf(Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(plainTile)))).toEqual([
+      200, 60, 40,
+    ]);
+
+    await press('Close filters');
+    await recordTake();
+    expect(await storedClips()).toMatchObject([{ filterId: 'mono' }]);
+  });
+
+  test('when Skia shows nothing, the plain viewfinder takes over after the running take', async () => {
+    choose({ filterId: 'mono' });
+    await openCamera();
+    await startTake();
+    await screen.findByText(/Filters can't be shown live/);
+    await press('Stop recording');
+    await takeIsOver();
+    await screen.findByTestId('PreviewView');
+    await recordTake();
+    expect(await storedClips()).toMatchObject([{ filterId: 'mono' }, { filterId: 'mono' }]);
+  });
+
+  test('a run that died starting Skia does not take the next one with it', async () => {
+    await AsyncStorage.setItem('camera:starting-skia', 'yes');
+    choose({ filterId: 'mono' });
+    await openCamera();
+    expect(screen.getByTestId('PreviewView')).toBeTruthy();
+    expect(
+      phoneCamera.sessions.flatMap(({ outputs }) => outputs).filter(({ thread }) => thread),
+    ).toEqual([]);
+  });
+});
+
+describe('permissions', () => {
+  test('with the camera denied, import works, and coming back from Settings is noticed', async () => {
+    phoneCamera.permissions.camera = 'not-determined';
+    phoneCamera.answers.camera = 'denied';
+    await openApp('/camera');
+    await screen.findByText('Camera access is off');
+
+    const picked = async (fileName, type, content) => {
+      const file = new File(Paths.cache, fileName);
+      file.write(await content);
+      return { uri: file.uri, fileName, type };
+    };
+    const assets = [
+      await picked('long.mov', 'video', clipBytes(90_000)),
+      await picked('cut.mp4', 'video', 'ftyp'),
+      await picked('short.mp4', 'video', clipBytes(4_000)),
+      await picked('huge.heic', 'image', JSON.stringify({ width: 6000, height: 8000 })),
+    ];
+    spyOn(Image, 'loadAsync').mockImplementation(async (url) => ({
+      ...JSON.parse(await new File(url).text()),
+      scale: 1,
+    }));
+    launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
+    await press('Import from gallery');
+    await screen.findByText(
+      /cut.mp4 is not a video that can be read.*1 clip was trimmed to 53.0s/s,
+    );
+    await waitFor(async () =>
+      expect(await storedClips()).toMatchObject([
+        { endMs: 53_000 },
+        { endMs: 4_000 },
+        { endMs: 3_000, uri: expect.stringMatching(/jpeg$/) },
+      ]),
+    );
+
+    expect(Object.values(openDraft().sources).at(-1)).toMatchObject({ width: 1920, height: 2560 });
+
+    spyOn(Linking, 'openSettings').mockImplementation(
+      async () => (phoneCamera.permissions.camera = 'authorized'),
+    );
+    await press('Settings');
+    await setAppState('background');
+    await setAppState('active');
+    await shutterIsReady();
+  });
+
+  test('with only the microphone denied, recording without sound is on offer', async () => {
+    phoneCamera.permissions.microphone = 'denied';
+    await openApp('/camera');
+    await screen.findByLabelText('Settings');
+    await press('Record without sound');
+    expect((await recordTake()).shot.enableAudio).toBe(false);
+    expect(screen.queryByLabelText('Microphone')).toBeNull();
+  });
+});

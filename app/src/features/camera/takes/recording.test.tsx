@@ -1,0 +1,242 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { editLengthMs, segmentSpans, songTimeMs } from '@svs/edit';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { audioDevice, audioPlayers } from 'expo-audio';
+import { File, Paths } from 'expo-file-system';
+import { router } from 'expo-router';
+
+import { fileStore } from '@/features/media';
+import { currentSession } from '@/features/session';
+import { signInForTest } from '@/testing/accounts';
+import { draftOf } from '@/testing/drafts';
+import { currentPath, openApp } from '@/testing/open-app';
+
+import { choose } from '../camera-choices';
+import { storedTakeNotes, storeTakeNote } from './unsaved-takes';
+import {
+  openCamera,
+  openDraft,
+  press,
+  recordTake,
+  setAppState,
+  shutterIsReady,
+  startTake,
+  storedClips,
+  takeIsOver,
+} from '../testing/camera-driver';
+import { clipBytes } from '../testing/clip-bytes';
+import { clip, emit, isIos, spyOn } from '../testing/fresh-phone';
+import { phoneCamera } from '../testing/phone-camera';
+
+describe('takes', () => {
+  test('are 720p H.264 with sound on either camera, and a selfie is recorded as previewed', async () => {
+    await openCamera();
+    expect(audioDevice.mode.allowsRecording).toBe(true);
+    const back = await recordTake(2_000);
+    await press('Flip camera');
+    const front = await recordTake(1_000);
+
+    const format = {
+      targetResolution: { width: 720, height: 1280 },
+      targetBitRate: 4_000_000,
+      codec: 'h264',
+      fileType: isIos ? 'mov' : 'mp4',
+      enableAudio: true,
+    };
+    expect(back.shot).toMatchObject({ ...format, device: 'back', mirrorMode: 'auto' });
+    expect(front.shot).toMatchObject({ ...format, device: 'front', mirrorMode: 'on' });
+    const clips = await storedClips();
+    expect(clips).toMatchObject([{ mirror: false }, { mirror: false }]);
+    expect(clips[0].endMs).toBeGreaterThanOrEqual(2_000);
+    expect(await fileStore.sizeOf(clips[0].uri)).toBeGreaterThan(0);
+  });
+
+  test('a hold released before the camera has started waits for it, and is kept', async () => {
+    phoneCamera.startDelayMs = 300;
+    await openCamera();
+    const shutter = screen.getByLabelText('Record');
+    fireEvent(shutter, 'longPress', { nativeEvent: { pageY: 700 } });
+    await waitFor(() => expect(phoneCamera.recorder).toBeDefined(), { interval: 5 });
+    fireEvent(shutter, 'pressOut');
+    await takeIsOver();
+    expect(await storedClips()).toHaveLength(1);
+  });
+
+  test('stop at exactly 60 s of finished video, whatever the speed', async () => {
+    choose({ speed: 2 });
+    await openCamera(await draftOf({ clip, segments: [{ startMs: 0, endMs: 50_000 }] }));
+    await startTake(20_000);
+    await screen.findByText(/That's the full 60 seconds/);
+    expect(editLengthMs(openDraft().edit)).toBe(60_000);
+    await takeIsOver();
+    await press('Record');
+    expect(phoneCamera.recorders).toHaveLength(1);
+  });
+
+  test('to music start from their place in the song, at the inverse speed, less the wait for it', async () => {
+    const song = new File(Paths.cache, 'song.m4a');
+    song.write('sound');
+    const uri = await fileStore.keep(song.uri, 'm4a');
+    const sound = {
+      id: 'song',
+      title: 'Song',
+      artist: '',
+      kind: 'music',
+      durationMs: 60_000,
+      bpm: null,
+      beatsMs: [],
+      waveform: [],
+      uri,
+    };
+    const edit = {
+      clip,
+      segments: [{ startMs: 0, endMs: 28_000 }],
+      soundId: 'song',
+      soundOffsetMs: 5_000,
+    };
+    choose({ speed: 2 });
+    audioDevice.startDelayMs = 300;
+    await openCamera(await draftOf(edit, { sounds: { song: sound } }));
+
+    const recorder = await startTake(0);
+    const player = audioPlayers.find(({ source }) => String(source).endsWith(uri));
+    await waitFor(() => expect(player.currentTime).toBeGreaterThan(33.3));
+    expect(player).toMatchObject({ playbackRate: 0.5, options: { keepAudioSessionActive: true } });
+    const seen = {
+      recordedMs: recorder.recordedDuration * 1000,
+      songMs: player.currentTime * 1000,
+    };
+    await press('Stop recording');
+    await takeIsOver();
+
+    expect(player.playing).toBe(false);
+    const result = openDraft().edit;
+    const take = result.segments[1];
+    expect(take.muted).toBe(true);
+    expect(take.startMs).toBeGreaterThan(280);
+    const shownAtMs = segmentSpans(result)[1].startMs + (seen.recordedMs - take.startMs) / 2;
+    expect(Math.abs(songTimeMs(result, shownAtMs) - seen.songMs)).toBeLessThan(17);
+  });
+});
+
+describe('a take is never lost', () => {
+  test.each([
+    ['leaving the app', () => setAppState('inactive'), /when you left the app. Your take is saved/],
+    [
+      'an error',
+      (recorder) => act(() => recorder.fail('Code=-11818')),
+      /Recording failed. Your take is saved/,
+    ],
+    [
+      'a full disk',
+      (recorder) => act(() => recorder.fail('ERROR_INSUFFICIENT_STORAGE')),
+      /out of space. Your take is saved/,
+    ],
+    [
+      'another app taking the camera',
+      () => emit('InterruptionStarted', 'unknown'),
+      /interrupted. Your take is saved/,
+    ],
+    [
+      'a failed session',
+      () => emit('Error', new Error('Code=-11800')),
+      /Recording failed. Your take is saved/,
+    ],
+  ])('to %s', async (_cause, interrupt, notice) => {
+    await openCamera();
+    await interrupt(await startTake(2_000));
+    await screen.findByText(notice);
+    expect((await storedClips())[0].endMs).toBeGreaterThanOrEqual(2_000);
+    await takeIsOver();
+    expect(phoneCamera.recorders).toHaveLength(1);
+  });
+
+  test('to a call, after which the camera goes on without the microphone until asked', async () => {
+    await openCamera();
+    await startTake();
+    phoneCamera.faults.add('in-a-call');
+    await emit('InterruptionStarted', 'audio-device-in-use-by-another-client');
+    await screen.findByText(/A call took the microphone. Your take is saved/);
+    await takeIsOver();
+    expect((await recordTake()).shot.enableAudio).toBe(false);
+
+    phoneCamera.faults.clear();
+    await press(/^Microphone in use/);
+    expect((await recordTake()).shot.enableAudio).toBe(true);
+    expect(await storedClips()).toHaveLength(3);
+  });
+
+  test.each([
+    ['the Close button', () => press('Close camera')],
+    ['the screen being taken away', () => act(() => router.replace('/drafts'))],
+  ])('to %s', async (_how, leave) => {
+    await openCamera();
+    const draft = openDraft();
+    await startTake();
+    await leave();
+    await waitFor(async () => expect(await storedClips(draft)).toHaveLength(1));
+    await waitFor(() => expect(currentPath()).not.toBe('/camera'));
+  });
+
+  test('to a draft that could not be stored: Retry stores it once', async () => {
+    await openCamera();
+    const { setItem } = AsyncStorage;
+    await startTake();
+    AsyncStorage.setItem = () => Promise.reject(new Error('database or disk is full'));
+    await press('Stop recording');
+    const retry = await screen.findByText('Retry').finally(() => (AsyncStorage.setItem = setItem));
+    fireEvent.press(retry);
+    await waitFor(async () => expect(await storedClips()).toHaveLength(1));
+  });
+
+  test('to a session that freezes, which is rebuilt', async () => {
+    await openCamera();
+    const frozen = phoneCamera.session;
+    (await startTake()).freeze();
+    await press('Stop recording');
+    await screen.findByText(/The camera froze and was restarted. Your take is saved/);
+    await shutterIsReady();
+    expect(phoneCamera.session).not.toBe(frozen);
+    expect(await storedClips()).toHaveLength(1);
+  });
+
+  test('to a crash, if the system left its file playable', async () => {
+    await openCamera();
+    const { id, ownerId } = openDraft();
+    const recorder = await startTake(12_000);
+    const [note] = await storedTakeNotes(ownerId);
+    const footage = await clipBytes(10_000);
+    await press('Stop recording');
+    await takeIsOver();
+    screen.unmount();
+
+    // What the next launch would find, had the app died during that take.
+    await signInForTest();
+    const nextOwnerId = currentSession().user.id;
+    await storeTakeNote({ ...note, ownerId: nextOwnerId, draftId: 'gone', emptyDraft: null });
+    recorder.file.write(footage);
+    await openApp('/');
+    fireEvent.press(await screen.findByText('Continue'));
+    await shutterIsReady();
+    expect(openDraft().id).not.toBe(id);
+    expect(await storedClips()).toMatchObject([{ endMs: 10_000 }]);
+    expect(await storedTakeNotes(nextOwnerId)).toEqual([]);
+  });
+
+  test('but one that will not play is not put in the draft', async () => {
+    await openCamera();
+    const recorder = await startTake();
+    await act(() => recorder.fail('ERROR_NO_VALID_DATA', { playable: false }));
+    await screen.findByText(/Nothing from that take could be kept/);
+    expect(await storedClips()).toEqual([]);
+    expect(recorder.file.exists).toBe(false);
+  });
+
+  test('and none starts on a disk that is already full', async () => {
+    spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1_000_000);
+    await openCamera();
+    await press('Record');
+    await screen.findByText('This device is out of space. Free some to record.');
+    expect(phoneCamera.recorders).toEqual([]);
+  });
+});
