@@ -15,8 +15,9 @@ import { playPlaced } from './panel-actions';
 
 const READOUT_EVERY_MS = 100;
 
-export const PanelScroll = ({ children }: PropsWithChildren) => (
-  <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+/** `steady` keeps the first controls in place while later ones come and go. */
+export const PanelScroll = ({ steady, children }: PropsWithChildren<{ steady?: boolean }>) => (
+  <ScrollView style={styles.panel} contentContainerStyle={!steady && styles.spread}>
     {children}
   </ScrollView>
 );
@@ -95,6 +96,6 @@ export function DuckingSwitch({ editing, disabled }: { editing: Editing; disable
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'space-evenly' },
+  spread: { flexGrow: 1, justifyContent: 'space-evenly' },
   inset: { paddingHorizontal: SPACE.md },
 });

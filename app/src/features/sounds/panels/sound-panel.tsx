@@ -1,3 +1,4 @@
+import { editLengthMs } from '@svs/edit';
 import Music from 'lucide-react-native/icons/music';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
@@ -25,6 +26,7 @@ export function SoundPanel({ editing }: { editing: Editing }) {
   const [picking, setPicking] = useState(music === null);
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const startMs = draggedMs ?? edit.soundOffsetMs;
+  const musicLeftMs = Math.max(0, (music?.durationMs ?? 0) - startMs);
   useEffect(() => {
     if (picking) pause();
   }, [picking, pause]);
@@ -50,6 +52,7 @@ export function SoundPanel({ editing }: { editing: Editing }) {
               </AppText>
               <AppText variant="note" tone="muted" tabular numberOfLines={1}>
                 Starts at {tenthsOfSeconds(startMs)}
+                {musicLeftMs < editLengthMs(edit) && `, lasts ${tenthsOfSeconds(musicLeftMs)}`}
               </AppText>
             </View>
             <Button pill kind="second" label="Change" onPress={() => setPicking(true)} />

@@ -34,12 +34,13 @@ export function categoriesOf(sounds: readonly Sound[]): string[] {
   return [...sizes].sort(([a, m], [b, n]) => n - m || a.localeCompare(b)).map(([name]) => name);
 }
 
-export function summaryOf({ kind, category, artist, durationMs, useCount }: Sound): string {
-  const facts =
-    kind === 'music'
-      ? [minutesAndSeconds(durationMs), category]
-      : [tenthsOfSeconds(durationMs), category];
-  if (useCount > 0) facts.push(countOf(useCount, 'video'));
-  if (kind === 'music') facts.push(artist);
-  return facts.join(' · ');
+export function summaryOf(sound: Sound): string {
+  const { kind, category, tags, artist, durationMs, useCount } = sound;
+  const uses = useCount > 0 ? [countOf(useCount, 'video')] : [];
+  if (kind === 'effect') {
+    return [tenthsOfSeconds(durationMs), ...uses, tags.join(', ') || category].join(' · ');
+  }
+  // The first tag names the style, which says more than the category does.
+  const style = (tags[0] ?? category).replace(/^./, (letter) => letter.toUpperCase());
+  return [minutesAndSeconds(durationMs), style, ...uses, artist].join(' · ');
 }

@@ -12,7 +12,7 @@ export const COVER_PT = 48;
 
 /** Sounds have no artwork, so each gets two colours of its own from its id. */
 function coloursOf({ id }: Sound): [string, string] {
-  const hue = [...id].reduce((hash, letter) => (hash * 31 + letter.charCodeAt(0)) % 3593, 7) % 360;
+  const hue = [...id].reduce((hash, letter) => (hash * 37 + letter.charCodeAt(0)) % 359, 11);
   return [`hsl(${hue}, 68%, 46%)`, `hsl(${(hue + 45) % 360}, 72%, 26%)`];
 }
 

@@ -1,7 +1,7 @@
 import type { SoundList } from '@svs/api';
 import { useQuery } from '@tanstack/react-query';
 
-import { apiGet, KEPT_OFFLINE, useOnline } from '@/features/session';
+import { apiGet, useOnline } from '@/features/session';
 import { asCallFailure, offlineFailure } from '@/utils/call-failure';
 
 import { BUNDLED_SOUNDS } from '../bundled-sounds';
@@ -16,7 +16,6 @@ export function useLibrary() {
     queryKey: ['sounds'],
     queryFn: () => apiGet<SoundList>('/sounds'),
     staleTime: FRESH_MS,
-    ...KEPT_OFFLINE,
   });
   const failure = online ? error && asCallFailure(error) : offlineFailure();
   const sounds = failure ? (data?.items.filter(isOnDevice) ?? BUNDLED_SOUNDS) : data?.items;

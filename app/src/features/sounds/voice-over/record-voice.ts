@@ -7,7 +7,7 @@ import type { EditPlayer } from '@/features/preview';
 import { switchAudioTo } from '../audio-mode';
 import { newRecorder, VOICE_EXTENSION } from './microphone';
 
-const CHECK_EVERY_MS = 50;
+const CHECK_EVERY_MS = 100;
 const SHORTEST_TAKE_MS = 300;
 /** A meter reading this far below full scale shows as no sound. */
 const METER_RANGE_DB = 50;
@@ -28,16 +28,16 @@ export interface VoiceTake {
   facts: SourceFacts;
 }
 
-const nextCheck = () => new Promise((resolve) => setTimeout(resolve, CHECK_EVERY_MS));
-
 /** Follows a take to its end, and returns how much was recorded before the picture moved. */
 async function follow(recorder: AudioRecorder, order: VoiceOrder): Promise<number> {
   const { player, atMs, signal } = order;
   let leadMs: number | undefined;
   player.playRange(atMs, order.videoEndMs);
   const heldMs = player.timeMs.get();
+  // Android stops timers in the background, where the take must still be closed.
+  const ended = new Promise((resolve) => signal.addEventListener('abort', resolve));
   while (!signal.aborted) {
-    await nextCheck();
+    await Promise.race([ended, new Promise((resolve) => setTimeout(resolve, CHECK_EVERY_MS))]);
     const { isRecording, durationMillis, metering = -METER_RANGE_DB } = recorder.getStatus();
     // A phone call pauses the recorder, which would resume by itself out of step with the picture.
     if (!isRecording) break;

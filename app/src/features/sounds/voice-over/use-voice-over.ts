@@ -59,7 +59,7 @@ export function useVoiceOver(editing: Editing) {
     const { signal } = (taking.current = new AbortController());
     editing.player.pause();
     setState({ phase: 'starting' });
-    const { granted } = await requestRecordingPermissionsAsync();
+    const { granted } = await requestRecordingPermissionsAsync().catch(() => ({ granted: false }));
     if (granted && !signal.aborted) {
       await addTake(editing, signal, setState).catch(() =>
         showNotice("Couldn't record. A call may be using the microphone, or storage may be full."),

@@ -62,7 +62,7 @@ export function VoiceOverPanel({ editing }: { editing: Editing }) {
     lengthMs: endMs - startMs,
   }));
   return (
-    <PanelScroll>
+    <PanelScroll steady>
       <PlayheadSlider editing={editing} disabled={isBusy} />
       <View style={styles.recorder}>
         <Tappable

@@ -1,4 +1,5 @@
 import * as band from '../band';
+import { oneShot } from '../studio/samples';
 import { song } from '../studio/score';
 import { preset } from '../studio/soundfont';
 import { sawStack } from '../studio/synths';
@@ -59,8 +60,9 @@ export default song({
     bass: band.bassLine(
       sawStack({ bright: 1600, dark: 220, fall: 0.07, detune: 0, release: 0.03, resonance: 1.3 }),
       2,
+      { level: -5 },
     ),
-    kick: band.clubKick,
+    kick: { ...band.clubKick, instrument: oneShot('bd_tek') },
     clap: band.clap,
     roll: { ...band.snare, level: -9 },
     hat: band.machineHat,

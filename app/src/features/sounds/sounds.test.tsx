@@ -1,0 +1,301 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
+import { audioDevice, audioPlayers, audioRecorders, silentWave } from 'expo-audio';
+import { offerDocument } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { Linking, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { findDraft } from '@/features/drafts';
+import { fileStore } from '@/features/media';
+import { signInForTest, standIn } from '@/testing/accounts';
+import { draftOf } from '@/testing/drafts';
+import { keepClip } from '@/testing/footage';
+import { sendTransfersForReal } from '@/testing/native-transfers';
+import { openApp } from '@/testing/open-app';
+
+import { BUNDLED_FILES, BUNDLED_SOUNDS } from './bundled-sounds';
+import { searchSounds } from './picker/browse';
+import { recordVoice } from './voice-over/record-voice';
+
+// The route loads it lazily, which would be inside the first test.
+import '@/features/editor/editor-screen';
+
+let clip;
+let draftId;
+const draft = () => findDraft(draftId);
+const press = async (label) => void fireEvent.press(await screen.findByLabelText(label));
+const swipe = (label, actionName) =>
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
+const previews = () =>
+  screen.queryAllByLabelText(/^Preview /).map((row) => row.props.accessibilityLabel.slice(8));
+const streaming = () => audioPlayers.filter(({ source }) => String(source).startsWith('http'));
+
+async function openTool(tool) {
+  draftId = (await draftOf({ clip })).id;
+  await openApp(`/editor/${draftId}`);
+  fireEvent.press(within(await screen.findByLabelText('Tools')).getByLabelText(tool));
+}
+
+async function pick(title) {
+  fireEvent.changeText(await screen.findByLabelText('Search sounds'), title);
+  await press(`Preview ${title}`);
+  await press('Use');
+}
+
+const recordedFor = (ms) =>
+  waitFor(() => expect(audioRecorders[0].getStatus().durationMillis).toBeGreaterThan(ms));
+
+beforeAll(async () => {
+  // Thumbnails and the clock arrive in their own time, which is no fault to warn of.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await signInForTest();
+  clip = await keepClip();
+});
+beforeEach(sendTransfersForReal);
+afterEach(() => {
+  jest.restoreAllMocks();
+  onlineManager.setOnline(true);
+});
+
+describe('the picker', () => {
+  it('browses by category, keeps effects apart, and previews one sound at a time', async () => {
+    await openTool('Music');
+    await press('Categories');
+    await press('Playful');
+    expect(previews().sort()).toEqual(['Bonus Level', 'Tiptoe']);
+
+    audioDevice.unplayable.add(`${standIn.defaults.baseURL}/media/sounds/tiptoe.m4a`);
+    await press('Preview Tiptoe');
+    await screen.findByText("Couldn't play. Check your connection.");
+    await press('Preview Bonus Level');
+    await waitFor(() =>
+      expect(streaming()).toMatchObject([
+        { source: expect.stringContaining('bonus-level'), playing: true },
+      ]),
+    );
+    expect(streaming()[0].options.keepAudioSessionActive).toBe(true);
+
+    await press('Sound effects');
+    await press('Indian');
+    expect(previews()).toContain('Tabla tihai');
+    expect(previews()).not.toContain('Mela Lights');
+    fireEvent.changeText(screen.getByLabelText('Search sounds'), 'zzz');
+    await screen.findByText('No sounds found');
+    await press('Close');
+    await waitFor(() => expect(streaming()).toEqual([]));
+    expect(draft().edit.soundId).toBeNull();
+  });
+
+  it('shows a download, which can be cancelled, and retried when it fails', async () => {
+    let transfer;
+    const held = (_url, _file, watch) =>
+      new Promise((_, reject) => {
+        transfer = { ...watch, fail: () => reject(new Error('Connection lost')) };
+        watch.signal.addEventListener('abort', transfer.fail);
+        watch.onProgress({ bytesWritten: 40, totalBytes: 100 });
+      });
+    File.downloadFileAsync.mockImplementationOnce(held).mockImplementationOnce(held);
+    await openTool('Music');
+    await pick('Paper Boats');
+    await waitFor(() =>
+      expect(screen.getByLabelText('Downloading Paper Boats')).toHaveAccessibilityValue({
+        now: 40,
+      }),
+    );
+    await press('Cancel download');
+    const cancelled = transfer;
+    expect(cancelled.signal.aborted).toBe(true);
+
+    await press('Use');
+    await waitFor(() => expect(transfer).not.toBe(cancelled));
+    transfer.fail();
+    await screen.findByText("Couldn't download. Check your connection.");
+    expect(draft().edit.soundId).toBeNull();
+
+    await press('Retry');
+    await waitFor(() => expect(draft().edit.soundId).toBe('paper-boats'));
+    const { data } = await standIn.get('/media/sounds/paper-boats.m4a', {
+      responseType: 'arraybuffer',
+    });
+    expect(await fileStore.sizeOf(draft().sounds['paper-boats'].uri)).toBe(data.byteLength);
+  });
+
+  it('offers the bundled sounds offline, and keeps one with no download', async () => {
+    const unpacked = new File(Paths.cache, 'unpacked.m4a');
+    unpacked.write('bundled bytes');
+    jest.spyOn(Asset.prototype, 'downloadAsync').mockResolvedValue({ localUri: unpacked.uri });
+    await openTool('Music');
+    act(() => onlineManager.setOnline(false));
+    await screen.findByText("You're offline. These sounds are on this device.");
+    expect(previews()).not.toContain('Summit');
+    await pick('Chai Break');
+    await waitFor(() => expect(draft().edit.soundId).toBe('chai-break'));
+    expect(await fileStore.sizeOf(draft().sounds['chai-break'].uri)).toBe(13);
+    expect(File.downloadFileAsync).not.toHaveBeenCalled();
+    expect(BUNDLED_SOUNDS.map(({ id }) => id).sort()).toEqual(Object.keys(BUNDLED_FILES).sort());
+  });
+
+  it('takes an audio file from the phone, and says why another cannot be used', async () => {
+    await openTool('Music');
+    const filesBefore = await fileStore.list();
+    for (const [document, reason] of [
+      [{ name: 'a.mp3', bytes: new Uint8Array(0) }, 'a.mp3 is empty.'],
+      [{ name: 'b.mp3', bytes: new Uint8Array(99) }, 'b.mp3 is not a sound file that can be read.'],
+      [{ name: 'c.wav', bytes: silentWave(100) }, 'c.wav is too short to use.'],
+      [{ name: 'd.wav', bytes: silentWave(900), size: 3e8 }, 'd.wav is over 200 MB.'],
+    ]) {
+      offerDocument(document);
+      await press('Use your own audio');
+      await screen.findByText(reason);
+    }
+    expect(await fileStore.list()).toEqual(filesBefore);
+
+    offerDocument({ name: 'Vol. 2 गीत.WAV', bytes: silentWave(9000) });
+    await press('Use your own audio');
+    await screen.findByText('Vol. 2 गीत');
+    expect(draft().sources[draft().edit.soundUri]).toMatchObject({
+      kind: 'audio',
+      durationMs: 9000,
+    });
+    await press('Start the music later');
+    expect(draft().edit.soundOffsetMs).toBe(100);
+  });
+
+  it.each([
+    ['  LO-FI ', ['Café']],
+    ['cafe', ['Café']],
+    ['#rain', ['Rain', 'बारिश']],
+    ['बारिश', ['बारिश']],
+    ['बुरिश', []],
+    ['calm rain', ['बारिश']],
+  ])('finds %j', (typed, titles) => {
+    const sounds = [
+      { title: 'बारिश', tags: ['rain', 'calm'] },
+      { title: 'Café', tags: ['lofi'] },
+      { title: 'Rain', tags: [] },
+    ];
+    expect(searchSounds(sounds, typed).map(({ title }) => title)).toEqual(titles);
+  });
+});
+
+describe('the sound panels', () => {
+  it('start the music on a beat and set both volumes, one undo step each', async () => {
+    await openTool('Music');
+    await pick('Tiptoe');
+    const window = await screen.findByLabelText('Music start');
+    // 63 s across 252 points, with a beat every 500 ms.
+    await act(async () => window.props.onLayout({ nativeEvent: { layout: { width: 252 } } }));
+    const moves = [0, 10, 30.7].map((translationX) => ({ state: State.ACTIVE, translationX }));
+    act(() =>
+      fireGestureHandler(getByGestureTestId('song window'), [
+        ...moves,
+        { ...moves[2], state: State.END },
+      ]),
+    );
+    await screen.findByText('Starts at 7.5s');
+    swipe('Music start', 'decrement');
+    swipe('Music volume', 'increment');
+    swipe('Original volume', 'decrement');
+    expect(draft().edit).toMatchObject({ soundOffsetMs: 7000, musicVol: 0.65, origVol: 0.95 });
+
+    await press('Change');
+    await pick('Tiptoe');
+    await waitFor(() => expect(screen.queryByLabelText('Search sounds')).toBeNull());
+    expect(draft().edit.soundOffsetMs).toBe(7000);
+    for (let step = 0; step < 4; step++) await press('Undo');
+    expect(draft().edit).toMatchObject({
+      soundId: 'tiptoe',
+      soundOffsetMs: 0,
+      musicVol: 0.6,
+      origVol: 1,
+    });
+    await press('Remove music');
+    await screen.findByLabelText('Choose music');
+  });
+
+  it('add a sound effect at the playhead', async () => {
+    await openTool('Sound effects');
+    await press('Close');
+    swipe('Playhead', 'increment');
+    await press('Add at the playhead');
+    await pick('Crickets');
+    await screen.findByLabelText('Crickets at 0.2s');
+    expect(draft().edit).toMatchObject({
+      soundId: null,
+      soundEffects: [{ soundId: 'crickets', atMs: 200 }],
+    });
+  });
+});
+
+describe('a voice-over', () => {
+  it.each([
+    ['Stop', () => press('Stop recording')],
+    ['closing the panel', () => press('Done')],
+    ['a phone call', () => audioRecorders[0].pause()],
+  ])('is kept when it is ended by %s, and gives the audio session back', async (_, end) => {
+    await openTool('Voice-over');
+    await press('Record voice-over');
+    await screen.findByLabelText('Stop recording');
+    expect(audioDevice.mode).toMatchObject({
+      allowsRecording: true,
+      shouldRouteThroughEarpiece: false,
+    });
+    await recordedFor(700);
+    await end();
+    await waitFor(() => expect(draft().edit.voiceOvers).toHaveLength(1));
+    const [{ uri, atMs, endMs }] = draft().edit.voiceOvers;
+    expect(atMs).toBe(0);
+    expect(draft().sources[uri].durationMs).toBeGreaterThanOrEqual(endMs);
+    expect(audioRecorders).toEqual([]);
+    expect(audioDevice.mode).toMatchObject({
+      allowsRecording: false,
+      playsInSilentMode: true,
+      interruptionMode: Platform.OS === 'android' ? 'mixWithOthers' : 'doNotMix',
+    });
+  });
+
+  it('skips what was recorded before the picture moved, and ends with the video', async () => {
+    const ending = new AbortController();
+    let muted = false;
+    // This picture starts when the recorder has run for 400 ms.
+    const timeMs = {
+      get: () => 1000 + Math.max(0, audioRecorders[0].getStatus().durationMillis - 400),
+    };
+    const playRange = jest.fn(() => muted);
+    const player = { timeMs, playRange, pause() {}, setMuted: (now) => (muted = now) };
+    const order = {
+      player,
+      atMs: 1000,
+      videoEndMs: 1500,
+      signal: ending.signal,
+      onReading() {},
+      onEnded() {},
+    };
+    const taking = recordVoice(order);
+    await recordedFor(1200);
+    ending.abort();
+    const { voiceOver } = await taking;
+    expect(Math.abs(voiceOver.startMs - 400)).toBeLessThan(33);
+    expect(voiceOver.endMs - voiceOver.startMs).toBe(500);
+    expect([playRange.mock.results[0].value, muted]).toEqual([true, false]);
+  });
+
+  it('explains a denied or busy microphone', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    audioDevice.microphoneAllowed = false;
+    await openTool('Voice-over');
+    await press('Record voice-over');
+    await screen.findByText('The microphone is off');
+    await press('Settings');
+    expect(openSettings).toHaveBeenCalled();
+
+    Object.assign(audioDevice, { microphoneAllowed: true, inCall: true });
+    await press('Record voice-over');
+    await screen.findByText(/^Couldn't record/);
+    await screen.findByText('Tap to record');
+    expect([draft().edit.voiceOvers, audioRecorders]).toEqual([[], []]);
+  });
+});
