@@ -68,6 +68,7 @@ describe('the catalogues', () => {
     const { url } = await listed('dhol-roll');
     const file = readFileSync(builtInSound('dhol-roll').path);
     expect((await guest.get(url)).body.equals(file)).toBe(true);
+    expect((await guest.send('HEAD', url)).headers.get('content-length')).toBe(`${file.length}`);
     const part = await guest.get(url, { range: 'bytes=100-199' });
     expect([part.status, part.headers.get('content-type')]).toEqual([206, 'audio/mp4']);
     expect(part.body).toEqual(file.subarray(100, 200));

@@ -54,10 +54,12 @@ export function libraryRoutes(api: Api, { db, storage }: Services): void {
     async () => ({ items: listLooks(), nextCursor: null }),
   );
 
-  api.get(
-    '/media/sounds/:id.m4a',
-    { config, schema: { summary: "A sound's AAC file", params: z.object({ id: z.string() }) } },
-    async ({ params: { id } }, reply) => {
+  api.route({
+    method: ['GET', 'HEAD'],
+    url: '/media/sounds/:id.m4a',
+    config,
+    schema: { summary: "A sound's AAC file", params: z.object({ id: z.string() }) },
+    async handler({ params: { id } }, reply) {
       const sound = (await findSounds(db, [id])).get(id);
       if (!sound) throw notFound('sound');
       if ('fileKey' in sound)
@@ -65,5 +67,5 @@ export function libraryRoutes(api: Api, { db, storage }: Services): void {
       const { dir, base } = path.parse(sound.path);
       return sendStored(reply, diskStorage(dir), { ...SOUND_FILE, key: base });
     },
-  );
+  });
 }
