@@ -15,7 +15,9 @@ const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|otf|svg)$/;
 /** The server sends these in place of the file, so that no request pays for compression. */
 async function precompress(file: string): Promise<void> {
   const bytes = await readFile(file);
-  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 } };
+  // The best setting is some twenty times slower, and worth it only for what every visit waits on.
+  const quality = path.basename(file).startsWith('entry-') ? 11 : 9;
+  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: quality } };
   await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, brotli));
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes));
 }
@@ -27,6 +29,7 @@ export const webStep: BuildStep = {
     'app/assets',
     'app/public/index.html',
     'app/app.config.ts',
+    'app/metro.config.js',
     'packages/edit/src',
     'packages/api/src',
     'packages/paint',

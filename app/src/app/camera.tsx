@@ -1,1 +1,3 @@
-export { CameraScreen as default } from '@/features/camera/camera-screen';
+import { whenNeeded } from '@/components/lazy-parts';
+
+export default whenNeeded(async () => (await import('@/features/on-demand')).camera().CameraScreen);

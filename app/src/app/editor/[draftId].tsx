@@ -1,3 +1,3 @@
-import { withSkia } from '@/components/with-skia';
+import { withSkia } from '@/components/lazy-parts';
 
-export default withSkia(async () => (await import('@/features/editor/editor-screen')).EditorScreen);
+export default withSkia(async () => (await import('@/features/on-demand')).editor().EditorScreen);

@@ -1,5 +1,3 @@
-import { withSkia } from '@/components/with-skia';
+import { withSkia } from '@/components/lazy-parts';
 
-export default withSkia(() =>
-  import('@/features/posting/publish/publish-screen').then((loaded) => loaded.PublishScreen),
-);
+export default withSkia(async () => (await import('@/features/on-demand')).publish().PublishScreen);

@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/icon-button';
 import { LoadingState } from '@/components/screen-states';
-import { withSkia } from '@/components/with-skia';
+import { withSkia } from '@/components/lazy-parts';
 import { SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
 import type { Draft } from '@/features/drafts';
 
@@ -28,7 +28,7 @@ import { useTakes } from './takes/use-takes';
 import { useWaysOut } from './use-ways-out';
 
 const TakeReview = withSkia(
-  async () => (await import('./strip/take-review')).TakeReview,
+  () => (require('./strip/take-review') as typeof import('./strip/take-review')).TakeReview,
   <LoadingState />,
 );
 

@@ -20,8 +20,7 @@ async function photoFacts(uri: string): Promise<SourceFacts> {
 }
 
 async function timedFacts(uri: string, kind: 'video' | 'audio'): Promise<SourceFacts> {
-  // The container reader is large, and watching the feed never needs it.
-  const { movingPicture, withContainer } = await import('./container');
+  const { movingPicture, withContainer } = (await import('@/features/on-demand')).container();
   return withContainer(uri, async (input) => {
     const audio = await input.getPrimaryAudioTrack();
     if (kind === 'audio') {

@@ -14,9 +14,8 @@ import { pause, untilServerAnswers } from './transport/waits';
 export const devicePorts: Omit<PostingPorts, 'onChange'> = {
   save: savePost,
   forget: forgetPost,
-  // Cutting needs the container reader, which is large and which watching never needs.
   prepare: async (post, signal) =>
-    (await import('./prepare/prepare-files')).prepareFiles(post, signal),
+    (await import('@/features/on-demand')).preparing().prepareFiles(post, signal),
   call: async (method, url, data) => (await api.request({ method, url, data })).data,
   sendChunk,
   serverAnswers: checkServer,

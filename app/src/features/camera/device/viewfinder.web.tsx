@@ -4,7 +4,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { LoadingState } from '@/components/screen-states';
-import { withSkia } from '@/components/with-skia';
+import { withSkia } from '@/components/lazy-parts';
 import { VIDEO_ASPECT } from '@/constants/design-tokens';
 import { useColumnSize } from '@/hooks/use-column-size';
 
@@ -14,7 +14,7 @@ import { recordStream } from './browser-recording';
 import type { ViewfinderProps } from './camera-types';
 
 const FilteredStream = withSkia(
-  async () => (await import('./filtered-stream')).FilteredStream,
+  () => (require('./filtered-stream') as typeof import('./filtered-stream')).FilteredStream,
   <View style={StyleSheet.absoluteFill}>
     <LoadingState />
   </View>,
