@@ -10,10 +10,10 @@ export const RENDITIONS = [
 export const SOUND_KBPS = 128;
 export const COVER_FILE = 'cover.jpg';
 
-/** superfast with its look-ahead restored: half the cost of veryfast, for under 1 dB. */
+/** superfast with its look-ahead restored. One B-frame looks as good as three, and costs less. */
 export const X264_ARGS = [
   ...['-preset', 'superfast', '-g', String(2 * FRAMES_PER_SECOND)],
-  ...['-x264-params', 'mbtree=1:rc-lookahead=10:b-adapt=0:weightp=0:scenecut=0'],
+  ...['-x264-params', 'mbtree=1:rc-lookahead=10:bframes=1:b-adapt=0:weightp=0:scenecut=0'],
 ];
 
 /** The rate control of one rendition, as the output's video stream number `stream`. */
