@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Skia } from '@shopify/react-native-skia';
 import { FRAME_MS, planSources } from '@svs/edit';
-import { soundPlayers } from 'expo-audio';
+import { audioDevice, audioPlayers } from 'expo-audio';
 import { unplayableUrls, videoPlayers } from 'expo-video';
 import { Platform } from 'react-native';
 
@@ -28,28 +28,6 @@ jest.mock('expo-image-manipulator', () => {
     return work;
   };
   return { ImageManipulator: { manipulate }, SaveFormat: {} };
-});
-
-jest.mock('expo-audio', () => {
-  const { FakeVideoPlayer, videoPlayers } = require('expo-video');
-  const soundPlayers = [];
-  class FakeSoundPlayer extends FakeVideoPlayer {
-    get isLoaded() {
-      return this.status === 'readyToPlay';
-    }
-    async seekTo(seconds) {
-      this.currentTime = seconds;
-    }
-    setPlaybackRate(rate) {
-      this.playbackRate = rate;
-    }
-    remove() {}
-  }
-  function createAudioPlayer(url) {
-    soundPlayers.push(new FakeSoundPlayer(url));
-    return videoPlayers.pop();
-  }
-  return { soundPlayers, createAudioPlayer };
 });
 
 const PlatformVideo = Platform.OS === 'android' ? FakePullDecoder : FakeApplePlayer;
@@ -96,7 +74,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   global.requestAnimationFrame = (tick) => setTimeout(tick, 16);
   decoders = [];
-  videoPlayers.length = soundPlayers.length = 0;
+  videoPlayers.length = 0;
   unplayableUrls.clear();
   restartApp();
   await AsyncStorage.clear();
@@ -105,7 +83,7 @@ beforeEach(async () => {
 afterEach(async () => {
   preview.engine.close();
   await pass(1000);
-  expect([...videoPlayers, ...soundPlayers].filter((player) => !player.released)).toEqual([]);
+  expect([...videoPlayers.filter((player) => !player.released), ...audioPlayers]).toEqual([]);
   expect(decoders.filter((decoder) => !decoder.disposed)).toEqual([]);
 });
 
@@ -323,8 +301,8 @@ describe('sound', () => {
     await play(0);
     async function heardAt(timeMs: number) {
       await pass(timeMs - engine.timeMs.get());
-      return audible([...videoPlayers, ...soundPlayers]).map((player) => [
-        player.url.split('/').at(-1),
+      return audible([...videoPlayers, ...audioPlayers]).map((player) => [
+        player.source.split('/').at(-1),
         Number(player.volume.toFixed(2)),
         Number(player.currentTime.toFixed(1)),
       ]);
@@ -342,6 +320,17 @@ describe('sound', () => {
       ['voice.m4a', 1, 1],
     ]);
     expect(await heardAt(5700)).toEqual([['song.m4a', 0.8, 15.7]]);
+  });
+
+  it('starts the clock when slow music really starts', async () => {
+    audioDevice.startDelayMs = 150;
+    const { engine } = open(edit);
+    await play(0);
+    const [song] = audible(audioPlayers);
+    expect(Math.abs(song.currentTime * 1000 - 10_000 - engine.timeMs.get())).toBeLessThan(FRAME_MS);
+    await pass(1500);
+    const [take] = audible(videoPlayers);
+    expect(Math.abs(take.currentTime - song.currentTime + 10) * 1000).toBeLessThan(FRAME_MS);
   });
 
   it.each([0.12, -0.12, -1.5])(
@@ -362,7 +351,7 @@ describe('sound', () => {
     const { engine } = open(edit);
     engine.setMuted(true);
     expect((await play(3000)).length).toBeGreaterThanOrEqual(88);
-    expect(audible([...videoPlayers, ...soundPlayers])).toEqual([]);
+    expect(audible([...videoPlayers, ...audioPlayers])).toEqual([]);
     const starts = videoPlayers.reduce((sum, player) => sum + player.starts, 0);
     expect(starts > 0).toBe(Platform.OS === 'android');
   });

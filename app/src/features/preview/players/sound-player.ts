@@ -23,6 +23,9 @@ export function openSoundPlayer(uri: string): SoundPlayer {
       player = createAudioPlayer(url, { keepAudioSessionActive: true });
       player.shouldCorrectPitch = true;
       player.volume = gain;
+      player.addListener('playbackStatusUpdate', ({ error }) => {
+        if (error) fault = 'undecodable';
+      });
     },
     () => (fault = 'missing'),
   );
