@@ -2,7 +2,7 @@ import { frameTimeMs, nearestFrame, planSources } from '@svs/edit';
 
 import type { PreviewScreen } from '../drawing/screen';
 import { openClipDecks } from '../players/clip-decks';
-import type { Deck } from '../players/deck';
+import type { Deck, DeckSignals } from '../players/deck';
 import { standingWishes, upcomingWishes } from './clip-wishes';
 import { DeckRack } from './deck-rack';
 import { FrameDrawer, frozenSources, type DrawnFrame, type FrameOrder } from './frame-drawer';
@@ -39,13 +39,9 @@ export class Playback {
   private stalledAt: number | null = null;
   private isStale = false;
 
-  constructor(wake: () => void) {
-    const redraw = () => {
-      this.redraw();
-      wake();
-    };
-    this.rack = new DeckRack(openClipDecks(redraw));
-    this.drawer = new FrameDrawer(this.rack, redraw);
+  constructor(signals: DeckSignals) {
+    this.rack = new DeckRack(openClipDecks(signals));
+    this.drawer = new FrameDrawer(this.rack, signals.onNewFrame);
   }
 
   get decks(): Deck[] {

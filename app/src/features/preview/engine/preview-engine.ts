@@ -56,7 +56,7 @@ export class PreviewEngine {
   }
 
   open(): void {
-    this.playback ??= new Playback(this.wake);
+    this.playback ??= new Playback({ onArrival: this.tickNow, onNewFrame: this.redraw });
     this.status.setState({ decks: this.playback.decks });
     this.restage();
   }
@@ -130,7 +130,8 @@ export class PreviewEngine {
     const edit = this.tried ?? this.draft.edit;
     this.scene = sceneOf({ ...this.draft, edit: this.showsOriginal ? withoutLooks(edit) : edit });
     this.wake();
-    if (edit.overlays.every(overlayPainter.isPrepared)) return this.noteFonts(false);
+    this.lacksFont = false;
+    if (edit.overlays.every(overlayPainter.isPrepared)) return;
     overlayPainter.prepare(edit.overlays).then(
       () => this.noteFonts(false),
       () => this.noteFonts(true),
@@ -158,6 +159,13 @@ export class PreviewEngine {
 
   private readonly wake = (): void => {
     if (this.playback && this.screen) this.nextTick ??= requestAnimationFrame(this.tick);
+  };
+
+  /** A frame that is being looked for is drawn as it arrives, and not at the next refresh. */
+  private readonly tickNow = (): void => {
+    if (this.phase === 'running' || this.phase === 'starting') return;
+    if (this.nextTick !== null) cancelAnimationFrame(this.nextTick);
+    this.tick();
   };
 
   private readonly tick = (): void => {

@@ -5,7 +5,14 @@ import { Platform, StyleSheet } from 'react-native';
 import { fileStore } from '@/features/media';
 
 import { SkiaFeed } from '../skia-video/skia-feed';
-import { CLIP_NUDGE_SHARE, PLAIN, WAITING, type Deck, type Footage } from './deck';
+import {
+  CLIP_NUDGE_SHARE,
+  PLAIN,
+  WAITING,
+  type Deck,
+  type DeckSignals,
+  type Footage,
+} from './deck';
 import { Follower, type Cue } from './follower';
 import { VideoTransport } from './video-transport';
 
@@ -96,6 +103,6 @@ class PhoneDeck implements Deck {
   }
 }
 
-/** The engine polls these, so they have no use for its callback. */
-export const openClipDecks: (onNewFrame: () => void) => Deck[] = () =>
+/** The engine polls these, so they have no use for signals. */
+export const openClipDecks: (signals: DeckSignals) => Deck[] = () =>
   Array.from({ length: DECK_COUNT }, () => new PhoneDeck());

@@ -1,35 +1,50 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 
 import { hasWebGl } from '../drawing/web-gl';
-import { CLIP_NUDGE_SHARE, PLAIN, WAITING, type Deck, type Footage } from './deck';
+import {
+  CLIP_NUDGE_SHARE,
+  PLAIN,
+  WAITING,
+  type Deck,
+  type DeckSignals,
+  type Footage,
+} from './deck';
 import { ElementTransport } from './element-transport';
 import { Follower, type Cue } from './follower';
 
 /** One more than a transition needs, so that the clip after it can open meanwhile. */
 const DECK_COUNT = 3;
+/** Long enough that a scrub under way never draws a frame twice. */
+const SECOND_LOOK_MS = 150;
 
 class ElementDeck implements Deck {
   private readonly video = document.createElement('video');
   private clip: { transport: ElementTransport; follower: Follower } | null = null;
   private frame: { image: SkImage; seconds: number } | null = null;
   private frameWatch = 0;
+  private secondLook: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly onNewFrame: () => void) {
+  constructor(private readonly signals: DeckSignals) {
     this.video.playsInline = true;
     this.video.disableRemotePlayback = true;
     this.video.style.cssText = 'display:block;width:100%;height:100%;object-fit:fill';
-    this.video.onloadeddata = this.video.onseeked = onNewFrame;
+    this.video.onloadeddata = this.video.onseeked = signals.onArrival;
   }
 
   // Being watched also keeps the frames of an element outside the page up to date.
   private watchFrames(): void {
     this.frameWatch = this.video.requestVideoFrameCallback(() => {
       this.watchFrames();
-      if (!this.video.paused || this.video.seeking) return;
-      // Some browsers report the end of a seek before they have its frame.
-      this.forgetFrame();
-      this.onNewFrame();
+      clearTimeout(this.secondLook);
+      if (this.video.paused) this.secondLook = setTimeout(() => this.lookAgain(), SECOND_LOOK_MS);
     });
+  }
+
+  /** Some browsers report the end of a seek before they have its frame. */
+  private lookAgain(): void {
+    if (!this.video.paused || this.frame?.seconds !== this.video.currentTime) return;
+    this.forgetFrame();
+    this.signals.onNewFrame();
   }
 
   private forgetFrame(): void {
@@ -88,5 +103,5 @@ class ElementDeck implements Deck {
   }
 }
 
-export const openClipDecks = (onNewFrame: () => void): Deck[] =>
-  Array.from({ length: DECK_COUNT }, () => new ElementDeck(onNewFrame));
+export const openClipDecks = (signals: DeckSignals): Deck[] =>
+  Array.from({ length: DECK_COUNT }, () => new ElementDeck(signals));

@@ -27,6 +27,14 @@ export interface Deck {
   close(): void;
 }
 
+/** How a deck may spare the engine a wait for its next look. */
+export interface DeckSignals {
+  /** It has finished loading or seeking. */
+  onArrival: () => void;
+  /** What it last gave as footage has changed since. */
+  onNewFrame: () => void;
+}
+
 export const WAITING: Footage = { state: 'waiting' };
 export const PLAIN: Footage = { state: 'plain' };
 
