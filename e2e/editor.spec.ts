@@ -227,7 +227,7 @@ test('each clip tool changes the picture or the edit as it says', async ({ page,
   });
 });
 
-test('lane items are dragged, resized and snapped, and cuts move to the beat', async ({
+test('lane items are dragged, resized and snapped, and one tap cuts to the beat or styles', async ({
   page,
   creator,
 }) => {
@@ -256,5 +256,26 @@ test('lane items are dragged, resized and snapped, and cuts move to the beat', a
   await expectEdit(page, (edit) =>
     segmentSpans(edit).map(({ endMs }) => Math.round(endMs) / BEAT_MS),
   ).toEqual([3, 6, 9]);
-  await expect(button(page, 'Pause')).toBeVisible();
+  await button(page, 'Pause').tap();
+
+  await pressTool(page, 'Styles');
+  await tray(page).getByRole('radio', { name: 'Classic' }).click();
+  await closeTray(page);
+  await movePlayheadTo(page, 500);
+  // Black and white, on what was a red clip.
+  await expect
+    .poll(async () => {
+      const [red, green] = rgbAt(await previewFrame(page));
+      return Math.abs(red - green);
+    })
+    .toBeLessThan(10);
+
+  await pressTool(page, 'Sound effects');
+  await button(page, 'Preview Pop').click();
+  await button(page, 'Use').click();
+  await expectEdit(page, (edit) => edit.soundEffects).toMatchObject([
+    { soundId: 'pop', atMs: 500 },
+  ]);
+  await closeTray(page);
+  await expect(button(page, /^Pop,/)).toBeInViewport({ ratio: 0.9 });
 });

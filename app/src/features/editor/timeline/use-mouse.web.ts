@@ -27,7 +27,11 @@ export const useMouse: typeof useMouseOnPhones = ({ slideBy, zoomBy }) => {
         click.stopPropagation();
     };
     // Focus scrolls even a box that hides its overflow, which would part the clips from the playhead.
-    const undoSideScroll = ({ target }: Event) => void ((target as HTMLElement).scrollLeft = 0);
+    const undoSideScroll = ({ target }: Event) => {
+      const box = target as HTMLElement;
+      // Setting it needlessly would cut short a scroll down the lanes.
+      if (box.scrollLeft !== 0) box.scrollLeft = 0;
+    };
     element.addEventListener('pointerdown', ({ clientX }) => (pressedX = clientX), options);
     element.addEventListener('click', dropClickAfterDrag, options);
     element.addEventListener('scroll', undoSideScroll, options);
