@@ -16,7 +16,7 @@ function acrossLumaAndU(node: usize, y: v128, u: v128): v128 {
 }
 
 function tenBits(at: usize): u32 {
-  return (<u32>load<u16>(at)) & 1023;
+  return (load<u16>(at) as u32) & 1023;
 }
 
 /**

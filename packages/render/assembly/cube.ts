@@ -1,6 +1,8 @@
 // A colour cube on YUV frames. Footage uses few of the 65,536 pairs of U and V, so each pair gets
 // a row of results for every brightness when it is first met, and pixels are then looked up.
 
+import { evenBytes, oddBytes, storeFirst, widened } from './lanes';
+import { LONGEST_ROW } from './sample';
 import { packed, yuvOfPixel } from './yuv';
 
 const LARGEST_SIDE = 33;
@@ -12,6 +14,10 @@ const ROWS = CORNERS + LARGEST_SIDE * LARGEST_SIDE * LARGEST_SIDE * 16 + 64;
 /** 256 lumas, then U and V for 128 brightnesses. The spare bytes spread rows over the cache. */
 const ROW_BYTES = 576;
 const ROW_CHROMA = 256;
+/** For eight 2×2 groups: where to find each of their four lumas, and their colours. */
+const PLACES_BYTES = 160;
+const places = memory.data((LONGEST_ROW / 16) * PLACES_BYTES, 16);
+const rowsOfGroups = memory.data(LONGEST_ROW * 2, 16);
 
 export function cubeTableBytes(): i32 {
   return ROWS + 65536 * ROW_BYTES;
@@ -84,34 +90,87 @@ function addRow(table: usize, pair: u32): void {
   }
 }
 
-/**
- * Recolours 2×2 groups from `group` on, along one pair of rows, until it meets a pair of U and V
- * that has no row yet. It returns that group. A loop with no calls keeps its values in registers.
- */
-function recolourKnown(
-  table: usize,
-  upper: usize,
-  us: usize,
-  vs: usize,
-  group: i32,
-  groups: i32,
-): i32 {
-  const lower = upper + groups * 2;
-  for (; group < groups; group++) {
-    const pair = ((load<u8>(us + group) as u32) << 8) | load<u8>(vs + group);
-    const results = load<usize>(table + pair * 4, ROW_OF_PAIR);
-    if (!results) break;
-    const a: u32 = load<u8>(upper + group * 2);
-    const b: u32 = load<u8>(upper + group * 2, 1);
-    const c: u32 = load<u8>(lower + group * 2);
-    const d: u32 = load<u8>(lower + group * 2, 1);
-    store<u16>(upper + group * 2, load<u8>(results + a) | ((load<u8>(results + b) as u32) << 8));
-    store<u16>(lower + group * 2, load<u8>(results + c) | ((load<u8>(results + d) as u32) << 8));
-    const colour: u32 = load<u16>(results + (((a + b + c + d) >> 2) & 254), ROW_CHROMA);
-    store<u8>(us + group, colour);
-    store<u8>(vs + group, colour >> 8);
+function rowsOfPairs(table: usize, pairs: v128): v128 {
+  const slots = i32x4.add(i32x4.shl(pairs, 2), i32x4.splat((table + ROW_OF_PAIR) as i32));
+  let rows = v128.load32_zero(i32x4.extract_lane(slots, 0));
+  rows = v128.load32_lane(i32x4.extract_lane(slots, 1), rows, 1);
+  rows = v128.load32_lane(i32x4.extract_lane(slots, 2), rows, 2);
+  return v128.load32_lane(i32x4.extract_lane(slots, 3), rows, 3);
+}
+
+/** Notes the rows of 2×2 groups, eight at a time, and returns the first eight that lack one. */
+function findRows(table: usize, us: usize, vs: usize, group: i32, groups: i32): i32 {
+  for (; group < groups; group += 8) {
+    const pairs = v128.or(i16x8.shl(widened(us + group), 8), widened(vs + group));
+    const first = rowsOfPairs(table, i32x4.extend_low_i16x8_u(pairs));
+    const second = rowsOfPairs(table, i32x4.extend_high_i16x8_u(pairs));
+    if (!i32x4.all_true(i32x4.min_u(first, second))) break;
+    v128.store(rowsOfGroups + group * 4, first);
+    v128.store(rowsOfGroups + group * 4, second, 16);
   }
   return group;
+}
+
+function notePlaces(at: usize, first: v128, second: v128, offsets: v128): void {
+  v128.store(at, i32x4.add(first, i32x4.extend_low_i16x8_u(offsets)));
+  v128.store(at, i32x4.add(second, i32x4.extend_high_i16x8_u(offsets)), 16);
+}
+
+/** Two bytes from each of eight noted places. */
+function gathered(at: usize): v128 {
+  let lanes = v128.load16_splat(load<usize>(at));
+  lanes = v128.load16_lane(load<usize>(at, 4), lanes, 1);
+  lanes = v128.load16_lane(load<usize>(at, 8), lanes, 2);
+  lanes = v128.load16_lane(load<usize>(at, 12), lanes, 3);
+  lanes = v128.load16_lane(load<usize>(at, 16), lanes, 4);
+  lanes = v128.load16_lane(load<usize>(at, 20), lanes, 5);
+  lanes = v128.load16_lane(load<usize>(at, 24), lanes, 6);
+  return v128.load16_lane(load<usize>(at, 28), lanes, 7);
+}
+
+function gatheredLumas(at: usize): v128 {
+  return v128.or(evenBytes(gathered(at)), i16x8.shl(gathered(at + 32), 8));
+}
+
+/**
+ * All of a pair of rows' places are worked out before any is read. That leaves a loop of
+ * independent loads, whose cache misses overlap.
+ */
+function recolourRows(upper: usize, us: usize, vs: usize, groups: i32): void {
+  const lower = upper + groups * 2;
+  for (let group = 0, at = places; group < groups; group += 8, at += PLACES_BYTES) {
+    const first = v128.load(rowsOfGroups + group * 4);
+    const second = v128.load(rowsOfGroups + group * 4, 16);
+    const above = v128.load(upper + group * 2);
+    const below = v128.load(lower + group * 2);
+    notePlaces(at, first, second, evenBytes(above));
+    notePlaces(at + 32, first, second, oddBytes(above));
+    notePlaces(at + 64, first, second, evenBytes(below));
+    notePlaces(at + 96, first, second, oddBytes(below));
+    const sums = i16x8.add(
+      i16x8.extadd_pairwise_i8x16_u(above),
+      i16x8.extadd_pairwise_i8x16_u(below),
+    );
+    const chromas = i16x8.add(i16x8.shl(i16x8.shr_u(sums, 3), 1), i16x8.splat(ROW_CHROMA as i16));
+    notePlaces(at + 128, first, second, chromas);
+  }
+  for (let group = 0, at = places; group < groups; group += 8, at += PLACES_BYTES) {
+    const colours = gathered(at + 128);
+    const u = i8x16.narrow_i16x8_u(evenBytes(colours), colours);
+    const v = i8x16.narrow_i16x8_u(oddBytes(colours), colours);
+    const left = groups - group;
+    if (left >= 8) {
+      v128.store(upper + group * 2, gatheredLumas(at));
+      v128.store(lower + group * 2, gatheredLumas(at + 64));
+      v128.store64_lane(us + group, u, 0);
+      v128.store64_lane(vs + group, v, 0);
+    } else {
+      storeFirst(upper + group * 2, gatheredLumas(at), left * 2);
+      storeFirst(lower + group * 2, gatheredLumas(at + 64), left * 2);
+      storeFirst(us + group, u, left);
+      storeFirst(vs + group, v, left);
+    }
+  }
 }
 
 /** Recolours a frame of any even size, in place. */
@@ -121,9 +180,13 @@ export function applyCube(frame: usize, width: i32, height: i32, table: usize): 
     const us = frame + width * height + (row >> 1) * groups;
     const vs = us + (height >> 1) * groups;
     for (let group = 0; ;) {
-      group = recolourKnown(table, frame + row * width, us, vs, group, groups);
-      if (group === groups) break;
-      addRow(table, ((load<u8>(us + group) as u32) << 8) | load<u8>(vs + group));
+      group = findRows(table, us, vs, group, groups);
+      if (group >= groups) break;
+      for (let at = group; at < group + 8; at++) {
+        const pair = ((load<u8>(us + at) as u32) << 8) | load<u8>(vs + at);
+        if (!load<usize>(table + pair * 4, ROW_OF_PAIR)) addRow(table, pair);
+      }
     }
+    recolourRows(frame + row * width, us, vs, groups);
   }
 }

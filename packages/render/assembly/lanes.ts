@@ -42,3 +42,7 @@ export function firstBytes(count: i32): v128 {
   const places = i8x16(0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15);
   return i8x16.lt_s(places, i8x16.splat(min(count, 16) as i8));
 }
+
+export function storeFirst(at: usize, bytes: v128, count: i32): void {
+  v128.store(at, v128.bitselect(bytes, v128.load(at), firstBytes(count)));
+}

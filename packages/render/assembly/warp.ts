@@ -1,6 +1,6 @@
 // Fills convex areas and grids from the plane that `readFrom` names.
 
-import { bytesTowards, evenBytes, firstBytes, oddBytes, times } from './lanes';
+import { bytesTowards, evenBytes, oddBytes, storeFirst, times } from './lanes';
 import {
   fixColumns,
   fixPlaces,
@@ -65,8 +65,7 @@ function writePlaces(places: usize, count: i32, first: f64, step: f64): void {
 function copySpan(to: usize, from: usize, count: i32): void {
   let at = 0;
   for (; at + 16 <= count; at += 16) v128.store(to + at, v128.load(from + at));
-  const rest = firstBytes(count - at);
-  v128.store(to + at, v128.bitselect(v128.load(from + at), v128.load(to + at), rest));
+  storeFirst(to + at, v128.load(from + at), count - at);
 }
 
 function tintSpan(to: usize, alphas: usize, count: i32, tint: i32, opacity: f32): void {

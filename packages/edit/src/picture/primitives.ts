@@ -171,8 +171,8 @@ export function sizeOf(picture: Picture): { width: number; height: number } {
   return picture.op === 'source' ? picture : WHOLE_FRAME;
 }
 
-/** How far into a mosaic's block its colour is taken: the middle of a 2×2 group of pixels. */
-export const mosaicInset = (cell: number): number => Math.floor(cell / 4) * 2 + 1;
+/** Which pixel of a mosaic's block, across and down, gives its colour. It is even. */
+export const mosaicInset = (cell: number): number => Math.floor(cell / 4) * 2;
 
 /** How many times each operation's result is read. The root's counts as one. */
 export function readCounts(root: Picture): Map<Picture, number> {

@@ -17,6 +17,8 @@ import { CLAMP, smoothShader } from './skia-api';
 
 /** Nested shaders redo their input for each read. Past this many operations, an image is cheaper. */
 const MOST_REPEATED_OPS = 6;
+/** Keeps each shader within what a GPU compiles quickly, however many effects are stacked. */
+const MOST_NESTED_OPS = 16;
 /** A cube reads two more textures. */
 const CUBE_OPS = 3;
 /** A small canvas blurs a smaller copy still, so long as the blur spans this many of its pixels. */
@@ -43,7 +45,7 @@ export function drawPicture(
     if (!known) {
       known = nest(picture);
       const { shader, ops } = known;
-      if (ops * (reads.get(picture)! - 1) > MOST_REPEATED_OPS) {
+      if (ops > MOST_NESTED_OPS || ops * (reads.get(picture)! - 1) > MOST_REPEATED_OPS) {
         known = flatten((canvas) => canvas.drawRect(easel.bounds, easel.paint(shader)));
       }
       shaders.set(picture, known);
@@ -113,7 +115,7 @@ export function drawPicture(
         return blurShader(picture);
       case 'mosaic': {
         const { width, height } = sizeOf(picture);
-        const lengths = [width, height, picture.cell, mosaicInset(picture.cell), 1];
+        const lengths = [width, height, picture.cell, mosaicInset(picture.cell) + 0.5, 0.5];
         const uniforms = lengths.map((length) => length * scale);
         return easel.run('mosaic', uniforms, [shaderOf(picture.input)]);
       }
@@ -143,7 +145,7 @@ export function drawPicture(
     else canvas.drawRect(easel.bounds, easel.paint(shaderOf(picture)));
   }
 
-  draw(target, root);
+  easel.drawOnto(target, (canvas) => draw(canvas, root));
 }
 
 type DrawnPicture = PictureOp<'warp' | 'grid' | 'sprites'>;

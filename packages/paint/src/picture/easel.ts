@@ -3,6 +3,7 @@ import type {
   SkImage,
   SkMatrix,
   SkPaint,
+  SkPicture,
   SkRect,
   SkShader,
 } from '@shopify/react-native-skia';
@@ -11,6 +12,7 @@ import {
   FRAME_WIDTH,
   inTurn,
   undone,
+  UNMOVED,
   type Affine,
   type Bitmap,
   type Point,
@@ -18,6 +20,9 @@ import {
 
 import { program, type ProgramName } from './programs';
 import { CLAMP, LINEAR, rowsOf, smoothShader, type SkiaApi } from './skia-api';
+
+const SAFE_DEPTH = 2;
+const CORNER = { x: 0, y: 0, width: 2, height: 2 };
 
 /**
  * What the operations of one frame share. They work in the canvas's own pixels, not the frame's,
@@ -27,6 +32,8 @@ export class Easel {
   /** From the frame's pixels to the canvas's. */
   readonly toCanvas: Affine;
   readonly bounds: SkRect;
+  /** Innermost first. */
+  private readonly flattenings: SkShader[] = [];
   private readonly used: { dispose(): void }[] = [];
 
   constructor(
@@ -100,9 +107,26 @@ export class Easel {
    * in whichever GPU context does so; an offscreen surface would belong to another.
    */
   flattened(bounds: SkRect, draw: (canvas: SkCanvas) => void): SkShader {
+    const shader = this.own(this.recorded(bounds, draw).makeShader(CLAMP, CLAMP, LINEAR));
+    this.flattenings.push(shader);
+    return shader;
+  }
+
+  /**
+   * Skia makes a flattened image by recursion when it is first read, and a tall stack of them
+   * overflows CanvasKit's stack. Reading a corner of each in order leaves it cached for the next.
+   */
+  drawOnto(target: SkCanvas, draw: (canvas: SkCanvas) => void): void {
+    const whole = this.recorded(this.bounds, draw);
+    for (const shader of this.flattenings.slice(0, -SAFE_DEPTH)) {
+      target.drawRect(CORNER, this.paint(this.warped(shader, UNMOVED, this.bounds)));
+    }
+    target.drawPicture(whole);
+  }
+
+  private recorded(bounds: SkRect, draw: (canvas: SkCanvas) => void): SkPicture {
     const recorder = this.own(this.skia.PictureRecorder());
     draw(recorder.beginRecording(bounds));
-    const picture = this.own(recorder.finishRecordingAsPicture());
-    return this.own(picture.makeShader(CLAMP, CLAMP, LINEAR));
+    return this.own(recorder.finishRecordingAsPicture());
   }
 }

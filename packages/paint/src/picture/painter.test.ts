@@ -1,4 +1,4 @@
-import { editSchema, EFFECTS, framePlan, plainView, TRANSITIONS } from '@svs/edit';
+import { editSchema, EFFECTS, framePlan, MOST_LANE_ITEMS, plainView, TRANSITIONS } from '@svs/edit';
 import { expect, it } from 'vitest';
 
 import { loadHeadlessSkia } from '../headless';
@@ -108,6 +108,12 @@ it('draws every look alike at any resolution', () => {
     });
     expect(gaps.filter((gap) => gap > 40).length, id).toBeLessThan(60);
   }
+});
+
+it.each(['glow', 'wave', 'push-in', 'vhs', 'mirror'])('draws %s stacked to the limit', (id) => {
+  const effects = Array(MOST_LANE_ITEMS).fill({ id, strength: id === 'mirror' ? 1 : 0.02 });
+  const [red, green, blue] = painted(planOf({}, { effects }), { image: tall }).at(0.05, 0.3);
+  expect(red).toBeGreaterThan(Math.max(green, blue) + 60);
 });
 
 it('draws sprites alone on a clear canvas', () => {

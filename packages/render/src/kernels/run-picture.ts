@@ -43,8 +43,8 @@ function mosaic(memory: KernelMemory, frame: Plane, input: Plane, cell: number):
   const targets = planesOf(frame);
   planesOf(input).forEach(({ at, width, height }, number) => {
     const scale = width / frame.width;
-    const [size, inset] = [cell * scale, (mosaicInset(cell) - 1) * scale];
-    memory.kernels.mosaicPlane(targets[number]!.at, at, width, height, size, inset, 2 * scale);
+    const [size, inset] = [cell * scale, mosaicInset(cell) * scale];
+    memory.kernels.mosaicPlane(targets[number]!.at, at, width, height, size, inset);
   });
 }
 
