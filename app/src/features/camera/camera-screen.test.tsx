@@ -136,9 +136,7 @@ describe('live looks', () => {
     expect(Math.max(...shown) - Math.min(...shown)).toBeLessThan(3);
     const plainTile = await waitFor(
       () =>
-        within(screen.getByLabelText('None'))
-          .UNSAFE_getByProps({ transition: 120 })
-          .props.source.split(',')[1],
+        within(screen.getByLabelText('None')).UNSAFE_getByType(Image).props.source.split(',')[1],
     );
     expect(colourOf(Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(plainTile)))).toEqual([
       200, 60, 40,

@@ -1,6 +1,7 @@
 import { segmentIndexOf } from '@svs/edit';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { OneTimeHint } from '@/components/one-time-hint';
@@ -54,46 +55,57 @@ export function ShootingControls(props: ShootingControlsProps) {
   const { retakeId } = next;
   const { abilities, viewfinder } = rig;
   const clipCount = draft.edit.segments.length;
+  const [railOpen, setRailOpen] = useState(false);
   const locked = capture.phase !== 'idle';
   return (
     <>
       <View style={styles.middle}>
-        {retakeId === null ? (
-          <SoundChoices
-            draft={draft}
-            effectId={next.effectId}
-            open={drawer === 'sounds'}
-            locked={locked}
-            onEffectChange={(effectId) => next.set({ effectId })}
-            onOpenChange={(open) => onDrawerChange(open ? 'sounds' : null)}
-          />
-        ) : (
-          <PicturePill
-            icon={X}
-            text={`Retaking clip ${segmentIndexOf(draft.edit, retakeId) + 1}`}
-            aria-label="Cancel retake"
-            disabled={locked}
-            onPress={() => next.set({ retakeId: null })}
-          />
-        )}
-        {rig.microphoneTaken && (
-          <PicturePill
-            icon={MicOff}
-            text="Microphone in use"
-            aria-label="Microphone in use, so takes have no sound. Try it again"
-            disabled={locked}
-            onPress={rig.tryAgain}
-          />
-        )}
+        {/* The open rail's names would run into these. */}
+        <View style={[styles.pills, railOpen && styles.gone]}>
+          {retakeId === null ? (
+            <SoundChoices
+              draft={draft}
+              effectId={next.effectId}
+              open={drawer === 'sounds'}
+              locked={locked}
+              onEffectChange={(effectId) => next.set({ effectId })}
+              onOpenChange={(open) => onDrawerChange(open ? 'sounds' : null)}
+            />
+          ) : (
+            <PicturePill
+              icon={X}
+              text={`Retaking clip ${segmentIndexOf(draft.edit, retakeId) + 1}`}
+              aria-label="Cancel retake"
+              disabled={locked}
+              onPress={() => next.set({ retakeId: null })}
+            />
+          )}
+          {rig.microphoneTaken && (
+            <PicturePill
+              icon={MicOff}
+              text="Microphone in use"
+              aria-label="Microphone in use, so takes have no sound. Try it again"
+              disabled={locked}
+              onPress={rig.tryAgain}
+            />
+          )}
+        </View>
+        <View style={[styles.foot, props.dragging && styles.unseen]}>
+          {rig.ready && !locked && !drawer && !railOpen && (
+            <OneTimeHint hints={hintsFor(abilities, clipCount)} style={styles.hint} />
+          )}
+          {abilities.lenses.length > 0 && !drawer && (
+            <LensChips lenses={abilities.lenses} zoom={viewfinder.zoom} locked={locked} />
+          )}
+        </View>
         <ControlRail
           abilities={abilities}
           torch={rig.torch}
           microphone={rig.microphone}
           locked={locked}
+          open={railOpen}
+          onOpenChange={setRailOpen}
         />
-        {rig.ready && !locked && !drawer && !props.dragging && (
-          <OneTimeHint hints={hintsFor(abilities, clipCount)} style={styles.hint} />
-        )}
       </View>
       {drawer === 'filters' ? (
         <FilterTray scene={rig.scene} onClose={() => onDrawerChange(null)} />
@@ -104,9 +116,6 @@ export function ShootingControls(props: ShootingControlsProps) {
             clipCount === 0 && styles.aboveStrip,
             props.dragging && styles.unseen,
           ]}>
-          {abilities.lenses.length > 0 && (
-            <LensChips lenses={abilities.lenses} zoom={viewfinder.zoom} locked={locked} />
-          )}
           <ShutterRow
             gallery={gallery}
             locked={locked}
@@ -127,8 +136,11 @@ export function ShootingControls(props: ShootingControlsProps) {
 
 const styles = StyleSheet.create({
   middle: { flex: 1, marginBottom: SPACE.sm, pointerEvents: 'box-none' },
-  hint: { position: 'absolute', bottom: SPACE.sm, maxWidth: '58%' },
-  bottom: { gap: SPACE.sm, pointerEvents: 'box-none' },
+  pills: { pointerEvents: 'box-none' },
+  gone: { display: 'none' },
+  foot: { marginTop: 'auto', gap: SPACE.sm, pointerEvents: 'box-none' },
+  hint: { maxWidth: '58%' },
+  bottom: { pointerEvents: 'box-none' },
   // The shutter stays under the thumb when the strip appears.
   aboveStrip: { marginBottom: STRIP_SPACE_PT },
   unseen: { opacity: 0 },

@@ -9,7 +9,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Zap from 'lucide-react-native/icons/zap';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/design-tokens';
@@ -35,11 +35,20 @@ interface ControlRailProps {
   torch: Switch;
   microphone: Switch;
   locked: boolean;
+  open: boolean;
+  onOpenChange(open: boolean): void;
 }
 
 /** Opening it names every control and adds the ones used least. */
-export function ControlRail({ abilities, torch, microphone, locked }: ControlRailProps) {
-  const [open, setOpen] = useState(false);
+export function ControlRail({
+  abilities,
+  torch,
+  microphone,
+  locked,
+  open,
+  onOpenChange,
+}: ControlRailProps) {
+  const scroller = useRef<ScrollView>(null);
   const { speed, timerSeconds, stabilise, grid, ghost } = useCameraChoices();
 
   const controls: (RailButtonProps | false)[] = [
@@ -89,7 +98,12 @@ export function ControlRail({ abilities, torch, microphone, locked }: ControlRai
 
   return (
     <View style={styles.rail}>
-      <ScrollView style={styles.scroll} contentContainerStyle={styles.column} bounces={false}>
+      <ScrollView
+        ref={scroller}
+        onContentSizeChange={() => open && scroller.current?.scrollToEnd()}
+        style={styles.scroll}
+        contentContainerStyle={styles.column}
+        bounces={false}>
         {controls
           .filter((control) => control !== false)
           .map((control) => (
@@ -100,7 +114,7 @@ export function ControlRail({ abilities, torch, microphone, locked }: ControlRai
         name={open ? 'Fewer controls' : 'More controls'}
         face={open ? ChevronUp : ChevronDown}
         disabled={locked}
-        onPress={() => setOpen(!open)}
+        onPress={() => onOpenChange(!open)}
       />
     </View>
   );

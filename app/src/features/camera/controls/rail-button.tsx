@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Tappable, type TappableProps } from '@/components/tappable';
 import { VideoScrim } from '@/components/video-scrim';
-import { DARK, RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
-
-import { OVER_PICTURE } from './measures';
+import { DARK, RADIUS, SCRIM, SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
 
 export interface RailButtonProps extends Omit<TappableProps, 'children'> {
   name: string;
@@ -40,9 +38,9 @@ export function RailButton({
       style={styles.button}
       {...rest}>
       {showName && (
-        <AppText variant="note" style={[OVER_PICTURE, styles.name]}>
-          {name}
-        </AppText>
+        <View style={styles.name}>
+          <AppText variant="note">{name}</AppText>
+        </View>
       )}
       <Circle style={[styles.circle, lit && styles.lit]}>
         {typeof Face === 'string' ? (
@@ -59,7 +57,12 @@ export function RailButton({
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  name: { fontWeight: '600' },
+  name: {
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.hair,
+    borderRadius: RADIUS.round,
+    backgroundColor: SCRIM.heavy,
+  },
   circle: {
     width: TOUCH_TARGET_PT,
     height: TOUCH_TARGET_PT,

@@ -35,7 +35,7 @@ function FilterTile({ filter: { id, name }, scene, chosen }: TileProps) {
       style={styles.tile}
       onPress={() => choose({ filterId: id })}>
       <View style={[styles.frame, chosen && styles.chosen]}>
-        <Image alt="" source={picture} transition={120} style={styles.picture} />
+        <Image alt="" source={picture} style={styles.picture} />
       </View>
       <AppText variant="tiny" tone={chosen ? 'text' : 'muted'} numberOfLines={1}>
         {name}

@@ -54,7 +54,7 @@ export function TakeStrip({
   // The grid keeps the order that a drag left it in, so a refused move needs a new grid.
   const [refusedMoves, setRefusedMoves] = useState(0);
   const shownCount = useRef(0);
-  const droppedAt = useRef(0);
+  const justDropped = useRef(false);
 
   useEffect(() => {
     if (overBin) Haptics.selectionAsync().catch(() => {});
@@ -66,7 +66,7 @@ export function TakeStrip({
   }
 
   function open(segmentId: string) {
-    if (!locked && !dragging && Date.now() - droppedAt.current > AFTER_DROP_MS) onOpen(segmentId);
+    if (!locked && !dragging && !justDropped.current) onOpen(segmentId);
   }
 
   function pickUp() {
@@ -84,7 +84,8 @@ export function TakeStrip({
   }
 
   async function drop({ key, fromIndex, toIndex }: SortableGridDragEndParams<unknown>) {
-    droppedAt.current = Date.now();
+    justDropped.current = true;
+    setTimeout(() => (justDropped.current = false), AFTER_DROP_MS);
     const binned = drag.current.overBin;
     drag.current.overBin = false;
     setOverBin(false);
