@@ -1,5 +1,9 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env.js');
 const loadCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+const http = require('node:http');
+
+// A kept socket can be closed by the server while Babel blocks the loop, and fail its next call.
+http.globalAgent = new http.Agent({ keepAlive: false });
 
 let canvasKit;
 

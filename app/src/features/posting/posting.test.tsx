@@ -42,7 +42,11 @@ describe('what is sent', () => {
   const frameAt = (bytes, ms) =>
     String(
       Buffer.from(
-        ffmpegBytes(['-ss', String((ms - 12) / 1000), '-frames:v', '1', '-an', '-f', 'md5'], 'txt', bytes),
+        ffmpegBytes(
+          ['-ss', String((ms - 12) / 1000), '-frames:v', '1', '-an', '-f', 'md5'],
+          'txt',
+          bytes,
+        ),
       ),
     );
 

@@ -2,21 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { postDetailsSchema, type PostDetails } from '@svs/api';
 import { editFrameCount, editProblem, frameTimeMs } from '@svs/edit';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { askFirst } from '@/components/ask-first';
 import { showNotice } from '@/components/notice';
 import { changeDraft, type Draft } from '@/features/drafts';
+import { leaveFor } from '@/utils/leave-screen';
 
 import { postDraft, usePostOfDraft } from '../outbox';
-
-function leaveFor(page: '/profile' | '/drafts') {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/profile');
-  if (page !== '/profile') router.push(page);
-}
 
 const POST_AGAIN = {
   title: 'Post this again?',
