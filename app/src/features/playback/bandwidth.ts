@@ -1,4 +1,4 @@
-import type { NetInfoState } from '@react-native-community/netinfo';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import type { RenditionName } from '@svs/api';
 
 /** Picture and sound together. */
@@ -8,6 +8,8 @@ const HEADROOM = 1.5;
 const CELLULAR_KBPS = { '2g': 100, '3g': 700, '4g': 2500, '5g': 8000 };
 const UNKNOWN_LINK_KBPS = 2500;
 const LOCAL_LINK_KBPS = 5000;
+/** Anything slower chooses the same, and would only take longer to forget. */
+const SLOWEST_KBPS = 300;
 /** How much of the estimate each download replaces. */
 const NEWEST_WEIGHT = 0.5;
 
@@ -28,7 +30,10 @@ export function createBandwidthMeter() {
       link = next;
     },
     noteDownload(rendition: RenditionName, videoMs: number, tookMs: number): void {
-      const kbps = Math.max(1, (RENDITION_KBPS[rendition] * videoMs) / Math.max(1, tookMs));
+      const kbps = Math.max(
+        SLOWEST_KBPS,
+        (RENDITION_KBPS[rendition] * videoMs) / Math.max(1, tookMs),
+      );
       // A harmonic mean believes a slow download at once, and a fast one only when it repeats.
       measuredKbps = 1 / (NEWEST_WEIGHT / kbps + (1 - NEWEST_WEIGHT) / estimate());
     },
@@ -40,3 +45,6 @@ export function createBandwidthMeter() {
 }
 
 export const bandwidth = createBandwidthMeter();
+
+/** Returns how to stop. */
+export const followLink = (): (() => void) => NetInfo.addEventListener(bandwidth.noteLink);

@@ -1,7 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useEffect } from 'react';
 
 import { ContinueRecordingOffer } from '@/features/camera/takes/recovery';
 import { useUnreadCount } from '@/features/inbox/inbox-queries';
+import { followLink } from '@/features/playback/bandwidth';
 import { useLikeReplay } from '@/features/social/like-queue';
 
 import { TabBar } from './tab-bar';
@@ -9,6 +11,7 @@ import { TabBar } from './tab-bar';
 export function MainTabs() {
   const unread = useUnreadCount();
   useLikeReplay();
+  useEffect(followLink, []);
   return (
     <>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -78,12 +78,14 @@ export class FakeVideoPlayer {
     this.#assertAlive();
     this.source = source;
     const url = (this.url = urlOf(source));
+    this.bufferedPosition = 0;
     this.#setStatus(url === null ? 'idle' : 'loading');
     if (url === null) return;
     await new Promise((resolve) => setTimeout(resolve, LOAD_MS));
     if (this.released || this.url !== url) return;
     this.currentTime = 0;
     if (unplayableUrls.has(url)) return this.#setStatus('error', { message: 'Cannot decode' });
+    this.bufferedPosition = this.duration;
     this.emit('sourceLoad', { videoSource: source, duration: this.duration });
     this.#setStatus('readyToPlay');
   }

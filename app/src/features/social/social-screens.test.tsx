@@ -1,0 +1,334 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setConnection } from '@react-native-community/netinfo';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { getStringAsync } from 'expo-clipboard';
+import { notificationPermission, shownNotifications, tapNotification } from 'expo-notifications';
+import { router } from 'expo-router';
+import { definedTasks } from 'expo-task-manager';
+import { videoPlayers } from 'expo-video';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Alert } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { pushGateway } from '@/features/inbox/push-gateway';
+import { usePlaybackChoices } from '@/features/playback/playback-choices';
+import { api, currentSession, forgetSession, queryClient } from '@/features/session';
+import { addUser, addVideo, signInForTest, standIn } from '@/testing/accounts';
+import { currentPath, openApp } from '@/testing/open-app';
+
+const realAdapter = api.defaults.adapter;
+
+const callAs = async (user, method, url, data?) =>
+  (await standIn({ method, url, data, headers: { Authorization: `Bearer ${user.accessToken}` } }))
+    .data;
+const press = async (name) => fireEvent.press(await screen.findByLabelText(name));
+const go = (path) => act(() => router.push(path));
+const inView = () => within(screen.getByTestId('page-in-view'));
+const livePlayers = () => videoPlayers.filter((player) => !player.released);
+const playing = () => livePlayers().filter((player) => player.playing);
+const expectPlaying = (part) =>
+  waitFor(() => expect(playing().map(({ url }) => url)).toEqual([expect.stringContaining(part)]));
+
+/** Waits for the pager to have a video or a last word, and gives it the size that a phone would. */
+const showPager = (text) =>
+  waitFor(() => {
+    const layout = { width: 390, height: 780 };
+    fireEvent(screen.getByTestId('pager'), 'layout', { nativeEvent: { layout } });
+    inView().getByText(text);
+  });
+
+const gesture = (id, events?) =>
+  act(async () => fireGestureHandler(getByGestureTestId(id), events));
+const swipeUp = () =>
+  gesture('page-swipe', [{ translationY: 0 }, { translationY: -400, velocityY: -900 }]);
+
+function agreeToQuestions() {
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, buttons) => buttons.at(-1).onPress());
+}
+
+function setOffline(offline: boolean) {
+  const unplugged = (config) =>
+    Promise.reject(new AxiosError('Network Error', 'ERR_NETWORK', config));
+  api.defaults.adapter = offline ? unplugged : realAdapter;
+  return act(async () => setConnection({ isConnected: !offline }));
+}
+
+/** Opens Following for a new viewer, on that many videos of one creator, captioned from "Clip 0". */
+async function openFollowing(count: number) {
+  const [creator, viewer] = [await addUser(), await addUser()];
+  const videos = [];
+  for (let index = count - 1; index >= 0; index--) {
+    videos.unshift(await addVideo(creator, { caption: `Clip ${index}`, durationMs: 60_000 }));
+  }
+  await callAs(viewer, 'POST', '/follow', { userId: creator.id });
+  await openApp();
+  await act(() => signInForTest(viewer));
+  await press('Following');
+  await showPager(count ? 'Clip 0' : 'Follow creators to see their videos here');
+  const onServer = (index) => callAs(viewer, 'GET', `/videos/${videos[index].id}`);
+  return { creator, viewer, videos, onServer };
+}
+
+afterEach(async () => {
+  await setOffline(false);
+  await act(forgetSession);
+  usePlaybackChoices.setState({ dataSaver: false });
+  notificationPermission.status = 'undetermined';
+});
+
+describe('the feed', () => {
+  it('preloads two, plays through many videos on four players, and says when it ends', async () => {
+    const { videos, viewer, onServer } = await openFollowing(7);
+    await expectPlaying(`${videos[0].id}/p720.mp4`);
+    const pool = livePlayers();
+    const loaded = () => videos.map(({ id }) => pool.some(({ url }) => url?.includes(id)));
+    await waitFor(() => expect(loaded()).toEqual([true, true, true, false, false, false, false]));
+    expect(playing()[0].source).toMatchObject({
+      useCaching: true,
+      headers: { Authorization: `Bearer ${viewer.mediaToken}` },
+    });
+
+    await gesture('single-tap');
+    expect(playing()).toEqual([]);
+    await gesture('single-tap');
+    playing()[0].currentTime = 2.5;
+    for (const video of videos.slice(1)) {
+      await swipeUp();
+      await expectPlaying(video.id);
+    }
+    await swipeUp();
+    await inView().findByText("You're all caught up");
+    expect([livePlayers(), playing(), pool.length]).toEqual([pool, [], 4]);
+    await waitFor(async () => expect((await onServer(0)).viewCount).toBe(1));
+  });
+
+  it('shows a like at once, and rolls it back when the server refuses', async () => {
+    const { creator, videos, onServer } = await openFollowing(2);
+    await gesture('double-tap');
+    inView().getByLabelText('Unlike, 1');
+    await waitFor(async () => expect((await onServer(0)).likeCount).toBe(1));
+    await press('Share, 0');
+    await inView().findByLabelText('Share, 1');
+    expect(await getStringAsync()).toBe((await onServer(0)).shareUrl);
+
+    await swipeUp();
+    await callAs(creator, 'DELETE', `/videos/${videos[1].id}`);
+    await press('Like, 0');
+    inView().getByLabelText('Unlike, 1');
+    await screen.findByText('That video was not found.');
+    inView().getByLabelText('Like, 0');
+  });
+
+  it('offline, has the cached videos and then says so, and keeps a like until it can be sent', async () => {
+    const { videos, onServer } = await openFollowing(5);
+    const kept = () => queryClient.getQueryData(['videos', 'played'])?.pages[0].items ?? [];
+    await waitFor(() => expect(kept().map(({ id }) => id)).toContain(videos[2].id));
+    await setOffline(true);
+    // Leaving the tab drops the list, as closing the app would.
+    await press('For You');
+    await press('Following');
+    await showPager('Clip 0');
+    await expectPlaying(videos[0].id);
+    await press('Like, 0');
+    for (let cached = 0; cached < 3; cached++) await swipeUp();
+    inView().getByText("You're offline");
+    expect(await AsyncStorage.getItem('choices:like-queue')).toContain(videos[0].id);
+
+    await setOffline(false);
+    await waitFor(async () => expect((await onServer(0)).liked).toBe(true));
+    await showPager('Clip 0');
+  });
+
+  it('uses 360p with data saver, and stops while another screen is in front', async () => {
+    const { videos } = await openFollowing(1);
+    await go('/settings');
+    await press('Data saver');
+    expect(playing()).toEqual([]);
+    await press('Back');
+    await expectPlaying(`${videos[0].id}/p360.mp4`);
+  });
+
+  it('asks a guest to sign in for anything but watching', async () => {
+    const video = await addVideo(await addUser(), { caption: 'Shared with you' });
+    await openApp(`/watch/${video.id}`);
+    await showPager('Shared with you');
+    await expectPlaying(video.id);
+    await press('Comments, 0');
+    expect(currentPath()).toBe('/sign-in');
+  });
+});
+
+it('comments are written, limited, deleted, and reported with a long press', async () => {
+  const { creator, videos, onServer } = await openFollowing(1);
+  const theirs = await callAs(creator, 'POST', '/comments', {
+    videoId: videos[0].id,
+    text: 'Buy now',
+  });
+  await press('Comments, 0');
+  const box = await screen.findByLabelText('Add a comment');
+  fireEvent.changeText(box, 'न'.repeat(151));
+  screen.getByText(/too long.*151\/150/);
+  expect(screen.getByLabelText('Send')).toBeDisabled();
+
+  fireEvent.changeText(box, '<b>सुंदर</b>');
+  await setOffline(true);
+  await press('Send');
+  await screen.findAllByText("You're offline");
+  await setOffline(false);
+  await press('Send');
+  await waitFor(() => expect(box).toHaveDisplayValue(''));
+  screen.getByText('<b>सुंदर</b>');
+  agreeToQuestions();
+  await press('Delete comment');
+  await waitFor(() => expect(screen.queryByText('<b>सुंदर</b>')).toBeNull());
+  expect((await onServer(0)).commentCount).toBe(1);
+
+  fireEvent(screen.getByText('Buy now'), 'longPress');
+  await press('Submit');
+  await screen.findByText('Choose a reason.');
+  await press('Spam');
+  await press('Submit');
+  await screen.findAllByText("Thanks, we'll review it");
+
+  await act(forgetSession);
+  const moderator = await addUser({ role: 'moderator' });
+  await act(() => signInForTest(moderator));
+  await go('/review');
+  fireEvent.press(await screen.findByText('Buy now'));
+  await press('Remove');
+  await press('Spam');
+  await press('Remove comment');
+  await screen.findByText('Removed');
+  const [news] = (await callAs(creator, 'GET', '/notifications')).items;
+  expect(news).toMatchObject({ outcome: 'commentRemoved', commentText: theirs.text });
+});
+
+it('a creator is found, followed, blocked and unblocked', async () => {
+  const [creator, viewer] = [await addUser(), await signInForTest()];
+  await addVideo(creator, { caption: 'Rooftop set' });
+  await openApp('/discover');
+  fireEvent.changeText(await screen.findByLabelText('Search'), `@${creator.handle.toUpperCase()}`);
+  await press(`@${creator.handle}`);
+  await press('Follow');
+  await screen.findByLabelText('Followers: 1');
+  await waitFor(async () => expect((await callAs(viewer, 'GET', '/me')).followingCount).toBe(1));
+
+  agreeToQuestions();
+  await press('More');
+  await press('Block');
+  await screen.findByText('You blocked this person');
+  await go('/blocked');
+  await press('Unblock');
+  await screen.findByText("You haven't blocked anyone");
+  await press('Back');
+  await screen.findByLabelText('Rooftop set, 0 views');
+  await screen.findByLabelText('Followers: 0');
+});
+
+it('the owner sees each status, edits the profile, and changes and deletes a video', async () => {
+  const [other, owner] = [await addUser(), await signInForTest()];
+  await addVideo(owner, { caption: 'Held', status: 'underReview' });
+  const video = await addVideo(owner, { caption: 'Pond' });
+  await openApp('/profile');
+  await screen.findByLabelText('Held, Under review, 0 views');
+
+  await press('Edit profile');
+  fireEvent.changeText(await screen.findByLabelText('Bio'), 'Ducks & chai');
+  fireEvent.changeText(screen.getByLabelText('Handle'), other.handle);
+  await press('Save');
+  await screen.findByText('That handle is taken.');
+  const question = jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _message, [keep]) => keep.onPress());
+  await press('Back');
+  expect([question.mock.lastCall[0], currentPath()]).toEqual([
+    'Discard your changes?',
+    '/edit-profile',
+  ]);
+  fireEvent.changeText(screen.getByLabelText('Handle'), owner.handle);
+  await press('Save');
+  await screen.findByText('Ducks & chai');
+
+  await press('Pond, Live, 0 views');
+  await showPager('Pond');
+  await press('Manage');
+  await press('Edit caption and visibility');
+  fireEvent.changeText(await screen.findByLabelText('Caption'), 'Lake');
+  await press('Private');
+  await press('Save');
+  await inView().findByText('Lake');
+  await expect(callAs(other, 'GET', `/videos/${video.id}`)).rejects.toThrow('404');
+  agreeToQuestions();
+  await press('Manage');
+  await press('Delete');
+  await screen.findByText('Video deleted');
+  await press('Back');
+  await screen.findByLabelText(/^Held/);
+  expect(screen.queryByLabelText(/^Lake/)).toBeNull();
+});
+
+describe('the Inbox', () => {
+  it('works with notifications denied, marks what it shows as read, and opens a target', async () => {
+    notificationPermission.status = 'denied';
+    const [fan, owner] = [await addUser(), await signInForTest()];
+    const video = await addVideo(owner, { caption: 'Pond' });
+    await callAs(fan, 'POST', '/comments', { videoId: video.id, text: 'Lovely' });
+    expect(await pushGateway.register()).toBeNull();
+    await openApp();
+    await press('Inbox, new');
+    await screen.findByLabelText('Inbox');
+    await press(`New. @${fan.handle}: Commented: Lovely`);
+    await screen.findByText('1 comment');
+    expect([currentPath(), shownNotifications]).toEqual([`/watch/${video.id}`, []]);
+  });
+
+  it('once allowed, alerts once for each notification, also from the background', async () => {
+    const [fan, owner] = [await addUser(), await signInForTest()];
+    const video = await addVideo(owner);
+    await openApp('/settings');
+    await press('Likes');
+    await waitFor(async () =>
+      expect((await callAs(owner, 'GET', '/me/notification-settings')).like).toBe(false),
+    );
+    await press('Allow alerts on this device');
+    await waitFor(() => expect(screen.queryByLabelText('Allow alerts on this device')).toBeNull());
+
+    await callAs(fan, 'POST', `/videos/${video.id}/like`);
+    await callAs(fan, 'POST', '/follow', { userId: owner.id });
+    for (let run = 0; run < 3; run++) await act(() => definedTasks.get('collect-notifications')());
+    expect(shownNotifications).toMatchObject([
+      { title: `@${fan.handle}`, body: 'Started following you.' },
+    ]);
+    act(() => tapNotification(shownNotifications[0]));
+    expect(currentPath()).toBe(`/creator/${fan.id}`);
+  });
+});
+
+it('the Google button needs a set-up, and sends the token with the secret of its nonce', async () => {
+  await openApp('/sign-in');
+  await waitFor(() => expect(queryClient.getQueryData(['server'])).toBeDefined());
+  expect(screen.queryByLabelText('Continue with Google')).toBeNull();
+
+  const { accessToken, refreshToken, mediaToken, ...account } = await addUser();
+  const user = await callAs({ accessToken }, 'GET', '/me');
+  // This stand-in has no Google, so the server's half is played here. It has its own tests.
+  jest.spyOn(api, 'post').mockImplementationOnce(async (_path, { idToken, secret }) => {
+    const nonce = require('node:crypto').createHash('sha256').update(secret).digest('hex');
+    expect([idToken, ...openAuthSessionAsync.mock.lastCall]).toEqual([
+      'a.b.c',
+      expect.stringContaining(`/auth/google/start?client=phone&nonce=${nonce}`),
+      'svs://sign-in',
+    ]);
+    return { data: { accessToken, refreshToken, mediaToken, user } };
+  });
+  openAuthSessionAsync.mockResolvedValueOnce({
+    type: 'success',
+    url: 'svs://sign-in#id_token=a.b.c',
+  });
+  act(() => queryClient.setQueryData(['server'], { googleClientId: 'client' }));
+  await press('Continue with Google');
+  await waitFor(() => expect(currentSession()?.user.id).toBe(account.id));
+});
