@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { fileStore } from '@/features/media';
-import { fileUrisIn, keptAtMs } from '@/features/media/file-store-type';
+import { fileUrisIn, keptAtMs } from '@/features/media/kept-files-type';
 import { QUERY_CACHE_KEY } from '@/features/session/server-state';
 
 import { useShelf } from './draft-store';

@@ -8,12 +8,11 @@ import { IconButton } from '@/components/icon-button';
 import { showNotice } from '@/components/notice';
 import { SPACE } from '@/constants/design-tokens';
 import { changeDraft } from '@/features/drafts';
-import { leaveScreen } from '@/utils/leave-screen';
+import { leaveFor, leaveScreen } from '@/utils/leave-screen';
 
 function showDrafts() {
   showNotice('Draft saved.');
-  if (router.canDismiss()) router.dismissAll();
-  router.push('/drafts');
+  leaveFor('/drafts');
 }
 
 export function EditorHeader({ draftId, canPost }: { draftId: string; canPost: boolean }) {

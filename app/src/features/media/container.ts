@@ -14,7 +14,7 @@ import {
   type InputVideoTrack,
 } from 'mediabunny';
 
-import { fileStore } from './file-store';
+import { fileStore } from './kept-files';
 
 /** No playlists, which would name other files. */
 const FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS, MPEG_TS];

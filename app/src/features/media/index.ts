@@ -1,5 +1,5 @@
 export { ClipThumbnail } from './clip-thumbnail';
-export { fileStore } from './file-store';
-export { MissingFileError } from './file-store-type';
+export { fileStore } from './kept-files';
+export { MissingFileError } from './kept-files-type';
 export { readFacts, UnusableFileError } from './read-facts';
 export { useFileUrl } from './use-file-url';

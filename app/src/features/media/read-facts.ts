@@ -1,7 +1,7 @@
 import type { SourceFacts } from '@svs/edit';
 import { Image } from 'expo-image';
 
-import { fileStore } from './file-store';
+import { fileStore } from './kept-files';
 
 /** A file that cannot be used. The message finishes a sentence that starts with the file's name. */
 export class UnusableFileError extends Error {}

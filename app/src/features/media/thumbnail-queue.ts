@@ -1,4 +1,4 @@
-import { fileStore } from './file-store';
+import { fileStore } from './kept-files';
 import { openFrameGrabber, type GrabbedFrame } from './frame-grabber';
 
 export interface ThumbnailWish {

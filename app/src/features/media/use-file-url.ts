@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { fileStore } from './file-store';
+import { fileStore } from './kept-files';
 
 /** The URL of a kept file: undefined while it is looked up, and null if the file is gone. */
 export function useFileUrl(uri: string | null): string | null | undefined {

@@ -3,7 +3,7 @@ import { Asset } from 'expo-asset';
 
 import type { KeptSound } from '@/features/drafts';
 import { fileStore } from '@/features/media';
-import type { DownloadWatch } from '@/features/media/file-store-type';
+import type { DownloadWatch } from '@/features/media/kept-files-type';
 import { serverOrigin } from '@/features/session';
 
 import { BUNDLED_FILES } from './bundled-sounds';

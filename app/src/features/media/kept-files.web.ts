@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
-import { MissingFileError, newFileUri, type FileStore } from './file-store-type';
+import { MissingFileError, newFileUri, type FileStore } from './kept-files-type';
 
 const files = createStore('media', 'files');
 const objectUrls = new Map<string, Promise<string>>();

@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import { MissingFileError, newFileUri, type FileStore } from './file-store-type';
+import { MissingFileError, newFileUri, type FileStore } from './kept-files-type';
 
 function folder(): Directory {
   const directory = new Directory(Paths.document, 'media');
