@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
-import { audioDevice, audioPlayers, audioRecorders, silentWave } from 'expo-audio';
+import { audioDevice, AudioModule, audioPlayers, audioRecorders, silentWave } from 'expo-audio';
 import { offerDocument } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
@@ -261,9 +261,9 @@ describe('a voice-over', () => {
     const ending = new AbortController();
     let muted = false;
     // This picture starts when the recorder has run for 400 ms.
-    const timeMs = {
-      get: () => 1000 + Math.max(0, audioRecorders[0].getStatus().durationMillis - 400),
-    };
+    const readings = jest.spyOn(AudioModule.AudioRecorder.prototype, 'getStatus').mock.results;
+    const recordedMs = () => readings.at(-1)?.value.durationMillis ?? 0;
+    const timeMs = { get: () => 1000 + Math.max(0, recordedMs() - 400) };
     const playRange = jest.fn(() => muted);
     const player = { timeMs, playRange, pause() {}, setMuted: (now) => (muted = now) };
     const order = {
@@ -278,8 +278,7 @@ describe('a voice-over', () => {
     await recordedFor(1200);
     ending.abort();
     const { voiceOver } = await taking;
-    expect(Math.abs(voiceOver.startMs - 400)).toBeLessThan(33);
-    expect(voiceOver.endMs - voiceOver.startMs).toBe(500);
+    expect(voiceOver).toMatchObject({ atMs: 1000, startMs: 400, endMs: 900 });
     expect([playRange.mock.results[0].value, muted]).toEqual([true, false]);
   });
 

@@ -2,14 +2,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import {
-  makeClip,
-  makeSound,
-  peakOf,
-  probeFile,
-  readLoudness,
-  runFfmpeg,
-} from '@svs/render/testing';
+import { makeClip, makeSound, peakOf, probeFile, readLoudness, runFfmpeg } from '../../testing';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { builtInSound, builtInSounds, prepareSound } from '.';
