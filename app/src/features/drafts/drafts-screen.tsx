@@ -5,7 +5,7 @@ import FileWarning from 'lucide-react-native/icons/file-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -16,7 +16,8 @@ import { MenuSheet, type MenuChoice } from '@/components/menu-sheet';
 import { Page } from '@/components/page';
 import { EmptyState } from '@/components/screen-states';
 import { SPACE } from '@/constants/design-tokens';
-import { AccountGate } from '@/features/session';
+import { AccountGate, useOnline } from '@/features/session';
+import { skiaReady } from '@/utils/skia-ready';
 
 import { deleteWithUndo, draftTitle, duplicateDraft } from './draft-actions';
 import type { Draft } from './draft-format';
@@ -58,6 +59,11 @@ function DraftList() {
   const listed = Object.values(drafts)
     .filter((draft) => draft.edit.segments.length > 0)
     .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt));
+  const isEditorNext = useOnline() && listed.length > 0;
+  useEffect(() => {
+    // Skia loads while a draft is chosen. The editor reports a failure.
+    if (isEditorNext) skiaReady().catch(() => {});
+  }, [isEditorNext]);
   const close = () => setChosen((current) => current && { ...current, showing: null });
   const choicesFor = (draft: Draft): MenuChoice[] => [
     { label: 'Rename', icon: Pencil, onPress: () => setChosen({ draft, showing: 'rename' }) },

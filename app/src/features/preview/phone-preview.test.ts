@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Skia } from '@shopify/react-native-skia';
-import { FRAME_MS, planSources } from '@svs/edit';
+import { FRAME_MS } from '@svs/edit';
 import { audioDevice, audioPlayers } from 'expo-audio';
 import { unplayableUrls, videoPlayers } from 'expo-video';
 import { Platform } from 'react-native';
@@ -10,33 +10,18 @@ import { fileStore } from '@/features/media';
 import { DecoderHealth, decoderHealth } from './skia-video/decoder-health';
 import { FakeApplePlayer, FakePullDecoder, FakeSilentDecoder } from './testing/fake-skia-videos';
 import { clipNumberOf, frameAt } from './testing/numbered-frames';
-import { draftOf, openPreview, pass } from './testing/watched-preview';
+import {
+  clip,
+  draftOf,
+  keepMirroredClip,
+  openPreview,
+  pass,
+  postedAt,
+} from './testing/watched-preview';
 
-// Stills come by way of the platform's thumbnails, which take a while and are exact.
-jest.mock('expo-image-manipulator', () => {
-  const { File, Paths } = require('expo-file-system');
-  const { frameAt, numberedFrame } = require('./testing/numbered-frames');
-  const manipulate = (source) => {
-    const frame = source.url ? frameAt(source.requestedTime * 1000) : 200;
-    async function saveAsync() {
-      await new Promise((resolve) => setTimeout(resolve, 120));
-      const file = new File(Paths.cache, 'still.png');
-      file.write(numberedFrame(source.url ?? source, frame).encodeToBytes());
-      return file;
-    }
-    const work = { resize: () => work, renderAsync: async () => work, saveAsync, release() {} };
-    return work;
-  };
-  return { ImageManipulator: { manipulate }, SaveFormat: {} };
-});
+jest.mock('expo-image-manipulator', () => require('./testing/fake-stills'));
 
 const PlatformVideo = Platform.OS === 'android' ? FakePullDecoder : FakeApplePlayer;
-const clip = (number: number, startMs: number, endMs: number, fields = {}) => ({
-  uri: `clip-${number}.mp4`,
-  startMs,
-  endMs,
-  ...fields,
-});
 const THREE_CLIPS = { segments: [clip(1, 0, 1500), clip(2, 3100, 4600), clip(3, 1900, 3400)] };
 
 let decoders = [];
@@ -49,14 +34,6 @@ function open(edit, Decoder = PlatformVideo, options = {}) {
 }
 
 const restartApp = () => Object.assign(decoderHealth, new DecoderHealth());
-
-/** The clip and source frame that the renderer takes for a moment of the video. */
-function postedAt(edit, timeMs: number) {
-  const { edit: parsed, sources } = draftOf(edit);
-  const frame = Math.floor(timeMs / FRAME_MS + 1e-6);
-  const [source] = planSources(parsed, { sources, songBeatsMs: [] }, frame);
-  return { clip: clipNumberOf(source.uri), frame: frameAt(source.sourceMs + 4) };
-}
 
 /** Plays for a while from the moment that the clock starts, and gives the pictures of that time. */
 async function play(ms: number) {
@@ -139,11 +116,11 @@ describe("with the platform's Skia decoder", () => {
     expect([pixelAt(33, 3)[1], pixelAt(3, 3)[1]]).toEqual([255, 0]);
   });
 
-  it('uses the plain player for a clip that the decoder would show on its side', async () => {
-    open({ segments: [clip(1, 0, 8000)] }, PlatformVideo, { rotation: 90, mirrored: true });
-    expect((await play(500)).every(({ isClear, players }) => isClear && players.length === 1)).toBe(
-      true,
-    );
+  it('mirrors a selfie, for which the decoder reports no turn at all', async () => {
+    const segments = [{ ...clip(1, 0, 8000), uri: keepMirroredClip() }];
+    const { pixelAt } = open({ segments }, PlatformVideo, { rotation: 90, mirrored: true });
+    expect((await play(500)).flatMap(({ players }) => players)).toEqual([]);
+    expect([pixelAt(33, 61)[1], pixelAt(33, 3)[1], pixelAt(3, 61)[1]]).toEqual([255, 0, 0]);
   });
 
   it('plays a sped-up clip in step: by pulling on Android, and in the plain player on iOS', async () => {

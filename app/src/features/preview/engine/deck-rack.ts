@@ -38,7 +38,7 @@ export class DeckRack {
         if (!slot) continue;
         free.delete(slot);
         granted.delete(wish.key);
-        if (slot.uri !== wish.uri) slot.deck.load(wish.uri, wish.facts);
+        if (slot.uri !== wish.uri) slot.deck.load(wish.uri);
         Object.assign(slot, { key: wish.key, uri: wish.uri, lastWishedAt: options.now });
         slot.deck.follow(options.muted ? { ...wish, gain: 0 } : wish, options);
       }

@@ -1,4 +1,3 @@
-import type { SourceFacts } from '@svs/edit';
 import { createVideoPlayer, VideoView } from 'expo-video';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -35,12 +34,12 @@ class PhoneDeck implements Deck {
     this.player.bufferOptions = { preferredForwardBufferDuration: BUFFER_SECONDS };
   }
 
-  load(uri: string, facts: SourceFacts | undefined): void {
+  load(uri: string): void {
     this.unload();
     const url = fileStore.urlOf(uri);
     const transport = new VideoTransport(this.player, url);
     const follower = new Follower(transport, CLIP_NUDGE_SHARE);
-    this.clip = { transport, follower, feed: new SkiaFeed(uri, url, facts) };
+    this.clip = { transport, follower, feed: new SkiaFeed(uri, url) };
   }
 
   follow(cue: Cue, { now, muted }: { now: number; muted: boolean }): void {

@@ -1,4 +1,3 @@
-import type { SourceFacts } from '@svs/edit';
 import type { SourceImage } from '@svs/paint';
 import type { ComponentType } from 'react';
 
@@ -14,7 +13,7 @@ export type Footage =
 
 /** One of the few players that the clips of an edit take turns in. */
 export interface Deck {
-  load(uri: string, facts: SourceFacts | undefined): void;
+  load(uri: string): void;
   follow(cue: Cue, options: { now: number; muted: boolean }): void;
   stop(): void;
   /** Whether there is nothing left to wait for, in picture or sound. */

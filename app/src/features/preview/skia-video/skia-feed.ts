@@ -1,10 +1,10 @@
 import { Skia, type Video } from '@shopify/react-native-skia';
-import type { SourceFacts } from '@svs/edit';
 import { Platform } from 'react-native';
 
 import { PLAIN, WAITING, type Footage } from '../players/deck';
 import type { Cue } from '../players/follower';
-import { decoderHealth, type DecoderHealth } from './decoder-health';
+import { stanceOf, type Stance } from './clip-stance';
+import { decoderHealth } from './decoder-health';
 import { PlayerDriver } from './player-driver';
 import { PullDriver } from './pull-driver';
 import type { VideoDriver } from './video-driver';
@@ -17,17 +17,9 @@ const FORGIVEN_SHARE = 0.1;
 /** A longer gap between ticks is the app's own stall or rest, and not the decoder's. */
 const LONGEST_TICK_MS = 100;
 
-/** iOS reports no turn for a mirrored clip, which then lies on its side. */
-function standsAsExpected(video: Video, facts: SourceFacts | undefined): boolean {
-  if (!facts) return true;
-  const { width, height } = video.size();
-  const widening = video.rotation() % 180 === 0 ? width - height : height - width;
-  return widening * (facts.width - facts.height) >= 0;
-}
-
 /** One clip's frames from `Skia.Video`, for as long as that works and keeps up. */
 export class SkiaFeed {
-  private opened: { video: Video; driver: VideoDriver } | null = null;
+  private opened: { video: Video; driver: VideoDriver; stance: Stance } | null = null;
   private isOver = false;
   private isOnTrial = false;
   private state: 'waiting' | 'ready' | 'plain' = 'waiting';
@@ -38,21 +30,19 @@ export class SkiaFeed {
   constructor(
     private readonly uri: string,
     url: Promise<string>,
-    facts: SourceFacts | undefined,
-    private readonly health: DecoderHealth = decoderHealth,
   ) {
-    this.open(url, facts).catch(() => this.close());
+    this.open(url).catch(() => this.close());
   }
 
-  private async open(lookup: Promise<string>, facts: SourceFacts | undefined): Promise<void> {
-    const url = await lookup;
-    this.isOnTrial = await this.health.beginTrial();
+  private async open(lookup: Promise<string>): Promise<void> {
+    const [url, stance] = await Promise.all([lookup, stanceOf(this.uri)]);
+    this.isOnTrial = await decoderHealth.beginTrial();
     if (!this.isOnTrial || this.isOver) return this.close();
     const video = await Skia.Video(url);
     video.setVolume(0);
     const driver = Platform.OS === 'android' ? new PullDriver(video) : new PlayerDriver(video);
-    this.opened = { video, driver };
-    if (this.isOver || !standsAsExpected(video, facts)) this.close();
+    this.opened = { video, driver, stance: stance ?? { rotation: video.rotation() } };
+    if (this.isOver) this.close();
   }
 
   follow(cue: Cue, now: number): void {
@@ -61,7 +51,10 @@ export class SkiaFeed {
     if (!this.opened) return;
     const { driver } = this.opened;
     const isMoving = cue.speed > 0;
-    if (isMoving && (!driver.canPlayAt(cue.speed) || this.health.isTooHeavy(this.uri, cue.speed))) {
+    if (
+      isMoving &&
+      (!driver.canPlayAt(cue.speed) || decoderHealth.isTooHeavy(this.uri, cue.speed))
+    ) {
       driver.stop();
       this.state = 'plain';
       return;
@@ -73,7 +66,7 @@ export class SkiaFeed {
     if (isMoving) {
       const changeMs = isOnCue ? -FORGIVEN_SHARE * elapsedMs : elapsedMs;
       this.latenessMs = Math.max(0, this.latenessMs + changeMs);
-      if (this.latenessMs > MOST_LATENESS_MS) this.health.noteTooHeavy(this.uri, cue.speed);
+      if (this.latenessMs > MOST_LATENESS_MS) decoderHealth.noteTooHeavy(this.uri, cue.speed);
     }
     if (isOnCue) this.endTrial('frame');
     if (this.waitedMs > PATIENCE_MS) {
@@ -85,12 +78,12 @@ export class SkiaFeed {
   footage(): Footage {
     if (this.isOver || this.state === 'plain') return PLAIN;
     if (!this.opened || this.state === 'waiting') return WAITING;
-    const { video, driver } = this.opened;
+    const { driver, stance } = this.opened;
     const image = driver.image();
     if (!image) return PLAIN;
     return {
       state: 'ready',
-      source: { image, rotation: video.rotation() },
+      source: { image, ...stance },
       exact: driver.isExact(),
     };
   }
@@ -100,15 +93,15 @@ export class SkiaFeed {
   }
 
   isProven(): boolean {
-    return this.health.isProven();
+    return decoderHealth.isProven();
   }
 
   stop(): void {
     this.opened?.driver.stop();
   }
 
-  private endTrial(outcome: Parameters<DecoderHealth['endTrial']>[0]): void {
-    if (this.isOnTrial) this.health.endTrial(outcome);
+  private endTrial(outcome: Parameters<typeof decoderHealth.endTrial>[0]): void {
+    if (this.isOnTrial) decoderHealth.endTrial(outcome);
     this.isOnTrial = false;
   }
 
