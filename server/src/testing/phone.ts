@@ -4,7 +4,8 @@ import { PostingQueue, type PostingPorts, type QueuedPost } from '@svs/api/posti
 
 import { createClient } from './client';
 
-const LONGEST_PAUSE_MS = 200;
+/** Backoff and polling keep their shape, but no test waits the real seconds. */
+const PAUSE_SPEEDUP = 5;
 
 /** The app's own posting queue on a phone made of memory: its files, its stored posts and `fetch`. */
 export function createPhone(url: string, session: { refreshToken: string; accessToken: string }) {
@@ -32,7 +33,7 @@ export function createPhone(url: string, session: { refreshToken: string; access
 
   const serverAnswers = () => call('GET', '/health').then(Boolean, () => false);
   const pause = (ms, signal) =>
-    setTimeout(Math.min(ms, LONGEST_PAUSE_MS), undefined, { signal }).catch(() => {});
+    setTimeout(ms / PAUSE_SPEEDUP, undefined, { signal }).catch(() => {});
 
   const ports: PostingPorts = {
     call,
@@ -50,7 +51,7 @@ export function createPhone(url: string, session: { refreshToken: string; access
       return (await call('PUT', `/uploads/${uploadId}/chunk?offset=${offset}`, bytes)).offset;
     },
     async untilServerAnswers(signal) {
-      while (!signal.aborted && !(await serverAnswers())) await pause(Infinity, signal);
+      while (!signal.aborted && !(await serverAnswers())) await pause(1000, signal);
     },
     suspending: () => false,
     onChange() {},
