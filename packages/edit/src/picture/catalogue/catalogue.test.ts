@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { expect, it } from 'vitest';
 
 import { EFFECTS, FILTERS, findEffect, findFilter, findTransition, TRANSITIONS } from '.';
@@ -16,4 +18,11 @@ it('keeps the ids that the edit list promises', () => {
     ...['none', 'fade', 'slide', 'zoom'].map(findTransition),
     ...['blur', 'glitch', 'vignette'].map(findEffect),
   ]).not.toContain(undefined);
+});
+
+it('has exactly the ids that the manual lists, so that none is dropped unnoticed', async () => {
+  const manual = await readFile(new URL('../../../../../docs/looks.md', import.meta.url), 'utf8');
+  const rows = manual.split('## Flashing')[0].match(/^\|.*/gm);
+  const listed = [...rows.join().matchAll(/`(.+?)`/g)].map(([, id]) => id);
+  expect(listed).toEqual([...FILTERS, ...TRANSITIONS, ...EFFECTS].map(({ id }) => id));
 });
