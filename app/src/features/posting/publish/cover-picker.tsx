@@ -66,7 +66,7 @@ export function CoverPicker({ draft, coverMs, onMove, onChoose }: CoverPickerPro
               <EditStill
                 key={tile}
                 draft={draft}
-                width={tileWidth}
+                width={Math.ceil(tileWidth)}
                 timeMs={timeOf((tile * lastFrame) / (TILES - 1))}
               />
             ))}
