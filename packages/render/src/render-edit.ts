@@ -8,7 +8,6 @@ import {
 } from '@svs/edit';
 import { setMaxListeners } from 'node:events';
 import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
-
 import path from 'node:path';
 
 import { openFootage, type Footage } from './decode/footage';
