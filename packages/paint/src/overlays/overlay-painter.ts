@@ -9,6 +9,7 @@ import {
   type TextFont,
 } from '@svs/edit';
 
+import { startLayer } from '../picture/skia-api';
 import { createFontShelf, type FontedText, type ReadFont } from './font-shelf';
 import { shapeSprite } from './shapes';
 import type { OverlaySkia, Sprite } from './sprite';
@@ -104,7 +105,7 @@ export function createOverlayPainter(Skia: OverlaySkia, readFont: ReadFont): Ove
       // The passes of a text overlap, so they fade as one.
       const fade = Skia.Paint();
       fade.setAlphaf(layer.opacity);
-      canvas.saveLayer(fade, bounds(layer));
+      startLayer(Skia, canvas, fade, bounds(layer));
       fade.dispose();
     } else {
       canvas.save();

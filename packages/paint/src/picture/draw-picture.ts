@@ -13,7 +13,7 @@ import {
 
 import type { Easel } from './easel';
 import { drawArea, drawGrid, drawSprites } from './shapes';
-import { CLAMP, smoothShader } from './skia-api';
+import { CLAMP, smoothShader, startLayer } from './skia-api';
 
 /** Nested shaders redo their input for each read. Past this many operations, an image is cheaper. */
 const MOST_REPEATED_OPS = 6;
@@ -83,7 +83,7 @@ export function drawPicture(
     const filter = easel.skia.ImageFilter.MakeBlur(sigmaX * small, sigmaY * small, CLAMP, null);
     blur.setImageFilter(easel.own(filter));
     const copy = easel.flattened(bounds, (canvas) => {
-      canvas.saveLayer(blur, bounds);
+      startLayer(easel.skia, canvas, blur, bounds);
       canvas.drawRect(bounds, easel.paint(movedShader(input, move, small)));
       canvas.restore();
     });

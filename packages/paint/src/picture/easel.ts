@@ -107,7 +107,9 @@ export class Easel {
    * in whichever GPU context does so; an offscreen surface would belong to another.
    */
   flattened(bounds: SkRect, draw: (canvas: SkCanvas) => void): SkShader {
-    const shader = this.own(this.recorded(bounds, draw).makeShader(CLAMP, CLAMP, LINEAR));
+    const picture = this.recorded(bounds, draw);
+    // A phone trims a picture's own bounds to what was drawn.
+    const shader = this.own(picture.makeShader(CLAMP, CLAMP, LINEAR, undefined, bounds));
     this.flattenings.push(shader);
     return shader;
   }

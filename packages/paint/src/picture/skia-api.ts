@@ -6,8 +6,11 @@ import type {
   FilterMode,
   MipmapMode,
   Skia,
+  SkCanvas,
   SkImage,
   SkMatrix,
+  SkPaint,
+  SkRect,
   SkShader,
   TileMode,
   VertexMode,
@@ -43,6 +46,13 @@ export function imageOfBitmap(skia: SkiaApi, { format, width, height, bytes }: B
   const image = skia.Image.MakeImage(info, data, bytes.length / height);
   data.dispose();
   return made(image, 'an image');
+}
+
+/** On a phone, `saveLayer` reads a plain rectangle after freeing it, so it needs one of Skia's. */
+export function startLayer(skia: SkiaApi, canvas: SkCanvas, paint: SkPaint, area: SkRect): void {
+  const bounds = skia.XYWHRect(area.x, area.y, area.width, area.height);
+  canvas.saveLayer(paint, bounds);
+  bounds.dispose();
 }
 
 export const smoothShader = (image: SkImage, matrix?: SkMatrix): SkShader =>
