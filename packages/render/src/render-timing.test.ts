@@ -57,6 +57,7 @@ describe('awkward timing', () => {
     'starts-at-100s.mkv': { times: timesAt(30) },
     'broadcast.ts': { times: timesAt(30) },
     'fragmented.mp4': { times: timesAt(30) },
+    'open-gop.mp4': { times: timesAt(30) },
     'clock.mp4': { times: timesAt(30) },
   };
   let parts: Awaited<ReturnType<typeof play>>['parts'];
@@ -83,6 +84,9 @@ describe('awkward timing', () => {
     await clockClip('half-fps.mp4', { picture: clock('1/2') });
     await clockClip('24-fps.mp4', { picture: clock(24) });
     await clockClip('240-fps.mp4', { picture: clock(240), seconds: 2 });
+    // The cut starts on frames that are stored after the keyframe at 933 ms, and shown before it.
+    const openGop = 'open-gop=1:keyint=28:bframes=6:b-adapt=0:scenecut=0';
+    await runFfmpeg(source, WITH_B_FRAMES, ['-x264-params', openGop, file('open-gop.mp4')]);
     await runFfmpeg(['-ss', '0.8'], source, ['-c', 'copy', file('gallery-trim.mp4')]);
     const live = await runFfmpeg(source, [
       '-c:v',

@@ -12,6 +12,7 @@ export interface ProbedTrack {
   sample_aspect_ratio?: string;
   pix_fmt?: string;
   field_order?: string;
+  has_b_frames?: number;
   color_range?: string;
   color_space?: string;
   color_transfer?: string;

@@ -11,6 +11,8 @@ import type { Source } from './source';
 const GUESSED_LENGTH_FORMATS = ['aac', 'mp3', 'amr'];
 const UNINDEXED_FORMATS = ['mpegts', 'mpeg'];
 const LONGEST_KEYFRAME_GAP_MS = 10_000;
+/** In an open GOP, as HEVC often has, a seek this near a keyframe can land on it, and too late. */
+const LONGEST_B_FRAME_RUN_MS = 350;
 
 const tooManyPixels = `is larger than ${MOST_VIDEO_PIXELS / 1e6} megapixels a frame`;
 
@@ -38,6 +40,11 @@ function displayedSize(track: ProbedTrack) {
   const [across = 0, down = 0] = track.sample_aspect_ratio?.split(':').map(Number) ?? [];
   const pixelShape = across > 0 && down > 0 ? across / down : 1;
   return { width: (track.width ?? 0) * pixelShape, height: track.height ?? 0 };
+}
+
+function seekSlackOf({ format }: ProbedFile, picture?: ProbedTrack): number {
+  if (UNINDEXED_FORMATS.includes(format.format_name)) return LONGEST_KEYFRAME_GAP_MS;
+  return picture?.has_b_frames ? LONGEST_B_FRAME_RUN_MS : 0;
 }
 
 const pixelsOf = ({ width = 0, height = 0 }: ProbedTrack) => width * height;
@@ -81,9 +88,7 @@ async function describeMedia(file: NamedFile, signal: AbortSignal): Promise<Sour
     },
     sound: sound && { index: sound.index, mono: sound.channels === 1, endMs: endOf(sound) },
     unreadableSound: !sound && tracksOfType(probed.streams, 'audio').some((t) => endOf(t) > 0),
-    seekSlackMs: UNINDEXED_FORMATS.includes(probed.format.format_name)
-      ? LONGEST_KEYFRAME_GAP_MS
-      : 0,
+    seekSlackMs: seekSlackOf(probed, picture),
   };
 }
 

@@ -37,6 +37,6 @@ export interface Source extends NamedFile {
   sound?: SoundTrack;
   /** Has sound, but only in a format that ffmpeg cannot decode. */
   unreadableSound?: boolean;
-  /** How long before a moment decoding must start, in a container with no index of keyframes. */
+  /** How long before a moment decoding must start, to be sure of reaching its frame. */
   seekSlackMs: number;
 }
