@@ -290,5 +290,14 @@ test.describe('the feed in a browser', () => {
     await (await chooser).setFiles(server.picture);
     const avatar = page.locator('img[src*="/avatars/"]').last();
     await expect.poll(() => avatar.evaluate((each) => each.naturalWidth)).toBe(320);
+
+    await page.goto('/settings');
+    await button(page, 'Sign out').click();
+    await openTab(page, 'Following');
+    await button(page, 'Continue with Google').click();
+    await button(page, 'Choose this account').click();
+    await expect(page).toHaveURL('/');
+    await openTab(page, 'Profile');
+    await expect(page.getByText('@from_google')).toBeVisible();
   });
 });

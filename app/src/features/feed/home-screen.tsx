@@ -45,7 +45,7 @@ export function HomeScreen() {
       <Feed key={`${userId} ${tab}`} tab={tab} />
       <LinearGradient
         colors={[SCRIM.heavy, 'transparent']}
-        style={[styles.top, styles.shade, { height: top + 120 }]}
+        style={[styles.top, styles.shade, { height: top + 100 }]}
       />
       <View role="tablist" style={[styles.top, styles.toggles, { marginTop: top + SPACE.sm }]}>
         {toggle('for_you', 'For You')}

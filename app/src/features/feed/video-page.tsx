@@ -43,7 +43,15 @@ export function VideoPage({ video, bottomInset, onOpen }: VideoPageProps) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, pointerEvents: 'box-none' },
-  shade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 380, pointerEvents: 'none' },
+  shade: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 380,
+    maxHeight: '55%',
+    pointerEvents: 'none',
+  },
   details: {
     position: 'absolute',
     left: SPACE.md,

@@ -28,6 +28,7 @@ interface VideoPagerProps {
   videos: Video[];
   startId?: string;
   startSheet?: VideoSheet;
+  withCovers?: boolean;
   /** The page after the last video. */
   ending: ReactNode;
   insets: { top: number; bottom: number };
@@ -48,6 +49,7 @@ export function VideoPager({
   videos,
   startId,
   startSheet,
+  withCovers,
   ending,
   insets,
   ...events
@@ -93,7 +95,10 @@ export function VideoPager({
           video={video && shouldLoad(page) ? video : null}
           stance={inView ? stance : 'waiting'}
           fit={1 - Math.min(stretch, 1 / stretch) <= MOST_CROPPED ? 'cover' : 'contain'}
-          onPreloaded={({ id }) => setPreloaded((ids) => [...ids.slice(-8), id])}
+          withCover={withCovers}
+          onPreloaded={({ id }) =>
+            setPreloaded((ids) => [...ids.filter((each) => each !== id).slice(-8), id])
+          }
           onWatched={reportWatch}>
           {inView && video?.renditions && (
             <TapLayer
@@ -106,7 +111,6 @@ export function VideoPager({
         </LoopingVideo>
         {video && (
           <VideoPage
-            key={video.id}
             video={video}
             bottomInset={insets.bottom}
             onOpen={(name) => setSheet({ name, videoId: video.id })}

@@ -71,7 +71,7 @@ export function VideoWords({ video }: { video: Video }) {
           {atHandle(creator)}
         </AppText>
       </Tappable>
-      {caption !== '' && <Caption text={caption} />}
+      {caption !== '' && <Caption key={video.id} text={caption} />}
       <View style={styles.line}>
         <Music size={14} color={DARK.text} />
         <AppText variant="note" numberOfLines={1} style={styles.oneLine}>

@@ -48,6 +48,7 @@ function Watching(params: WatchParams) {
   const insets = useSafeAreaInsets();
   const [list] = useState(() => listFor(params));
   const query = useInfiniteQuery({ ...list, refetchInterval: whileUnfinished });
+  const alone = list.queryKey.includes(params.id);
   const gone = asCallFailure(query.error).code === 'not_found';
   const videos = gone ? [] : itemsOf(query.data);
   const action = { label: 'Go to Home', onPress: () => router.dismissTo('/') };
@@ -66,6 +67,7 @@ function Watching(params: WatchParams) {
         videos={videos}
         startId={params.id}
         startSheet={params.comments ? 'comments' : undefined}
+        withCovers={!alone}
         insets={insets}
         onRunningLow={() => loadMore(query)}
         ending={
@@ -80,7 +82,7 @@ function Watching(params: WatchParams) {
       />
       <View style={[styles.top, { top: insets.top + 6 }]}>
         <IconButton icon={ChevronLeft} label="Back" surface="video" onPress={leaveScreen} />
-        {inPhoneBrowser() && list.queryKey.includes(params.id) && (
+        {inPhoneBrowser() && alone && (
           <Button
             pill
             kind="second"

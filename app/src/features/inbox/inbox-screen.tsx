@@ -27,7 +27,7 @@ function Notifications() {
   const permission = useAlertPermission();
   const polled = focused && permission !== 'granted';
   const query = useInfiniteQuery({ ...inboxQuery, refetchInterval: polled && POLL_MS });
-  useRefetchOnReturn(query.refetch);
+  useRefetchOnReturn(refreshInbox);
 
   // Seeing the list reads it, and what was new keeps its dot until the user leaves.
   const items = itemsOf(query.data);

@@ -28,7 +28,7 @@ function ReviewPlayer({ video }: { video: Video }) {
   return (
     <AlwaysDark>
       <View style={[styles.player, { height, width: height * VIDEO_ASPECT }]}>
-        <LoopingVideo video={video} stance={paused ? 'paused' : 'playing'} fit="contain">
+        <LoopingVideo withCover video={video} stance={paused ? 'paused' : 'playing'} fit="contain">
           <TapLayer paused={paused} onTap={() => setPaused(!paused)} />
         </LoopingVideo>
       </View>

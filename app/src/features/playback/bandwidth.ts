@@ -1,6 +1,8 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import type { RenditionName } from '@svs/api';
 
+import { appDownloadKbps } from './app-download';
+
 /** Picture and sound together. */
 const RENDITION_KBPS: Record<RenditionName, number> = { p360: 500, p540: 1300, p720: 2600 };
 /** The next videos load over the same link as the one that plays. */
@@ -20,13 +22,13 @@ function guessKbps(link?: NetInfoState): number {
 }
 
 /** Starts from the kind of link, and learns from how fast videos really load. */
-export function createBandwidthMeter() {
+export function createBandwidthMeter(startingKbps?: number) {
   let link: NetInfoState | undefined;
-  let measuredKbps: number | undefined;
+  let measuredKbps = startingKbps;
   const estimate = () => measuredKbps ?? guessKbps(link);
   return {
     noteLink(next: NetInfoState): void {
-      if (next.type !== link?.type) measuredKbps = undefined;
+      if (link && next.type !== link.type) measuredKbps = undefined;
       link = next;
     },
     noteDownload(rendition: RenditionName, videoMs: number, tookMs: number): void {
@@ -44,7 +46,7 @@ export function createBandwidthMeter() {
   };
 }
 
-export const bandwidth = createBandwidthMeter();
+export const bandwidth = createBandwidthMeter(appDownloadKbps());
 
 /** Returns how to stop. */
 export const followLink = (): (() => void) => NetInfo.addEventListener(bandwidth.noteLink);

@@ -5,8 +5,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useEffectEvent, useRef, useState, type PropsWithChildren } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/app-text';
 import { EmptyState } from '@/components/screen-states';
-import { DARK, SCRIM } from '@/constants/design-tokens';
+import { DARK, SCRIM, SPACE } from '@/constants/design-tokens';
 import { useOnline } from '@/features/session';
 import { ServerPicture } from '@/features/social/pictures';
 
@@ -22,6 +23,8 @@ interface LoopingVideoProps extends PropsWithChildren, Pick<VideoSurfaceProps, '
   video: Video | null;
   /** `waiting` is preloaded at its start, `away` is on a screen that is not in view. */
   stance: 'playing' | 'paused' | 'away' | 'waiting';
+  /** Only where it is already cached: a cover is more bytes than the video's first frames. */
+  withCover?: boolean;
   onPreloaded?: (video: Video) => void;
   /** A stretch of watching has ended. `movedOn` if it ended because another video was chosen. */
   onWatched?: (video: Video, watch: Watch, movedOn: boolean) => void;
@@ -35,7 +38,7 @@ interface Progress {
 
 /** `children` lie over the picture, and under the message of a video that will not play. */
 export function LoopingVideo(props: LoopingVideoProps) {
-  const { video, stance, fit, onPreloaded, onWatched, children } = props;
+  const { video, stance, fit, withCover, onPreloaded, onWatched, children } = props;
   const surface = useRef<Surface>(null);
   const current = useRef<{ viewing: Viewing; video: Video }>(null);
   const online = useOnline();
@@ -91,25 +94,22 @@ export function LoopingVideo(props: LoopingVideoProps) {
     return onlineManager.subscribe((reached) => reached && setRetries((count) => count + 1));
   }, [state]);
 
-  const stuck = attempt !== null && (state === 'failed' || (state === 'waiting' && !online));
   return (
     <View style={styles.fill}>
       <VideoSurface ref={surface} fit={fit} onFirstFrame={() => note({ drawn: true })} />
       {!drawn && (
         <View style={[styles.fill, styles.cover]}>
-          <ServerPicture url={video?.coverUrl ?? null} contentFit={fit} priority="low" />
+          {withCover && video && <ServerPicture url={video.coverUrl} contentFit={fit} />}
         </View>
       )}
-      {attempt !== null && stance === 'playing' && state === 'waiting' && !stuck && (
-        <ActivityIndicator
-          aria-label="Loading"
-          size="large"
-          color={DARK.text}
-          style={styles.fill}
-        />
+      {attempt !== null && stance === 'playing' && state === 'waiting' && (
+        <View style={[styles.fill, styles.centred]}>
+          <ActivityIndicator aria-label="Loading" size="large" color={DARK.text} />
+          {!online && <AppText variant="label">You&apos;re offline</AppText>}
+        </View>
       )}
       {children}
-      {stuck && stance !== 'waiting' && (
+      {state === 'failed' && stance !== 'waiting' && (
         <View style={[styles.fill, styles.dimmed]}>
           <EmptyState
             icon={online ? CircleAlert : WifiOff}
@@ -124,6 +124,7 @@ export function LoopingVideo(props: LoopingVideoProps) {
 
 const styles = StyleSheet.create({
   fill: { position: 'absolute', inset: 0 },
+  centred: { alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
   cover: { backgroundColor: DARK.ground },
   dimmed: { backgroundColor: SCRIM.heavy },
 });

@@ -12,6 +12,8 @@ import { ActivityIndicator } from 'react-native';
 import { askFirst } from '@/components/ask-first';
 import { ListRow } from '@/components/list-row';
 import { showNotice } from '@/components/notice';
+import { discardDraft, useShelf } from '@/features/drafts/draft-store';
+import { cancelPost, useOutbox } from '@/features/posting/outbox';
 import { api, forgetSession, signOut } from '@/features/session';
 import { showFailure } from '@/features/social/wording';
 import { usePalette } from '@/hooks/use-palette';
@@ -32,12 +34,15 @@ async function deleteAccount(): Promise<void> {
     title: 'Delete your account?',
     message:
       'Your profile is hidden and you are signed out now. Your videos, comments and likes are ' +
-      `erased within ${DAYS_TO_ERASURE} days. This can't be undone.`,
+      `erased within ${DAYS_TO_ERASURE} days, and so are the drafts on this device. This can't be undone.`,
     agreeLabel: 'Delete',
     destructive: true,
   });
   if (!agreed) return;
+  for (const { post } of useOutbox.getState().posts) await cancelPost(post.id);
   await api.post('/me/deletion');
+  // No other account could ever open them.
+  await Promise.all(Object.keys(useShelf.getState().drafts).map(discardDraft));
   await forgetSession();
   router.dismissTo('/');
   showNotice('Your account is being deleted');

@@ -1,5 +1,6 @@
 import { sweepFiles } from '@/features/drafts/clear-files';
 import { loadDrafts } from '@/features/drafts/draft-store';
+import { tendMediaCache } from '@/features/playback/media-cache';
 import { openOutbox } from '@/features/posting/outbox';
 import { watchReachability } from '@/features/session/reachability';
 import { loadServerAddress } from '@/features/session/server-address';
@@ -19,6 +20,8 @@ async function restore(): Promise<void> {
   useSession.setState({ session });
   onAccountChange((userId) => void openAccount(userId));
   await openAccount(session?.user.id ?? null);
+  // A player left from before a reload makes it refuse, and the next start tries again.
+  await tendMediaCache().catch(() => undefined);
   void sweepFiles();
 }
 

@@ -15,6 +15,7 @@ import { pushGateway } from '@/features/inbox/push-gateway';
 import { usePlaybackChoices } from '@/features/playback/playback-choices';
 import { api, currentSession, forgetSession, queryClient } from '@/features/session';
 import { addUser, addVideo, signInForTest, standIn } from '@/testing/accounts';
+import { draftOf } from '@/testing/drafts';
 import { currentPath, openApp } from '@/testing/open-app';
 
 const realAdapter = api.defaults.adapter;
@@ -268,6 +269,19 @@ it('the owner sees each status, edits the profile, and changes and deletes a vid
   await press('Back');
   await screen.findByLabelText(/^Held/);
   expect(screen.queryByLabelText(/^Lake/)).toBeNull();
+});
+
+it('deleting the account signs out, and leaves none of its drafts on the phone', async () => {
+  const user = await signInForTest();
+  const draft = await draftOf();
+  const mentions = async () => JSON.stringify(await AsyncStorage.getAllKeys()).includes(draft.id);
+  expect(await mentions()).toBe(true);
+  await openApp('/settings');
+  agreeToQuestions();
+  await press('Delete account');
+  await screen.findByText('Your account is being deleted');
+  expect([currentSession(), currentPath(), await mentions()]).toEqual([null, '/', false]);
+  await expect(standIn.get(`/users/${user.id}`)).rejects.toThrow('404');
 });
 
 describe('the Inbox', () => {
