@@ -94,10 +94,7 @@ test('six takes recorded to music each land at their place in the song', async (
       .sort((a, b) => a - b);
     lipErrorsMs.push(Math.round(errors[errors.length >> 1] * Math.min(1, speed)));
   }
-  console.log(
-    lipErrorsMs,
-    edit.segments.map((s) => s.startMs),
-  );
+  console.log(`Lip error of each take: ${lipErrorsMs.join(', ')} ms`);
   // Left uncorrected, the song's late start alone would put every take further out than this.
   expect(Math.max(...lipErrorsMs.map(Math.abs)), `${lipErrorsMs}`).toBeLessThan(100);
 });

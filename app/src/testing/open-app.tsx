@@ -3,9 +3,13 @@ import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import path from 'node:path';
+import { ScrollView } from 'react-native';
 
 import { hideNotice } from '@/components/notice';
 import { queryClient } from '@/features/session';
+
+// Jest's scroll view has no native tag, and Reanimated warns of each one that it cannot follow.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 export const currentPath = () => store.getRouteInfo().pathname;
 

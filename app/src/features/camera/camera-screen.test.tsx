@@ -3,12 +3,14 @@ import { Skia } from '@shopify/react-native-skia';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { audioDevice } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
+import { impactAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { draftOf } from '@/testing/drafts';
+import { clipBytes as filmedBytes } from '@/testing/footage';
 import { openApp } from '@/testing/open-app';
 
 import { choose, useCameraChoices } from './camera-choices';
@@ -24,10 +26,34 @@ import {
   takeIsOver,
 } from './testing/camera-driver';
 import { clipBytes } from './testing/clip-bytes';
-import { clip, gesture, isIos, spyOn } from './testing/fresh-phone';
+import { clip, emit, gesture, isIos, spyOn } from './testing/fresh-phone';
 import { phoneCamera } from './testing/phone-camera';
 
 describe('controls', () => {
+  test('a hint, the grid and the ghost help to line up a take, which buzzes at each end', async () => {
+    await openCamera();
+    expect(screen.getByText('Tap to record, or hold and let go')).toBeTruthy();
+    await press('More controls');
+    await press('Grid');
+    await press('Ghost of last frame');
+    await press('Fewer controls');
+    expect(screen.getByTestId('thirds-grid')).toBeTruthy();
+    expect(screen.queryByTestId('ghost-frame')).toBeNull();
+
+    impactAsync.mockClear();
+    await recordTake();
+    expect(impactAsync).toHaveBeenCalledTimes(2);
+    expect(screen.queryByText(/^Tap to record/)).toBeNull();
+    const [{ uri, endMs }] = await storedClips();
+    const ghost = within(screen.getByTestId('ghost-frame')).UNSAFE_getByProps({ uri });
+    expect(endMs - ghost.props.atMs).toBeLessThan(200);
+
+    await startTake();
+    expect(screen.queryByTestId('ghost-frame')).toBeNull();
+    await press('Stop recording');
+    await takeIsOver();
+  });
+
   test('reach the camera, and one that the front camera lacks is neither shown nor used', async () => {
     await openCamera();
     const normal = isIos ? 2 : 1;
@@ -159,6 +185,14 @@ describe('live looks', () => {
     expect(await storedClips()).toMatchObject([{ filterId: 'mono' }, { filterId: 'mono' }]);
   });
 
+  test('a session rebuilt before its first frame is not taken for a crash', async () => {
+    choose({ filterId: 'mono' });
+    await openCamera();
+    await emit('InterruptionStarted', 'audio-device-in-use-by-another-client');
+    await waitFor(() => expect(phoneCamera.sessions).toHaveLength(2));
+    expect(useCameraChoices.getState().filterId).toBe('mono');
+  });
+
   test('a run that died starting Skia does not take the next one with it', async () => {
     await AsyncStorage.setItem('camera:starting-skia', 'yes');
     choose({ filterId: 'mono' });
@@ -182,9 +216,11 @@ describe('permissions', () => {
       file.write(await content);
       return { uri: file.uri, fileName, type };
     };
+    const indexFirst = filmedBytes({ options: ['-movflags', '+faststart'] });
     const assets = [
       await picked('long.mov', 'video', clipBytes(90_000)),
       await picked('cut.mp4', 'video', 'ftyp'),
+      await picked('half.mp4', 'video', indexFirst.slice(0, indexFirst.length >> 1)),
       await picked('short.mp4', 'video', clipBytes(4_000)),
       await picked('huge.heic', 'image', JSON.stringify({ width: 6000, height: 8000 })),
     ];
@@ -195,7 +231,7 @@ describe('permissions', () => {
     launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets });
     await press('Import from gallery');
     await screen.findByText(
-      /cut.mp4 is not a video that can be read.*1 clip was trimmed to 53.0s/s,
+      /cut.mp4 is not a video that can be read.*half.mp4 is damaged or cut short.*1 clip was trimmed to 53.0s/s,
     );
     await waitFor(async () =>
       expect(await storedClips()).toMatchObject([

@@ -18,6 +18,8 @@ import { fileStore } from './kept-files';
 
 /** No playlists, which would name other files. */
 const FORMATS = [MP4, QTFF, WEBM, MATROSKA, WAVE, OGG, FLAC, MP3, ADTS, MPEG_TS];
+/** The length in a header is only approximate. */
+const HEADER_SLACK_SECONDS = 1;
 
 /** Reads a kept file's container, without decoding and without holding the file in memory. */
 export async function withContainer<Result>(
@@ -48,4 +50,10 @@ export async function movingPicture(
     tracks.map(async (track) => ({ track, seconds: await track.computeDuration() })),
   );
   return measured.filter(({ seconds }) => seconds > 0).sort((a, b) => b.seconds - a.seconds)[0];
+}
+
+/** Whether the file holds much less than its header promises, as after a broken download. */
+export async function isCutShort(input: Input): Promise<boolean> {
+  const promised = await input.getDurationFromMetadata();
+  return promised !== null && promised - (await input.computeDuration()) > HEADER_SLACK_SECONDS;
 }

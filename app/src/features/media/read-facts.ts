@@ -19,8 +19,14 @@ async function photoFacts(uri: string): Promise<SourceFacts> {
   };
 }
 
-async function timedFacts(uri: string, kind: 'video' | 'audio'): Promise<SourceFacts> {
-  const { movingPicture, withContainer } = (await import('@/features/on-demand')).container();
+async function timedFacts(
+  uri: string,
+  kind: 'video' | 'audio',
+  whole: boolean,
+): Promise<SourceFacts> {
+  const { isCutShort, movingPicture, withContainer } = (
+    await import('@/features/on-demand')
+  ).container();
   return withContainer(uri, async (input) => {
     const audio = await input.getPrimaryAudioTrack();
     if (kind === 'audio') {
@@ -32,6 +38,7 @@ async function timedFacts(uri: string, kind: 'video' | 'audio'): Promise<SourceF
     if (picture === undefined) {
       throw new UnusableFileError(audio ? 'has sound but no picture.' : 'is damaged or cut short.');
     }
+    if (whole && (await isCutShort(input))) throw new UnusableFileError('is damaged or cut short.');
     return {
       kind,
       durationMs: Math.round(
@@ -44,11 +51,18 @@ async function timedFacts(uri: string, kind: 'video' | 'audio'): Promise<SourceF
   });
 }
 
-/** Measures a kept file that should be of this kind. It works where this device cannot decode it. */
-export async function readFacts(uri: string, kind: SourceFacts['kind']): Promise<SourceFacts> {
+/**
+ * Measures a kept file that should be of this kind. It works where this device cannot decode it.
+ * A video that has lost its end is as long as what is left, unless it has to be `whole`.
+ */
+export async function readFacts(
+  uri: string,
+  kind: SourceFacts['kind'],
+  { whole = false } = {},
+): Promise<SourceFacts> {
   if (!(await fileStore.sizeOf(uri))) throw new UnusableFileError('is empty.');
   try {
-    return await (kind === 'photo' ? photoFacts(uri) : timedFacts(uri, kind));
+    return await (kind === 'photo' ? photoFacts(uri) : timedFacts(uri, kind, whole));
   } catch (cause) {
     if (cause instanceof UnusableFileError) throw cause;
     const noun = { video: 'a video', photo: 'a photo', audio: 'a sound file' }[kind];

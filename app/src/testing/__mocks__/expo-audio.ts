@@ -66,6 +66,7 @@ class FakeAudioPlayer extends EventEmitter {
   }
 
   play() {
+    if (audioDevice.inCall && Platform.OS === 'ios') throw new Error('Session activation failed');
     this.mark();
     this.movesFrom += audioDevice.startDelayMs;
     this.playing = this.isLoaded;

@@ -16,8 +16,11 @@ export function Countdown({ secondsLeft }: { secondsLeft: number | null }) {
     if (secondsLeft === null) return;
     // The last beep comes a second early, so that none is heard in the take.
     const beep = secondsLeft === 1 ? lastTick : tick;
-    void beep.seekTo(0);
-    beep.play();
+    // During a call iOS refuses to play by throwing, and the count goes on in silence.
+    beep
+      .seekTo(0)
+      .then(() => beep.play())
+      .catch(() => {});
     AccessibilityInfo.announceForAccessibility(String(secondsLeft));
   }, [secondsLeft, tick, lastTick]);
 

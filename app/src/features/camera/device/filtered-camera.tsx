@@ -25,6 +25,7 @@ import type { ViewfinderProps } from './camera-types';
 
 const LOOK_EVERY_MS = 500;
 const FIRST_FRAME_PATIENCE_MS = 5_000;
+const EXPOSURE_SETTLES_MS = 1_000;
 /** Stored from just before Skia starts until its first frame, to tell the next run of a crash. */
 const STARTING_KEY = 'camera:starting-skia';
 
@@ -79,18 +80,32 @@ export function FilteredCamera({
   useImperativeHandle(ref, () => ({ focusTo: async (point) => view.current?.focusTo(point) }));
   useEffect(() => sceneWanted.setBlocking(onScene !== null), [sceneWanted, onScene]);
 
+  // A camera's first frames are dark, so the scene is taken again after each start and flip.
+  const renewScene = useEffectEvent(() => sceneWanted.setBlocking(onScene !== null));
   useEffect(() => {
+    if (stage !== 'showing') return;
+    const timer = setTimeout(() => renewScene(), EXPOSURE_SETTLES_MS);
+    return () => clearTimeout(timer);
+  }, [stage, camera.device]);
+
+  useEffect(() => {
+    let open = true;
     async function start() {
       if (await AsyncStorage.getItem(STARTING_KEY)) {
         // The remembered filter would crash the camera each time it opened.
         choose({ filterId: null });
         return fail();
       }
+      if (!open) return;
       await AsyncStorage.setItem(STARTING_KEY, 'yes');
       setStage('starting');
     }
-    const started = start().catch(() => fail());
-    return () => void started.then(() => AsyncStorage.removeItem(STARTING_KEY));
+    start().catch(() => fail());
+    // At once, or the viewfinder of a rebuilt session would take the mark for a crash.
+    return () => {
+      open = false;
+      void AsyncStorage.removeItem(STARTING_KEY);
+    };
   }, []);
 
   // SkiaCamera only logs its failures, so the sign of health is a picture.

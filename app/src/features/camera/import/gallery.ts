@@ -42,12 +42,14 @@ export async function pickFromGallery(most: number): Promise<PickedFile[]> {
   });
   return (assets ?? []).map((asset, index) => {
     const name = asset.fileName ?? `Item ${index + 1}`;
+    // For a type that it does not know, Android hands over the original instead.
+    const move = asset.uri.startsWith('file:');
     return asset.type === 'image'
       ? { name, kind: 'photo', keep: () => keepPhoto(asset) }
       : {
           name,
           kind: 'video',
-          keep: () => fileStore.keep(asset.uri, extensionOf(asset.uri), { move: true }),
+          keep: () => fileStore.keep(asset.uri, extensionOf(asset.uri), { move }),
         };
   });
 }

@@ -29,7 +29,7 @@ export type ClipSource = (most: number) => Promise<PickedFile[]>;
 async function takeIn(file: PickedFile): Promise<{ uri: string; facts: SourceFacts }> {
   const uri = await file.keep();
   try {
-    const facts = await readFacts(uri, file.kind);
+    const facts = await readFacts(uri, file.kind, { whole: true });
     if (facts.kind === 'video' && facts.durationMs < SHORTEST_SEGMENT_MS) {
       throw new UnusableFileError(`is shorter than ${SHORTEST_SEGMENT_MS / 1000} seconds.`);
     }

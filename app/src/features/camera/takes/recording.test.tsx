@@ -9,9 +9,14 @@ import { fileStore } from '@/features/media';
 import { currentSession } from '@/features/session';
 import { signInForTest } from '@/testing/accounts';
 import { draftOf } from '@/testing/drafts';
+import { clipBytes as filmedBytes } from '@/testing/footage';
 import { currentPath, openApp } from '@/testing/open-app';
 
 import { choose } from '../camera-choices';
+import { takePath } from '../device/take-files';
+import { recoverTakes } from './recovery';
+import { takeSlot } from './take-plan';
+import { CAMERA_PATIENCE_MS } from './take-runner';
 import { storedTakeNotes, storeTakeNote } from './unsaved-takes';
 import {
   openCamera,
@@ -106,13 +111,23 @@ describe('takes', () => {
       recordedMs: recorder.recordedDuration * 1000,
       songMs: player.currentTime * 1000,
     };
+    // What a crash at this moment would leave.
+    const noted = await waitFor(async () => {
+      const [{ songMs }] = await storedTakeNotes(openDraft().ownerId);
+      expect(songMs).not.toBeNull();
+      return songMs;
+    });
     await press('Stop recording');
     await takeIsOver();
 
     expect(player.playing).toBe(false);
+    // As expo-audio does when a call ends or the app returns.
+    await act(async () => player.play());
+    expect(player.playing).toBe(false);
     const result = openDraft().edit;
     const take = result.segments[1];
     expect(take.muted).toBe(true);
+    expect(Math.abs(noted - take.songMs)).toBeLessThan(17);
     expect(take.startMs).toBeGreaterThan(280);
     const shownAtMs = segmentSpans(result)[1].startMs + (seen.recordedMs - take.startMs) / 2;
     expect(Math.abs(songTimeMs(result, shownAtMs) - seen.songMs)).toBeLessThan(17);
@@ -160,6 +175,13 @@ describe('a take is never lost', () => {
     await takeIsOver();
     expect((await recordTake()).shot.enableAudio).toBe(false);
 
+    audioDevice.inCall = true;
+    choose({ timerSeconds: 10 });
+    await press('Record');
+    await press('Cancel timer');
+    choose({ timerSeconds: 0 });
+
+    audioDevice.inCall = false;
     phoneCamera.faults.clear();
     await press(/^Microphone in use/);
     expect((await recordTake()).shot.enableAudio).toBe(true);
@@ -193,8 +215,14 @@ describe('a take is never lost', () => {
     await openCamera();
     const frozen = phoneCamera.session;
     (await startTake()).freeze();
+    // How long the runner waits is tested on fake timers.
+    const { setTimeout } = global;
+    global.setTimeout = (run, ms, ...rest) =>
+      setTimeout(run, ms === CAMERA_PATIENCE_MS ? 0 : ms, ...rest);
     await press('Stop recording');
-    await screen.findByText(/The camera froze and was restarted. Your take is saved/);
+    await screen
+      .findByText(/The camera froze and was restarted. Your take is saved/)
+      .finally(() => (global.setTimeout = setTimeout));
     await shutterIsReady();
     expect(phoneCamera.session).not.toBe(frozen);
     expect(await storedClips()).toHaveLength(1);
@@ -221,6 +249,29 @@ describe('a take is never lost', () => {
     expect(openDraft().id).not.toBe(id);
     expect(await storedClips()).toMatchObject([{ endMs: 10_000 }]);
     expect(await storedTakeNotes(nextOwnerId)).toEqual([]);
+  });
+
+  test('to a crash during a retake, which leaves the first take in place', async () => {
+    const draft = await draftOf({ clip, segments: [{ startMs: 0, endMs: 5_000 }] });
+    const plan = { ...takeSlot(draft.edit, draft.edit.segments[0].id), takeId: 'retake', speed: 1 };
+    const filmed = filmedBytes({ options: ['-movflags', '+faststart'] });
+    const file = new File(`file://${takePath('retake')}`);
+    file.create({ intermediates: true });
+    file.write(filmed.slice(0, filmed.length >> 1));
+    await storeTakeNote({
+      version: 1,
+      ownerId: draft.ownerId,
+      draftId: draft.id,
+      emptyDraft: null,
+      plan: { ...plan, filterId: null, mirror: false, effectId: null },
+      songMs: null,
+      uri: null,
+    });
+
+    expect(await recoverTakes(draft.ownerId)).toEqual({ draftId: draft.id, saved: 'retake' });
+    const [first, recovered] = await storedClips(draft);
+    expect(first).toEqual(draft.edit.segments[0]);
+    expect(recovered.endMs).toBeCloseTo(2_000, -3);
   });
 
   test('but one that will not play is not put in the draft', async () => {

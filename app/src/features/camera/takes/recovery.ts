@@ -9,26 +9,31 @@ import { useShelf } from '@/features/drafts/draft-store';
 import { saveTake } from './save-take';
 import { storedTakeNotes } from './unsaved-takes';
 
+const RECOVERED = {
+  take: 'Your last take was recovered.',
+  retake: 'Your retake was recovered as the last clip. The clip it was to replace is still there.',
+};
+
 interface Recovery {
   /** The draft that the camera had open when the app last died. */
   draftId: string | null;
-  savedATake: boolean;
+  saved: keyof typeof RECOVERED | null;
 }
 
 const openDraftKey = (ownerId: string) => `camera:open-draft:${ownerId}`;
 const recoveries = new Map<string, Promise<Recovery>>();
 
 async function recover(ownerId: string): Promise<Recovery> {
-  const recovery = {
+  let recovery: Recovery = {
     draftId: await AsyncStorage.getItem(openDraftKey(ownerId)),
-    savedATake: false,
+    saved: null,
   };
   await AsyncStorage.removeItem(openDraftKey(ownerId));
   for (const note of await storedTakeNotes(ownerId)) {
     // Part of a retake is added at the end, rather than put over a whole clip unasked.
     const outcome = await saveTake({ ...note, plan: { ...note.plan, replacesId: null } });
-    if (outcome.result === 'kept')
-      Object.assign(recovery, { draftId: outcome.draftId, savedATake: true });
+    if (outcome.result !== 'kept') continue;
+    recovery = { draftId: outcome.draftId, saved: note.plan.replacesId ? 'retake' : 'take' };
   }
   return recovery;
 }
@@ -36,7 +41,7 @@ async function recover(ownerId: string): Promise<Recovery> {
 /** Saves what the last run left unsaved, once a launch. Call it when the owner's drafts are loaded. */
 export function recoverTakes(ownerId: string): Promise<Recovery> {
   const recovery =
-    recoveries.get(ownerId) ?? recover(ownerId).catch(() => ({ draftId: null, savedATake: false }));
+    recoveries.get(ownerId) ?? recover(ownerId).catch(() => ({ draftId: null, saved: null }));
   recoveries.set(ownerId, recovery);
   return recovery;
 }
@@ -55,10 +60,10 @@ export function useMarkedAsOpen({ id, ownerId }: Draft): void {
 export function ContinueRecordingOffer() {
   const ownerId = useShelf((shelf) => shelf.ownerId);
   const pathname = usePathname();
-  const offer = useEffectEvent(({ draftId, savedATake }: Recovery) => {
+  const offer = useEffectEvent(({ draftId, saved }: Recovery) => {
     if (draftId === null || !findDraft(draftId)?.edit.segments.length) return;
-    const message = savedATake ? 'Your last take was recovered.' : 'You were recording a video.';
-    if (pathname === '/camera') return void (savedATake && showNotice(message));
+    const message = saved ? RECOVERED[saved] : 'You were recording a video.';
+    if (pathname === '/camera') return void (saved && showNotice(message));
     showNotice(message, {
       label: 'Continue',
       onPress: () => router.push({ pathname: '/camera', params: { draft: draftId } }),

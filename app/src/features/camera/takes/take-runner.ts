@@ -12,6 +12,7 @@ import { songAtFirstFrameMs, type ClockReading } from './song-position';
 import { leadInMs, type TakePlan } from './take-plan';
 
 const WATCH_EVERY_MS = 50;
+const NOTE_EVERY_READINGS = 20;
 /** Recorders fail when stopped within their first few frames. */
 const BRIEFEST_RECORDING_MS = 400;
 /** Recording runs a little past the limit, so that the clip can be cut to it exactly. */
@@ -41,6 +42,8 @@ export interface TakeWorld {
   planTake(): TakePlan | null;
   record(plan: TakePlan): Promise<Recording>;
   song: SongPlayer;
+  /** Keeps a running take's place in the song, should the app die before the take is saved. */
+  notePlace(plan: TakePlan, songMs: number): void;
   /** Reports its own failures. */
   save(take: FinishedTake): Promise<void>;
   restartCamera(): void;
@@ -141,6 +144,8 @@ export function createTakeRunner() {
       if (toMusic) {
         readings.push({ recordedMs, songPositionMs: world.song.positionMs() });
         songMs = songAtFirstFrameMs(readings, plan.speed);
+        const noteIsDue = readings.length % NOTE_EVERY_READINGS === 0;
+        if (noteIsDue && songMs !== null) world.notePlace(plan, songMs);
       }
       const takeMs = Math.max(0, recordedMs - leadInMs(plan, songMs)) / plan.speed;
       progress.setState({ takeMs: Math.min(takeMs, plan.roomMs) });

@@ -69,6 +69,7 @@ export function takeWorld({ draft, next, rig, song }: Surroundings): TakeWorld {
 
   return {
     song,
+    notePlace: (plan, songMs) => void storeTakeNote(noteOf(plan, songMs)),
     restartCamera: () => rig.report('failed'),
 
     planTake() {

@@ -1,5 +1,5 @@
 import { useAudioPlayer, type AudioPlayer } from 'expo-audio';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import type { SongPlayer } from './take-runner';
 
@@ -13,7 +13,7 @@ function whileOpen(act: () => void): void {
   } catch {}
 }
 
-function songOn(player: AudioPlayer, lengthMs: number): SongPlayer {
+function songOn(player: AudioPlayer, lengthMs: number): SongPlayer & { isWanted(): boolean } {
   let lastMs = 0;
   let playing = false;
   return {
@@ -30,7 +30,11 @@ function songOn(player: AudioPlayer, lengthMs: number): SongPlayer {
       playing = lastMs < lengthMs;
       if (playing) whileOpen(() => player.play());
     },
-    pause: () => whileOpen(() => player.pause()),
+    pause() {
+      playing = false;
+      whileOpen(() => player.pause());
+    },
+    isWanted: () => playing,
     positionMs() {
       if (playing) whileOpen(() => (lastMs = player.currentTime * 1000));
       return lastMs;
@@ -40,5 +44,13 @@ function songOn(player: AudioPlayer, lengthMs: number): SongPlayer {
 
 export function useSongPlayer(url: string | null, lengthMs: number): SongPlayer {
   const player = useAudioPlayer(url, SHARE_AUDIO_SESSION);
-  return useMemo(() => songOn(player, lengthMs), [player, lengthMs]);
+  const song = useMemo(() => songOn(player, lengthMs), [player, lengthMs]);
+  // expo-audio resumes what a call or the Home button paused, though the take is over by then.
+  useEffect(() => {
+    const watch = player.addListener('playbackStatusUpdate', ({ playing }) => {
+      if (playing && !song.isWanted()) song.pause();
+    });
+    return () => whileOpen(() => watch.remove());
+  }, [player, song]);
+  return song;
 }
