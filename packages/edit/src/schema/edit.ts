@@ -60,8 +60,11 @@ export const editSchema = z
     voiceOvers: lane(voiceOverSchema),
     /** Lowers the music under a voice-over. */
     duckMusic: z.boolean().default(true),
+    /** A draft's own id and time of saving may come along, and are dropped. */
+    id: z.unknown().optional(),
+    updatedAt: z.unknown().optional(),
   })
-  .transform((edit) => ({
+  .transform(({ id: _id, updatedAt: _updatedAt, ...edit }) => ({
     ...edit,
     segments: edit.segments.map((segment, index): EditSegment => ({
       ...segment,
