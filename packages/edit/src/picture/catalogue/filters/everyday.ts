@@ -112,7 +112,7 @@ export const portraitFilters = inGroup<FilterLook>('Portrait', [
         yellow: [-14, -0.1],
         green: [-50, -0.45, -0.2],
         cyan: [0, -0.3],
-        blue: [-25, -0.3, -0.2],
+        blue: [-4, -0.4, -0.2],
       },
       midTone: [5, -1, -5],
     },
