@@ -25,6 +25,8 @@ export interface FontShelf {
 }
 
 const UNSEEN = /[\p{Default_Ignorable_Code_Point}\n]/gu;
+/** Several Indian scripts share Devanagari's full stops, and each draws them in its own hand. */
+const DANDA = /[\u0964\u0965]/;
 const MISSING_BOX = '\u25a1';
 
 const tidied = (text: string) =>
@@ -76,7 +78,7 @@ export function createFontShelf(Skia: OverlaySkia, readFont: ReadFont): FontShel
     for (const character of splitGraphemes(text)) {
       const last = runs.at(-1);
       const isBlank = character.replace(UNSEEN, '').trim() === '';
-      const kept = isBlank && last ? [last.file] : [];
+      const kept = (isBlank || DANDA.test(character)) && last ? [last.file] : [];
       let file = await firstWith(character, [...kept, ...filesFor(character)]);
       // The emoji font's sequences are spelled without the presentation selectors.
       const shown = file ? character.replace(/[\ufe0e\ufe0f]/g, '') : MISSING_BOX;

@@ -80,7 +80,10 @@ describe('shaping', () => {
     const [alone, withVowel] = [await inkOf(text('ক')), await inkOf(text('কে'))];
     const rightHalf = ({ rgba, right }) =>
       Array.from({ length: 80 }, (_, row) =>
-        Array.from({ length: 28 }, (_, column) => rgba[((600 + row) * 720 + right - 1 - column) * 4 + 3]),
+        Array.from(
+          { length: 28 },
+          (_, column) => rgba[((600 + row) * 720 + right - 1 - column) * 4 + 3],
+        ),
       ).flat();
     const [expected, seen] = [rightHalf(alone), rightHalf(withVowel)];
     const gap = seen.reduce((sum, level, at) => sum + Math.abs(level - expected[at]), 0);
@@ -90,7 +93,10 @@ describe('shaping', () => {
 
   it('runs Urdu from the right, so that typing uncovers its right end first', async () => {
     const overlay = text('خوش آمدید دوستو', { entrance: 'type' });
-    const [whole, begun] = [await inkOf(overlay), await inkOf(overlay, overlayLayers({ overlays: [overlay] }, 5)[0])];
+    const [whole, begun] = [
+      await inkOf(overlay),
+      await inkOf(overlay, overlayLayers({ overlays: [overlay] }, 5)[0]),
+    ];
     expect(begun.right).toBe(whole.right);
     expect(begun.left).toBeGreaterThan(360);
   });
@@ -108,6 +114,11 @@ describe('shaping', () => {
     const { runs, missing } = await painter.assignFonts("50%: it's <b> \\n {x}", 'classic');
     expect(runs).toEqual([{ file: 'poppins', text: "50%: it's <b> \\n {x}" }]);
     expect(missing).toEqual([]);
+  });
+
+  it('ends a Bengali sentence in the font of its letters', async () => {
+    const { runs } = await painter.assignFonts('ক্ষমা।', 'marker');
+    expect(runs.map((run) => run.file)).toEqual(['sans-bengali']);
   });
 
   it('draws the same for composed and decomposed accents, and for Windows line ends', async () => {
@@ -178,7 +189,9 @@ describe('layout', () => {
     }
     const lastLineAt = async (align: string) => {
       const { rgba, bottom } = await inkOf(text('A long first line\nI', { align }));
-      return Array.from({ length: 720 }, (_, x) => rgba[((bottom - 5) * 720 + x) * 4 + 3]).indexOf(255);
+      return Array.from({ length: 720 }, (_, x) => rgba[((bottom - 5) * 720 + x) * 4 + 3]).indexOf(
+        255,
+      );
     };
     expect(await lastLineAt('left')).toBeLessThan(200);
     expect(Math.abs((await lastLineAt('center')) - 360)).toBeLessThan(8);
@@ -208,7 +221,10 @@ describe('bitmaps for the renderer', () => {
     const bitmaps = await openOverlayBitmaps(Skia, overlays);
     for (const layer of overlayLayers({ overlays }, 6)) {
       const { x, y, width, height, rgba } = bitmaps.bitmap(layer);
-      const amount = rgba.reduce((sum, level, at) => (at % 4 === 3 && level >= 4 ? sum + level / 255 : sum), 0);
+      const amount = rgba.reduce(
+        (sum, level, at) => (at % 4 === 3 && level >= 4 ? sum + level / 255 : sum),
+        0,
+      );
       expect([x % 2, y % 2, width % 2, height % 2]).toEqual([0, 0, 0, 0]);
       expect(amount / (await inkOf(layer.overlay, layer)).amount).toBeCloseTo(1, 2);
     }
