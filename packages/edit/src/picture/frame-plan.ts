@@ -6,7 +6,7 @@ import type { Edit } from '../schema/edit';
 import type { PlanContext } from '../sources';
 import { editFrameCount, segmentIndexAtFrame, segmentSpans } from '../timeline';
 import { activeEffects } from './active-effects';
-import { beatAt } from './beat';
+import { beatAt, clearOfFlashes } from './beat';
 import { BLACK, colourBitmap, whenNeeded } from './bitmaps';
 import { clipPicture } from './clip-picture';
 import { wash } from './compose';
@@ -46,7 +46,8 @@ function sceneAt(edit: Edit, context: PlanContext, askedFrame: number) {
   const footageFrame = Math.min(frame, ...frozenAt);
 
   const spans = segmentSpans(edit);
-  const transition = transitionSpans(edit, spans).find(
+  const transitions = transitionSpans(edit, spans);
+  const transition = transitions.find(
     ({ firstFrame, endFrame }) => footageFrame >= firstFrame && footageFrame < endFrame,
   );
   const shown = transition
@@ -61,7 +62,7 @@ function sceneAt(edit: Edit, context: PlanContext, askedFrame: number) {
     const sourceMs = within(segment.startMs + playedMs * segment.speed, 0, facts.durationMs);
     return { segmentIndex, uri: segment.uri, sourceMs, window: segmentWindow(segment, facts) };
   });
-  return { frame, footageFrame, effects, spans, transition, sources };
+  return { frame, footageFrame, effects, spans, transitions, transition, sources };
 }
 
 /** The `sources` of a frame's plan, without the cost of the rest. */
@@ -86,7 +87,10 @@ export function framePlan(edit: Edit, context: PlanContext, askedFrame: number):
   }
   if (scene.effects.length > 0) {
     const beat = beatAt(videoBeatsMs(edit, context.songBeatsMs), frame);
-    for (const { look, moment } of scene.effects) picture = look.draw(picture, { ...moment, beat });
+    const flashBeat = clearOfFlashes(beat, frame, scene.transitions);
+    for (const { look, moment } of scene.effects) {
+      picture = look.draw(picture, { ...moment, beat: look.flashes ? flashBeat : beat });
+    }
   }
   return { sources, picture, overlays: overlayLayers(edit, frame) };
 }

@@ -90,3 +90,15 @@ it.each(TRANSITIONS)('$id flashes at most three times a second, on rapid cuts', 
     expect(await flashesOf(edit)).toBeLessThanOrEqual(3);
   }
 });
+
+it.each(['dip-black', 'dip-white', 'flare'])(
+  '%s and flashes on the beat take turns',
+  async (id) => {
+    const edit = sampleEdit({
+      segments: [...briefClips(1, 250), ...briefClips(4, 500)],
+      transitions: Array(4).fill({ id, durationMs: 200 }),
+      effects: ['flash', 'disco'].map((effect) => ({ id: effect, strength: 1 })),
+    });
+    expect(await flashesOf(edit, 500)).toBeLessThanOrEqual(3);
+  },
+);

@@ -23,6 +23,8 @@ export interface TransitionMoment {
 
 export interface TransitionLook extends Look {
   durationMs: number;
+  /** Goes bright or dark and comes back. */
+  flashes?: true;
   draw(moment: TransitionMoment): Picture;
 }
 
@@ -46,6 +48,8 @@ export interface EffectLook extends Look {
   strength: number;
   stage: (typeof EFFECT_STAGES)[number];
   followsBeat?: true;
+  /** Brightens on the beat, so it sits out the beats beside a transition that flashes. */
+  flashes?: true;
   /** Holds the footage at the effect's first frame. */
   freezes?: true;
   draw(picture: Picture, moment: EffectMoment): Picture;

@@ -99,6 +99,7 @@ export const rhythmEffects = onBeat([
     name: 'Flash',
     strength: 0.6,
     stage: 'surface',
+    flashes: true,
     draw: (picture, moment) => tinted(picture, WHITE, 0.7 * kick(moment, 0.12)),
   },
   {
@@ -106,6 +107,7 @@ export const rhythmEffects = onBeat([
     name: 'Disco',
     strength: 0.7,
     stage: 'surface',
+    flashes: true,
     draw(picture, moment) {
       const { strength, presence, seconds, beat } = moment;
       const lamps = [0, 1].map((side) => {

@@ -31,8 +31,8 @@ export const blendTransitions = inGroup<TransitionLook>('Blend', [
     durationMs: 500,
     draw: ({ from, to, progress }) => mixed(from, to, gently(progress)),
   },
-  { id: 'dip-black', name: 'Dip to Black', durationMs: 700, draw: dipTo(BLACK) },
-  { id: 'dip-white', name: 'Dip to White', durationMs: 500, draw: dipTo(WHITE) },
+  { id: 'dip-black', name: 'Dip to Black', durationMs: 700, flashes: true, draw: dipTo(BLACK) },
+  { id: 'dip-white', name: 'Dip to White', durationMs: 500, flashes: true, draw: dipTo(WHITE) },
   {
     id: 'defocus',
     name: 'Defocus',
@@ -57,6 +57,7 @@ export const blendTransitions = inGroup<TransitionLook>('Blend', [
     id: 'flare',
     name: 'Light Leak',
     durationMs: 800,
+    flashes: true,
     draw(moment) {
       const { progress } = moment;
       const power = gently(peak(progress)) * progressOf(peak(progress), 0, 0.5);
