@@ -1,5 +1,7 @@
+import { FRAME_MS } from '@svs/edit';
 import type { ImageProps } from 'expo-image';
 import { createVideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 
 export type GrabbedFrame = ImageProps['source'];
 
@@ -7,6 +9,11 @@ export interface FrameGrabber {
   grab(atMs: number, longestSidePx: number): Promise<GrabbedFrame>;
   close(): void;
 }
+
+/** Android gives the frame that begins nearest a time, which may be the next one. */
+const AIM_EARLY_MS = Platform.OS === 'android' ? FRAME_MS / 2 : 0;
+const RETRY_MS = 50;
+const MOST_TRIES = 100;
 
 export async function openFrameGrabber(url: string): Promise<FrameGrabber> {
   const player = createVideoPlayer(null);
@@ -19,7 +26,15 @@ export async function openFrameGrabber(url: string): Promise<FrameGrabber> {
   return {
     async grab(atMs, longestSidePx) {
       const size = { maxWidth: longestSidePx, maxHeight: longestSidePx };
-      return (await player.generateThumbnailsAsync([atMs / 1000], size))[0];
+      const seconds = Math.max(0, atMs - AIM_EARLY_MS) / 1000;
+      // On iOS `replaceAsync` ends before the main thread has put the clip in the player, and
+      // until it has, the answer is an empty list.
+      for (let tries = 0; tries < MOST_TRIES; tries += 1) {
+        const [frame] = await player.generateThumbnailsAsync([seconds], size);
+        if (frame) return frame;
+        await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+      }
+      throw new Error('The clip never reached the player.');
     },
     close: () => player.release(),
   };

@@ -196,7 +196,8 @@ describe('the plain fallback', () => {
   });
 
   it('shows exact stills with their looks when paused', async () => {
-    const edit = { segments: [clip(3, 0, 8000, { filterId: 'mono' })] };
+    // Trimmed to late in a frame, where the next one is the nearer.
+    const edit = { segments: [clip(3, 20, 8000, { filterId: 'mono' })] };
     const { engine, last } = open(edit, FakeSilentDecoder);
     engine.seek(100 * FRAME_MS);
     await pass(3000);

@@ -27,6 +27,7 @@ export class FakeVideoPlayer {
   #rate = 1;
   #seconds = 0;
   #since = 0;
+  #hasItem = false;
   #listeners = new Set<{ event: string; listener: (payload) => void }>();
 
   constructor(source = null) {
@@ -84,6 +85,7 @@ export class FakeVideoPlayer {
     await new Promise((resolve) => setTimeout(resolve, LOAD_MS));
     if (this.released || this.url !== url) return;
     this.currentTime = 0;
+    this.#hasItem = Platform.OS !== 'ios';
     if (unplayableUrls.has(url)) return this.#setStatus('error', { message: 'Cannot decode' });
     this.bufferedPosition = this.duration;
     this.emit('sourceLoad', { videoSource: source, duration: this.duration });
@@ -92,10 +94,15 @@ export class FakeVideoPlayer {
 
   async generateThumbnailsAsync(times: number | number[], { maxWidth = 90 } = {}) {
     if (unplayableUrls.has(this.url)) throw new Error('Cannot decode');
+    // iOS hands the item to its main thread, which may be too busy to take it before the first call.
+    const hadItem = this.#hasItem;
+    this.#hasItem = true;
+    if (!hadItem) return [];
+    const toFrame = Platform.OS === 'android' ? Math.round : Math.floor;
     return [times].flat().map((seconds) => ({
       url: this.url,
       requestedTime: seconds,
-      actualTime: seconds,
+      actualTime: toFrame(seconds * 30 + 1e-6) / 30,
       width: Math.round((maxWidth * 9) / 16),
       height: maxWidth,
       release() {},

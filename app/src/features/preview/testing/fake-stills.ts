@@ -7,7 +7,7 @@ const STILL_MS = 120;
 
 /** Stands in for expo-image-manipulator on a photo or a thumbnail. Each takes a while, and is exact. */
 function manipulate(source) {
-  const frame = source.url ? frameAt(source.requestedTime * 1000) : PHOTO_FRAME;
+  const frame = source.url ? frameAt(source.actualTime * 1000) : PHOTO_FRAME;
   async function saveAsync() {
     await new Promise((resolve) => setTimeout(resolve, STILL_MS));
     const file = new File(Paths.cache, 'still.png');
