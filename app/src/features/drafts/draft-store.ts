@@ -7,7 +7,7 @@ import { showNotice } from '@/components/notice';
 import { currentSession } from '@/features/session';
 import { readStoredUnder } from '@/utils/stored-records';
 
-import { draftFrom, draftSchema, draftToText, type Draft } from './draft-format';
+import { draftFrom, draftFromText, draftSchema, draftToText, type Draft } from './draft-format';
 
 interface Shelf {
   /** Whose drafts these are. */
@@ -29,6 +29,24 @@ export async function loadDrafts(ownerId: string | null): Promise<void> {
     damagedIds,
     drafts: Object.fromEntries(whole.map((draft) => [draft.id, draft])),
   });
+}
+
+/** Takes in what another tab has stored, since saving an older copy over it would lose its takes. */
+export function noteStoredElsewhere(key: string, text: string | null): void {
+  const { ownerId, drafts } = useShelf.getState();
+  const prefix = keyOf(ownerId, '');
+  if (!key.startsWith(prefix)) return;
+  const { [key.slice(prefix.length)]: known, ...others } = drafts;
+  const stored = text === null ? null : draftFromText(text);
+  if (stored === null) return useShelf.setState({ drafts: others });
+  // Undo can bring back files that the stored draft no longer names.
+  const draft = {
+    ...stored,
+    sources: { ...known?.sources, ...stored.sources },
+    sounds: { ...known?.sounds, ...stored.sounds },
+    ownSounds: { ...known?.ownSounds, ...stored.ownSounds },
+  };
+  useShelf.setState({ drafts: { ...others, [draft.id]: draft } });
 }
 
 export const findDraft = (id: string): Draft | undefined => useShelf.getState().drafts[id];

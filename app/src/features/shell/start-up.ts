@@ -1,5 +1,6 @@
 import { sweepFiles } from '@/features/drafts/clear-files';
-import { loadDrafts } from '@/features/drafts/draft-store';
+import { loadDrafts, noteStoredElsewhere } from '@/features/drafts/draft-store';
+import { watchOtherTabs } from '@/features/drafts/other-tabs';
 import { tendMediaCache } from '@/features/playback/media-cache';
 import { openOutbox } from '@/features/posting/outbox';
 import { watchReachability } from '@/features/session/reachability';
@@ -18,6 +19,7 @@ async function restore(): Promise<void> {
   // Android cannot decrypt a keystore that a backup brought from another phone.
   const session = await readStoredSession().catch(() => null);
   useSession.setState({ session });
+  watchOtherTabs(noteStoredElsewhere);
   onAccountChange((userId) => void openAccount(userId));
   await openAccount(session?.user.id ?? null);
   // A player left from before a reload makes it refuse, and the next start tries again.
