@@ -72,9 +72,11 @@ const editWithEveryField = (clip: string, voice: string) => ({
   ],
   soundId: 'mela-lights',
   soundOffsetMs: 2400,
+  musicStartMs: 150,
+  musicEndMs: 3600,
   musicVol: 0.35,
   origVol: 0.85,
-  soundEffects: [{ soundId: 'pop', atMs: 700, volume: 0.9 }],
+  soundEffects: [{ soundId: 'pop', atMs: 700, startMs: 20, endMs: 150, volume: 0.9 }],
   voiceOvers: [{ uri: voice, atMs: 1500, startMs: 200, endMs: 1700, volume: 0.65 }],
   duckMusic: false,
 });

@@ -1,12 +1,15 @@
 import { editLengthMs, segmentSpans } from '@svs/edit';
 import { colourGap, makeClip, rgbAt } from '@svs/render/testing';
+import sharp from 'sharp';
 
+import { recordUntil } from './support/camera';
 import {
   button,
   centreOf,
   clipButton,
   closeTray,
   dragBy,
+  editorIsReady,
   movePlayheadTo,
   openDraftOf,
   pinchOpen,
@@ -278,4 +281,64 @@ test('lane items are dragged, resized and snapped, and one tap cuts to the beat 
   ]);
   await closeTray(page);
   await expect(button(page, /^Pop,/)).toBeInViewport({ ratio: 0.9 });
+
+  await button(page, /^Music: Mela Lights,/).tap();
+  const music = await slider(page, 'Move Music: Mela Lights').boundingBox();
+  const onMusic = { x: music.x + 40, y: music.y + music.height / 2 };
+  await touchDrag(page, [{ from: onMusic, by: { x: 1760 * ptPerMs } }]);
+  await expectEdit(page, (edit) => edit.musicStartMs).toBe(3 * BEAT_MS);
+});
+
+test('more clips come from the gallery, the camera and another tab, and a photo has its own tools', async ({
+  page,
+  creator,
+}) => {
+  const photo = test.info().outputPath('photo.png');
+  const [r, g, b] = COLOURS.green;
+  await sharp({ create: { width: 450, height: 800, channels: 3, background: { r, g, b } } }).toFile(
+    photo,
+  );
+  await openDraftOf(page, creator, { segments: threeClips().slice(0, 1) });
+  const lengths = ({ segments }) => segments.map(({ startMs, endMs }) => endMs - startMs);
+
+  await test.step('gallery', async () => {
+    await button(page, 'Add clips at the end').tap();
+    const chooser = page.waitForEvent('filechooser');
+    await button(page, 'Gallery').click();
+    await (await chooser).setFiles([photo, files.blue]);
+    await expectEdit(page, lengths).toEqual([2000, 3000, 4000]);
+    await expectColour(page, COLOURS.green);
+  });
+
+  await test.step('photo', async () => {
+    await pressTool(page, 'Edit clip');
+    await expect(button(page, 'Speed')).toHaveCount(0);
+    await pressTool(page, 'Length');
+    await dragBy(slider(page, 'Length'), { x: -120 });
+    await tray(page).getByRole('checkbox', { name: 'Slow zoom' }).tap();
+    await expectEdit(page, (edit) => edit.segments[1]).toMatchObject({ endMs: 100, pushIn: false });
+    await closeTray(page);
+    await button(page, 'Deselect').tap();
+  });
+
+  await test.step('camera', async () => {
+    await pressTool(page, 'Add clips');
+    await button(page, 'Camera').click();
+    await expect(button(page, 'Record')).toBeEnabled();
+    await recordUntil(page, 7);
+    await button(page, 'Next').click();
+    await editorIsReady(page);
+    await expectEdit(page, lengths).toHaveLength(4);
+    await button(page, 'Undo').tap();
+    await expectEdit(page, lengths).toEqual([2000, 100, 4000]);
+  });
+
+  await test.step('another tab', async () => {
+    const other = await page.context().newPage();
+    await other.goto(page.url());
+    await pressTool(other, 'Edit clip');
+    await pressTool(other, 'Duplicate');
+    await other.close();
+    await expect(page.getByTestId('editor-clock')).toContainText('/ 0:08.1');
+  });
 });

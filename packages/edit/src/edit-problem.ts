@@ -16,9 +16,17 @@ function unknownLook(edit: Edit): string | null {
 }
 
 function backwardsRange(edit: Edit): string | null {
-  const lanes = { Effect: edit.effects, Overlay: edit.overlays, 'Voice-over': edit.voiceOvers };
+  if ((edit.musicEndMs ?? Infinity) < (edit.musicStartMs ?? 0)) {
+    return 'The music ends before it starts.';
+  }
+  const lanes = {
+    Effect: edit.effects,
+    Overlay: edit.overlays,
+    'Sound effect': edit.soundEffects,
+    'Voice-over': edit.voiceOvers,
+  };
   for (const [name, items] of Object.entries(lanes)) {
-    const index = items.findIndex(({ startMs, endMs = Infinity }) => endMs < startMs);
+    const index = items.findIndex(({ startMs = 0, endMs = Infinity }) => endMs < startMs);
     if (index !== -1) return `${name} ${index + 1} ends before it starts.`;
   }
   return null;

@@ -37,6 +37,7 @@ const edits = fc
     ),
     soundUri: fc.constantFrom(null, 'song'),
     soundOffsetMs: fc.nat(500_000),
+    musicStartMs: fc.option(fc.nat(2000), { nil: undefined }),
   })
   .map((edit) => editSchema.parse(edit));
 

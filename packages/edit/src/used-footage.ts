@@ -25,7 +25,10 @@ function musicFootage(edit: Edit): Footage | null {
   return {
     uri: edit.soundUri,
     startMs: Math.min(edit.soundOffsetMs, ...passages.map(({ songMs }) => songMs)),
-    endMs: Math.max(...passages.map(({ songMs, lengthMs }) => songMs + lengthMs)),
+    endMs: Math.max(
+      edit.soundOffsetMs,
+      ...passages.map(({ songMs, lengthMs }) => songMs + lengthMs),
+    ),
   };
 }
 

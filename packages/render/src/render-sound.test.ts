@@ -204,6 +204,29 @@ it('places the music by its offset, and effects and voice-overs at their times',
   expect(peakOf(soundBetween(left, 3520, 3880))).toBe(0);
 });
 
+it('skips the song with a trimmed take, and holds it back for a lengthened first one', async () => {
+  const take = (songSkipMs: number) => ({ uri: 'silent.mp4', startMs: 0, endMs: 2000, songSkipMs });
+  const video = await render(
+    { segments: [take(-200), take(900)], soundId: 'ticks' },
+    { sounds: library },
+  );
+  expect(onsetsMs(await video.sound(), 0.02).map((ms) => Math.round(ms / 20) * 20)).toEqual([
+    700, 1700, 2800, 3800,
+  ]);
+});
+
+it('plays only the chosen parts of the music and of a sound effect', async () => {
+  const { left } = await mix({
+    segments: [whole('silent.mp4')],
+    soundId: 'ticks',
+    soundOffsetMs: 200,
+    musicStartMs: 1000,
+    musicEndMs: 2500,
+    soundEffects: [{ soundId: 'ticks', atMs: 2600, startMs: 1400, endMs: 2400 }],
+  });
+  expect(onsetsMs(left, 0.02).map((ms) => Math.round(ms / 10) * 10)).toEqual([1300, 2300, 2700]);
+});
+
 it("uses the creator's own audio file as the music", async () => {
   await makeSound(file('own.mp3'), beeps(1000, 500), 6);
   const { left } = await mix({

@@ -101,6 +101,42 @@ it('lets a screen reader do what each drag does', async () => {
   expect(edit().effects[0].startMs).toBe(3000);
 });
 
+it('moves and trims the music and a sound effect, in rows that share no touch', async () => {
+  await openEditor({ soundId: 'song', soundEffects: [{ soundId: 'boom', atMs: 1000 }] });
+  const kept = (title, durationMs) => ({
+    id: title.toLowerCase(),
+    title,
+    artist: '',
+    kind: 'music',
+    bpm: null,
+    beatsMs: [],
+    waveform: [],
+    durationMs,
+    uri: clip.uri,
+  });
+  const sounds = { song: kept('Song', 20_000), boom: kept('Boom', 2000) };
+  await act(() => changeDraft(draftId, (draft) => ({ ...draft, sounds })));
+  const [upper, lower] = [boxOf(/^Music: Song,/), boxOf(/^Boom,/)];
+  expect([upper.height, lower.top - upper.top]).toEqual([44, 44]);
+  const ptPerMs = upper.width / 6000;
+
+  press(/^Boom,/);
+  drag('End of Boom', [400, 390, 400 - 1500 * ptPerMs]);
+  swipe('Start of Boom', 'increment');
+  expect(edit().soundEffects).toMatchObject([{ atMs: 1100, startMs: 100, endMs: 500 }]);
+
+  press(/^Music: Song,/);
+  // Just short of the first cut, on which it settles.
+  drag('Move Music: Song', [300, 310, 300 + 1980 * ptPerMs]);
+  swipe('End of Music: Song', 'decrement');
+  expect(edit()).toMatchObject({ soundOffsetMs: 0, musicStartMs: 2000, musicEndMs: 5900 });
+  pressTool('Whole video');
+  press('Deselect');
+  press('Music: Song, 0:00.0 to 0:06.0');
+  pressTool('Delete');
+  expect(screen.getByLabelText('Add music')).toBeTruthy();
+});
+
 it('moves a clip that is held and slid', async () => {
   await openEditor();
   drag('clip hold', [300, 300, 190], { x: boxOf('Clip 3, 2.0s').left + 20 });

@@ -7,7 +7,7 @@ export interface ItemSelection {
 }
 
 export type Selection =
-  { kind: 'clip'; id: string } | { kind: 'cut'; index: number } | ItemSelection;
+  { kind: 'clip'; id: string } | { kind: 'cut'; index: number } | { kind: 'music' } | ItemSelection;
 
 /** Takes the timeline's place under the preview. */
 export type TrayName =
@@ -42,11 +42,13 @@ export interface Focus {
 
 function isIn(edit: Edit, selection: Selection): boolean {
   if (selection.kind === 'clip') return segmentIndexOf(edit, selection.id) !== -1;
+  if (selection.kind === 'music') return (edit.soundUri ?? edit.soundId) !== null;
   return selection.index < edit[selection.kind === 'cut' ? 'transitions' : selection.lane].length;
 }
 
 /** Undo can take away the very thing that is selected, and then its tool closes too. */
 export function focusWithin(edit: Edit, focus: Focus): Focus {
   if (!focus.selection || isIn(edit, focus.selection)) return focus;
-  return focus.tray === 'effect' || focus.tray === 'reorder' ? { tray: focus.tray } : {};
+  const { tray } = focus;
+  return tray === 'effect' || tray === 'reorder' || tray === 'music' ? { tray } : {};
 }

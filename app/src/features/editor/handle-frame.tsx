@@ -1,4 +1,4 @@
-import type { Edge } from '@svs/edit';
+import { within, type Edge } from '@svs/edit';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { Grip, type GripActions } from './grip';
 
 export const HANDLE_PT = 16;
 const BORDER_PT = 2;
-/** Most of a handle's target lies outside the frame, so that two close handles stay apart. */
+/** At most. A handle's target lies mainly outside the frame, to leave a thumb room between the two. */
 const TARGET_INSIDE_PT = 10;
 
 interface HandleFrameProps {
@@ -27,7 +27,7 @@ export function HandleFrame({ name, box, readouts, actionsFor, snapped }: Handle
   const [color, ink] = snapped ? [DARK.text, DARK.ground] : [DARK.accent, DARK.onAccent];
   const targetHeight = Math.max(box.height, TOUCH_TARGET_PT);
   const target = { top: box.top - (targetHeight - box.height) / 2, height: targetHeight };
-  const insidePt = Math.min(TARGET_INSIDE_PT, box.width / 2);
+  const insidePt = within((box.width - TOUCH_TARGET_PT) / 2, 0, TARGET_INSIDE_PT);
   const handle = { height: box.height, backgroundColor: color };
   return (
     <>

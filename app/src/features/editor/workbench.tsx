@@ -23,8 +23,8 @@ import { usePostProblem } from './use-post-problem';
 
 /** Heights for the shortest phones, for most phones, and for tablets. */
 function measuresFor(height: number) {
-  if (height < 700) return { timelinePt: 148, clipPt: 48, trayPt: 248, trayHidesHeader: true };
-  if (height < 1000) return { timelinePt: 176, clipPt: 56, trayPt: 284, trayHidesHeader: false };
+  if (height < 700) return { timelinePt: 156, clipPt: 48, trayPt: 248, trayHidesHeader: true };
+  if (height < 1000) return { timelinePt: 196, clipPt: 56, trayPt: 284, trayHidesHeader: false };
   return { timelinePt: 256, clipPt: 64, trayPt: 320, trayHidesHeader: false };
 }
 

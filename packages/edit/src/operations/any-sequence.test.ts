@@ -45,6 +45,8 @@ const CHANGES = {
   style: (edit, a) => ops.applyStyle(edit, pick([null, ...ops.EDIT_STYLES], a)),
   beats: (edit) => ops.cutToBeats(edit, context),
   music: (edit, a) => ops.chooseMusic(edit, a < 0.3 ? null : { soundId: 'song' }, a * 9000),
+  moveMusic: (edit, a) => ops.moveMusic(edit, (a - 0.5) * 16_000, 20_000),
+  resizeMusic: (edit, a, b) => ops.resizeMusic(edit, edge(a), moment(edit, b), 20_000),
   effect: (edit, a, b) => ops.addLaneItem(edit, 'effects', { id: 'blur', ...range(edit, a, b) }),
   text: (edit, a, b) => ops.addLaneItem(edit, 'overlays', { ...caption, ...range(edit, a, b) }),
   pop: (edit, a) =>
@@ -86,17 +88,19 @@ function play(start, steps) {
 
 function faultsOf(edit) {
   const videoMs = ops.editLengthMs(edit);
-  const stretches = ops.LANES.flatMap((lane) => edit[lane]).map((item) => ({
-    ...ops.laneItemStretch(item, videoMs),
-    isPoint: 'soundId' in item,
-  }));
+  const stretches = [
+    { startMs: edit.musicStartMs ?? 0, endMs: edit.musicEndMs ?? videoMs },
+    ...ops.LANES.flatMap((lane) => edit[lane]).map((item) =>
+      ops.laneItemStretch(item, videoMs, 3000),
+    ),
+  ];
   const overrun = ({ uri, endMs }) => uri !== 'photo' && endMs > sources[uri].durationMs + 0.001;
   return [
     new Set(edit.segments.map(({ id }) => id)).size < edit.segments.length && 'repeated id',
     edit.segments.some((clip) => ops.playedLengthMs(clip) < 99.99) && 'clip too short',
     [...edit.segments, ...edit.voiceOvers].some(overrun) && 'past the end of a file',
     stretches.some(({ startMs }) => startMs >= videoMs) && 'item after the video',
-    stretches.some((item) => !item.isPoint && item.endMs <= item.startMs) && 'empty item',
+    stretches.some(({ startMs, endMs }) => endMs <= startMs) && 'empty item',
   ].filter(Boolean);
 }
 

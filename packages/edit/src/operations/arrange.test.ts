@@ -116,6 +116,12 @@ describe('lane items', () => {
     ]);
   });
 
+  it('cover clips added later, unless they lay on the last clip alone', () => {
+    const toTheEnd = threeClips({ overlays: [text(0), text(2000), text(4000), text(5000)] });
+    const longer = appendSegments(toTheEnd, [{ uri: 'a', startMs: 0, endMs: 1000 }]);
+    expect(longer.overlays.map(({ endMs }) => endMs)).toEqual([undefined, undefined, 6000, 6000]);
+  });
+
   it('go with a deleted clip, except for a voice-over', () => {
     const cut = removeSegment(edit, 'b');
     expect([ids(cut.effects), cut.overlays, cut.soundEffects]).toEqual([['vignette'], [], []]);
@@ -139,6 +145,15 @@ describe('lane items', () => {
   it('are moved and resized within the video', () => {
     expect(times(moveLaneItem(edit, 'overlays', 0, 9000).overlays)).toEqual([[5000, undefined]]);
     expect(times(resizeLaneItem(edit, 'overlays', 0, 'end', 0).overlays)).toEqual([[2500, 2600]]);
+  });
+
+  it('trim a sound effect within its file', () => {
+    const later = resizeLaneItem(edit, 'soundEffects', 0, 'start', 3200, 900);
+    const trimmed = resizeLaneItem(later, 'soundEffects', 0, 'end', 3600, 900);
+    expect(trimmed.soundEffects[0]).toMatchObject({ atMs: 3200, startMs: 200, endMs: 600 });
+    expect(resizeLaneItem(trimmed, 'soundEffects', 0, 'end', 6000, 900).soundEffects[0].endMs).toBe(
+      900,
+    );
   });
 
   it('trim a voice-over without moving its words', () => {

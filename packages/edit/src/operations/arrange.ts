@@ -4,6 +4,7 @@ import { segmentSchema, type EditSegment, type SegmentInput } from '../schema/se
 import { frameTimeMs, nearestFrame, segmentSpans, sourceTimeMs } from '../timeline';
 import { carryLanes } from './carry-lanes';
 import { keepTakesOnSong } from './lip-sync';
+import { withMusicInReach } from './music';
 import { SLACK_MS, within } from './numbers';
 
 const PLAIN_CUT: EditTransition = { id: 'none' };
@@ -33,7 +34,7 @@ export function withSegments(edit: Edit, segments: EditSegment[]): Edit {
   const newLast = segments.at(-1);
   if (oldLast && newLast) outOf.set(oldLast.id, outOf.get(newLast.id));
   const transitions = segments.slice(0, -1).map(({ id }) => outOf.get(id) ?? PLAIN_CUT);
-  return { ...edit, ...carryLanes(edit, segments), segments, transitions };
+  return withMusicInReach({ ...edit, ...carryLanes(edit, segments), segments, transitions });
 }
 
 /** Clips past the limit of an edit are left out. */

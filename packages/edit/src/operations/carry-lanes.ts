@@ -90,7 +90,8 @@ export function carryLanes(before: Edit, segments: readonly EditSegment[]) {
       const own = moves.filter(({ from }) => from.endMs > stretch.startMs + SLACK_MS);
       return runs.map((run) => {
         const kept = reordered ? run : keptInSight(run, stretch.endMs - stretch.startMs, own);
-        const staysOpen = item.endMs === undefined && !reordered;
+        // What lies on the last clip alone is that clip's, and must not spread over clips added later.
+        const staysOpen = item.endMs === undefined && !reordered && own.length > 1;
         return withStretch(item, staysOpen ? { ...kept, endMs: newMs } : kept, newMs);
       });
     });

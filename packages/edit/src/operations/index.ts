@@ -4,6 +4,7 @@ export * from './history';
 export * from './lanes';
 export * from './lip-sync';
 export * from './looks';
+export * from './music';
 export { within } from './numbers';
 export * from './retime';
 export * from './snapping';

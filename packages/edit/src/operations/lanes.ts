@@ -50,14 +50,16 @@ function replaceLaneItem<Name extends Lane>(
   return { ...edit, [lane]: items.map((item, at) => (at === index ? change(item) : item)) };
 }
 
-/** Where an item lies in the video. A sound effect's length is not in the edit, so it has none. */
-export function laneItemStretch(item: LaneItem, videoMs: number): Stretch {
-  if ('soundId' in item) return { startMs: item.atMs, endMs: item.atMs };
-  if ('atMs' in item) return { startMs: item.atMs, endMs: item.atMs + item.endMs - item.startMs };
-  return { startMs: item.startMs, endMs: Math.min(item.endMs ?? videoMs, videoMs) };
+/** Where an item lies in the video. `fileMs` is a sound's full length, which the edit lacks. */
+export function laneItemStretch(item: LaneItem, videoMs: number, fileMs = 0): Stretch {
+  const [startMs, endMs] =
+    'atMs' in item
+      ? [item.atMs, item.atMs + (item.endMs ?? fileMs) - (item.startMs ?? 0)]
+      : [item.startMs, item.endMs ?? videoMs];
+  return { startMs, endMs: Math.min(endMs, videoMs) };
 }
 
-/** An item that reaches the end of the video is left open, so that it covers clips added later. */
+/** An item that reaches the end of the video is left open, so that it can cover clips added later. */
 export function withStretch<Item extends Ranged>(
   item: Item,
   { startMs, endMs }: Stretch,
@@ -82,7 +84,7 @@ export function moveLaneItem(edit: Edit, lane: Lane, index: number, startMs: num
   });
 }
 
-/** Drags one end of an item to a moment of the video. `fileMs` is a voice-over's full length. */
+/** Drags one end of an item to a moment of the video. `fileMs` is a sound's full length. */
 export function resizeLaneItem(
   edit: Edit,
   lane: Lane,
@@ -93,9 +95,8 @@ export function resizeLaneItem(
 ): Edit {
   const videoMs = editLengthMs(edit);
   return replaceLaneItem(edit, lane, index, (item) => {
-    if ('soundId' in item) return item;
-    const { startMs, endMs } = laneItemStretch(item, videoMs);
-    const latestStartMs = Math.min(endMs, videoMs) - SHORTEST_LANE_ITEM_MS;
+    const { startMs, endMs } = laneItemStretch(item, videoMs, fileMs);
+    const latestStartMs = endMs - SHORTEST_LANE_ITEM_MS;
     const earliestEndMs = startMs + SHORTEST_LANE_ITEM_MS;
     if (!('atMs' in item)) {
       const stretch =
@@ -104,9 +105,9 @@ export function resizeLaneItem(
           : { startMs, endMs: within(toMs, earliestEndMs, videoMs) };
       return withStretch(item, stretch, videoMs);
     }
-    const fileStartsAtMs = item.atMs - item.startMs;
+    const fileStartsAtMs = item.atMs - (item.startMs ?? 0);
     if (edge === 'end') {
-      const latestEndMs = fileStartsAtMs + Math.max(fileMs, item.endMs);
+      const latestEndMs = fileStartsAtMs + Math.max(fileMs, item.endMs ?? 0);
       const atEndMs = Math.min(Math.max(toMs, earliestEndMs), latestEndMs);
       return { ...item, endMs: atEndMs - fileStartsAtMs };
     }

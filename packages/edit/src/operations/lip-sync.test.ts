@@ -54,6 +54,14 @@ describe('lip-sync', () => {
     expect(trimSegment(trimmed, 'a', 'end', 2000, sources)).toEqual(takes);
   });
 
+  it("holds the song back for footage shot before the song's beginning", () => {
+    const take = { id: 'a', uri: 'a', startMs: 300, endMs: 4300, songMs: -300 };
+    const edit = threeClips({ segments: [take], soundId: 'song' });
+    const lengthened = trimSegment(edit, 'a', 'start', 100, sources);
+    expect(songPassages(lengthened)).toEqual([{ atMs: 200, songMs: 0, lengthMs: 4000 }]);
+    expect(videoBeatsMs(lengthened, [0, 600])).toEqual([200, 800]);
+  });
+
   it('drops a skip that no take needs any more', () => {
     const trimmed = trimSegment(takes, 'b', 'end', 1500, sources);
     expect(withoutIdleSkips(trimmed)).toEqual(trimmed);

@@ -2,7 +2,9 @@ import { FRAME_MS } from '../limits';
 import type { Edit } from '../schema/edit';
 import type { EditSegment } from '../schema/segment';
 import { segmentSpans } from '../timeline';
+import { withMusicRange } from './music';
 import { SLACK_MS } from './numbers';
+import { songLeadMs } from './song-time';
 
 /** Lips a frame off the song still look right. */
 const SYNC_TOLERANCE_MS = FRAME_MS;
@@ -13,7 +15,7 @@ const musicOf = (edit: Edit) => edit.soundUri ?? edit.soundId;
 function takeLeadsMs(edit: Edit): Map<string, number> {
   const leads = new Map<string, number>();
   if (musicOf(edit) === null) return leads;
-  let songAheadMs = edit.soundOffsetMs;
+  let songAheadMs = songLeadMs(edit);
   segmentSpans(edit).forEach((span, index) => {
     const { id, songMs, songSkipMs = 0, startMs, speed } = edit.segments[index]!;
     songAheadMs += songSkipMs;
@@ -76,7 +78,7 @@ export function withoutIdleSkips(edit: Edit): Edit {
   return { ...edit, segments };
 }
 
-/** Sets or removes the music. Takes recorded to another song forget their places in it. */
+/** Sets or removes the music. New music plays throughout, and takes forget their old song. */
 export function chooseMusic(
   edit: Edit,
   music: { soundId: string } | { soundUri: string } | null,
@@ -89,5 +91,5 @@ export function chooseMusic(
     delete free.songMs;
     return free;
   });
-  return { ...scored, segments };
+  return withMusicRange({ ...scored, segments });
 }

@@ -23,9 +23,12 @@ const effectSchema = z.strictObject({
   strength: fractionField.optional(),
 });
 
+/** Plays whole, unless `startMs` and `endMs` choose a part of its file. */
 const soundEffectSchema = z.strictObject({
   soundId: catalogueIdField,
   atMs: timeField,
+  startMs: timeField.optional(),
+  endMs: timeField.optional(),
   volume: fractionField.default(1),
 });
 
@@ -53,7 +56,11 @@ export const editSchema = z
     soundId: catalogueIdField.nullable().default(null),
     /** The creator's own audio file, used as the music in place of `soundId`. */
     soundUri: uriField.nullable().default(null),
+    /** The place in the song at which the music comes in. */
     soundOffsetMs: timeField.default(0),
+    /** The stretch of the video that has music. Without them, all of it. */
+    musicStartMs: timeField.optional(),
+    musicEndMs: timeField.optional(),
     musicVol: fractionField.default(0.6),
     origVol: fractionField.default(1),
     soundEffects: lane(soundEffectSchema),

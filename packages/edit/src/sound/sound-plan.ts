@@ -78,18 +78,21 @@ export function soundPlan(edit: Edit, context: PlanContext, sounds: SoundLengths
     if (!source) return [];
     const key = index === 0 ? 'music' : `music-${index}`;
     const cue = { key, source, startMs: atMs, fileMs: songMs, volume: edit.musicVol };
-    const isLast = index === passages.length - 1;
-    return [toFileEnd({ ...cue, role: 'music' }, isLast ? Infinity : songMs + lengthMs)];
+    const runsOn = index === passages.length - 1 && edit.musicEndMs === undefined;
+    return [toFileEnd({ ...cue, role: 'music' }, runsOn ? Infinity : songMs + lengthMs)];
   });
-  const effects = edit.soundEffects.map(({ soundId, atMs, volume }, index) =>
-    toFileEnd({
-      key: `effect-${index}`,
-      role: 'effect',
-      source: { soundId },
-      startMs: atMs,
-      fileMs: 0,
-      volume,
-    }),
+  const effects = edit.soundEffects.map(({ soundId, atMs, startMs = 0, endMs, volume }, index) =>
+    toFileEnd(
+      {
+        key: `effect-${index}`,
+        role: 'effect',
+        source: { soundId },
+        startMs: atMs,
+        fileMs: startMs,
+        volume,
+      },
+      endMs,
+    ),
   );
   const voices = edit.voiceOvers.map(({ uri, atMs, startMs, endMs, volume }, index) =>
     toFileEnd(

@@ -34,9 +34,9 @@ export class Mixer {
   add(cue: SoundCue, sound: Float32Array): void {
     const start = entriesIn(cue.startMs);
     const length = entriesIn(cue.endMs) - start;
-    if (cue.role !== 'effect') return this.addSpliced(cue, sound, start, length);
+    if (cue.role !== 'effect' || cue.fileMs > 0) return this.addSpliced(cue, sound, start, length);
 
-    // A sound effect keeps its attack.
+    // A sound effect that plays from its start keeps its attack.
     const wave = sound.slice(0, length);
     this.applyGain(cue, wave);
     fadeOut(wave);

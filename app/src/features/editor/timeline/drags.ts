@@ -3,10 +3,14 @@ import {
   FRAME_MS,
   laneItemStretch,
   moveLaneItem,
+  moveMusic,
+  musicStretch,
   playedLengthMs,
   resizeLaneItem,
+  resizeMusic,
   segmentSpans,
   snapPointsMs,
+  songLeadMs,
   trimReach,
   trimSegment,
   videoBeatsMs,
@@ -38,6 +42,9 @@ export interface DragScene {
 
 export type DragMaker = (scene: DragScene) => Drag;
 
+const distancesMs = (edgesMs: number[], pointsMs: number[]) =>
+  edgesMs.flatMap((edgeMs) => pointsMs.map((ms) => ms - edgeMs));
+
 export const trimDrag =
   (index: number, edge: Edge): DragMaker =>
   ({ edit, context, playheadMs }) => {
@@ -61,28 +68,62 @@ export const trimDrag =
     };
   };
 
-/** Moves a lane item, or one of its ends. */
+/** Moves a lane item, or one of its ends. `fileMs` is a sound's full length. */
 export const itemDrag =
-  ({ lane, index }: ItemSelection, edge?: Edge): DragMaker =>
+  ({ lane, index }: ItemSelection, fileMs?: number, edge?: Edge): DragMaker =>
   ({ edit, context, playheadMs }) => {
-    const item = edit[lane][index]!;
     const videoMs = editLengthMs(edit);
-    const { startMs, endMs } = laneItemStretch(item, videoMs);
+    const stretchIn = (changed: Edit) => laneItemStretch(changed[lane][index]!, videoMs, fileMs);
+    const { startMs, endMs } = stretchIn(edit);
     const heldMs = edge === 'end' ? endMs : startMs;
-    const fileMs = 'uri' in item ? context.sources[item.uri]?.durationMs : 0;
     const editAt = (byMs: number) =>
       edge
         ? resizeLaneItem(edit, lane, index, edge, heldMs + byMs, fileMs)
         : moveLaneItem(edit, lane, index, heldMs + byMs);
-    const edgeAt = (byMs: number) =>
-      laneItemStretch(editAt(byMs)[lane][index]!, videoMs)[edge === 'end' ? 'endMs' : 'startMs'];
+    const edgeAt = (byMs: number) => stretchIn(editAt(byMs))[edge === 'end' ? 'endMs' : 'startMs'];
     const pointsMs = [playheadMs, ...snapPointsMs(edit, context.songBeatsMs)];
     return {
       leastMs: edgeAt(-Infinity) - heldMs,
       mostMs: edgeAt(Infinity) - heldMs,
-      stopsMs: (edge ? [heldMs] : [startMs, endMs]).flatMap((edgeMs) =>
-        pointsMs.map((ms) => ms - edgeMs),
-      ),
+      stopsMs: distancesMs(edge ? [heldMs] : [startMs, endMs], pointsMs),
+      editAt,
+      shownMs: (byMs) => heldMs + byMs - (edge === 'end' ? FRAME_MS : 0),
+    };
+  };
+
+/** Slides the music, whose start then settles on a cut, or on the song's beat once it is cut off. */
+export const musicDrag =
+  (songLengthMs: number): DragMaker =>
+  ({ edit, context, playheadMs }) => {
+    const editAt = (byMs: number) => moveMusic(edit, byMs, songLengthMs);
+    const movedMs = (byMs: number) => songLeadMs(edit) - songLeadMs(editAt(byMs));
+    return {
+      leastMs: movedMs(-Infinity),
+      mostMs: movedMs(Infinity),
+      stopsMs: [
+        ...distancesMs([edit.musicStartMs ?? 0], [playheadMs, ...snapPointsMs(edit, [])]),
+        ...distancesMs(videoBeatsMs(edit, context.songBeatsMs), [0]),
+      ],
+      editAt,
+      shownMs: () => playheadMs,
+    };
+  };
+
+export const musicEdgeDrag =
+  (songLengthMs: number, edge: Edge): DragMaker =>
+  ({ edit, context, playheadMs }) => {
+    const edgeIn = (changed: Edit) => musicStretch(changed, songLengthMs)[`${edge}Ms`];
+    const heldMs = edgeIn(edit);
+    const editAt = (byMs: number) => resizeMusic(edit, edge, heldMs + byMs, songLengthMs);
+    // Opened out, so that it also settles on the beats that are not heard yet.
+    const pointsMs = snapPointsMs(
+      editAt(edge === 'end' ? Infinity : -Infinity),
+      context.songBeatsMs,
+    );
+    return {
+      leastMs: edgeIn(editAt(-Infinity)) - heldMs,
+      mostMs: edgeIn(editAt(Infinity)) - heldMs,
+      stopsMs: distancesMs([heldMs], [playheadMs, ...pointsMs]),
       editAt,
       shownMs: (byMs) => heldMs + byMs - (edge === 'end' ? FRAME_MS : 0),
     };

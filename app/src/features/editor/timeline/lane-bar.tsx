@@ -1,10 +1,16 @@
-import type { Stretch } from '@svs/edit';
+import type { Edge, Stretch } from '@svs/edit';
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { Tappable } from '@/components/tappable';
 import { DARK, RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
 
+import { Grip } from '../grip';
+import { HandleFrame } from '../handle-frame';
+import { clockWithTenths } from '../time-readout';
+import type { DragMaker } from './drags';
 import { LANE_BAR_PT, LANE_PITCH_PT, type Scale } from './scale';
 import { StickyLabel } from './sticky-label';
 import type { Track } from './track';
@@ -19,7 +25,7 @@ export const barBox = (
   narrowestPt = NARROWEST_BAR_PT,
 ) => ({
   left: xOf(startMs),
-  top: row * LANE_PITCH_PT + SPACE.hair,
+  top: row * LANE_PITCH_PT + (LANE_PITCH_PT - LANE_BAR_PT) / 2,
   width: Math.max(narrowestPt, (endMs - startMs) * ptPerMs),
   height: LANE_BAR_PT,
 });
@@ -59,10 +65,60 @@ export const BarLabel = ({ track, box, icon: Glyph, name }: BarLabelProps) =>
     </StickyLabel>
   );
 
+interface MovableBarProps extends PropsWithChildren {
+  track: Track;
+  name: string;
+  color: string;
+  box: Box;
+  stretch: Stretch;
+  selected: boolean;
+  /** Of one end, or without one, of the whole bar. */
+  dragOf: (edge?: Edge) => DragMaker;
+  onSelect: () => void;
+}
+
+/** A tap selects it, and then it is dragged by its middle and resized by its handles. */
+export function MovableBar(props: MovableBarProps) {
+  const { track, name, color, box, stretch, selected, dragOf, onSelect, children } = props;
+  const readouts = { start: clockWithTenths(stretch.startMs), end: clockWithTenths(stretch.endMs) };
+  const bar = (
+    <View style={[barStyles.bar, { backgroundColor: color }, selected && barStyles.framed]}>
+      {children}
+    </View>
+  );
+  if (!selected) {
+    return (
+      <Tappable
+        aria-label={`${name}, ${readouts.start} to ${readouts.end}`}
+        style={barTarget(box)}
+        onPress={onSelect}>
+        {bar}
+      </Tappable>
+    );
+  }
+  return (
+    <>
+      <Grip
+        label={`Move ${name}`}
+        readout={readouts.start}
+        actions={track.gripFor(dragOf())}
+        style={barTarget(box)}>
+        {bar}
+      </Grip>
+      <HandleFrame
+        name={name}
+        box={box}
+        readouts={readouts}
+        actionsFor={(edge) => track.gripFor(dragOf(edge))}
+        snapped={track.snapped}
+      />
+    </>
+  );
+}
+
 export const barStyles = StyleSheet.create({
   bar: { height: LANE_BAR_PT, marginRight: 1, borderRadius: RADIUS.thumbnail, overflow: 'hidden' },
   framed: { marginRight: 0, borderRadius: 0 },
-  outlined: { boxShadow: `0 0 0 2px ${DARK.accent}` },
   label: { top: 0, bottom: 0, paddingLeft: SPACE.xs },
   icon: { flexShrink: 0 },
   name: { flexShrink: 1, fontWeight: '600' },

@@ -11,15 +11,18 @@ export interface LaneRows {
   of: Record<Lane, number[]>;
 }
 
-/** What an item's bar covers. A sound effect's is as long as its sound. */
-export function barStretch(item: LaneItem, videoMs: number, sounds: Draft['sounds']): Stretch {
-  const { startMs, endMs } = laneItemStretch(item, videoMs);
-  const soundMs = 'soundId' in item ? (sounds[item.soundId]?.durationMs ?? 0) : 0;
-  return { startMs, endMs: Math.min(endMs + soundMs, videoMs) };
+/** The full length of an item's sound, if it has one. */
+export function fileLengthMs(item: LaneItem, { sounds, sources }: Draft): number | undefined {
+  if ('soundId' in item) return sounds[item.soundId]?.durationMs;
+  return 'uri' in item ? sources[item.uri]?.durationMs : undefined;
 }
 
+export const barStretch = (item: LaneItem, videoMs: number, draft: Draft): Stretch =>
+  laneItemStretch(item, videoMs, fileLengthMs(item, draft));
+
 /** Gives each lane as few rows as keep its items from overlapping. */
-export function laneRows({ edit, sounds }: Draft): LaneRows {
+export function laneRows(draft: Draft): LaneRows {
+  const { edit } = draft;
   const videoMs = editLengthMs(edit);
   const rows: LaneRows = {
     count: 1,
@@ -28,7 +31,7 @@ export function laneRows({ edit, sounds }: Draft): LaneRows {
   for (const lane of LANE_ORDER) {
     const filled: Stretch[][] = [];
     for (const item of edit[lane]) {
-      const bar = barStretch(item, videoMs, sounds);
+      const bar = barStretch(item, videoMs, draft);
       const free = filled.findIndex((row) =>
         row.every(({ startMs, endMs }) => endMs <= bar.startMs || startMs >= bar.endMs),
       );

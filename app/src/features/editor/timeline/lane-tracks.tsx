@@ -1,19 +1,15 @@
 import { editLengthMs, type Stretch } from '@svs/edit';
 import Sticker from 'lucide-react-native/icons/sticker';
-import { View } from 'react-native';
 
-import { Tappable } from '@/components/tappable';
+import { TOUCH_TARGET_PT } from '@/constants/design-tokens';
 
 import type { ItemSelection } from '../focus';
-import { Grip } from '../grip';
-import { HandleFrame } from '../handle-frame';
 import { LANE_LOOKS, laneItemName } from '../lane-looks';
-import { clockWithTenths } from '../time-readout';
 import { itemDrag } from './drags';
-import { BarLabel, barBox, barStyles, barTarget } from './lane-bar';
-import { barStretch, LANE_ORDER, type LaneRows } from './lane-rows';
+import { BarLabel, barBox, MovableBar } from './lane-bar';
+import { barStretch, fileLengthMs, LANE_ORDER, type LaneRows } from './lane-rows';
 import { MusicBar } from './music-bar';
-import { isDrawn, LANE_BAR_PT } from './scale';
+import { isDrawn } from './scale';
 import type { Track } from './track';
 
 interface ItemBarProps {
@@ -25,31 +21,13 @@ interface ItemBarProps {
 }
 
 function ItemBar({ track, place, stretch, row, selected }: ItemBarProps) {
-  const { desk, edit, scale, gripFor, snapped } = track;
+  const { desk, edit, scale } = track;
   const { draft, player } = desk.editing;
   const item = edit[place.lane][place.index]!;
   const name = laneItemName(item, draft);
   const { color, icon } = LANE_LOOKS[place.lane];
-
-  const readouts = { start: clockWithTenths(stretch.startMs), end: clockWithTenths(stretch.endMs) };
-  const isResizable = place.lane !== 'soundEffects';
   // A sound effect may be over in an instant, and still needs a bar to be dragged by.
-  const box = barBox(scale, stretch, row, isResizable ? undefined : LANE_BAR_PT);
-  const bar = (
-    <View
-      style={[
-        barStyles.bar,
-        { backgroundColor: color },
-        selected && (isResizable ? barStyles.framed : barStyles.outlined),
-      ]}>
-      <BarLabel
-        track={track}
-        box={box}
-        icon={'kind' in item && item.kind !== 'text' ? Sticker : icon}
-        name={name}
-      />
-    </View>
-  );
+  const box = barBox(scale, stretch, row, 'soundId' in item ? TOUCH_TARGET_PT : undefined);
   const select = () => {
     const playheadMs = player.timeMs.get();
     player.pause();
@@ -59,35 +37,23 @@ function ItemBar({ track, place, stretch, row, selected }: ItemBarProps) {
     }
     desk.setFocus({ selection: place });
   };
-  if (!selected) {
-    return (
-      <Tappable
-        aria-label={`${name}, ${readouts.start} to ${readouts.end}`}
-        style={barTarget(box)}
-        onPress={select}>
-        {bar}
-      </Tappable>
-    );
-  }
   return (
-    <>
-      <Grip
-        label={`Move ${name}`}
-        readout={readouts.start}
-        actions={gripFor(itemDrag(place))}
-        style={barTarget(box)}>
-        {bar}
-      </Grip>
-      {isResizable && (
-        <HandleFrame
-          name={name}
-          box={box}
-          readouts={readouts}
-          actionsFor={(edge) => gripFor(itemDrag(place, edge))}
-          snapped={snapped}
-        />
-      )}
-    </>
+    <MovableBar
+      track={track}
+      name={name}
+      color={color}
+      box={box}
+      stretch={stretch}
+      selected={selected}
+      dragOf={(edge) => itemDrag(place, fileLengthMs(item, draft), edge)}
+      onSelect={select}>
+      <BarLabel
+        track={track}
+        box={box}
+        icon={'kind' in item && item.kind !== 'text' ? Sticker : icon}
+        name={name}
+      />
+    </MovableBar>
   );
 }
 
@@ -98,7 +64,7 @@ export function LaneTracks({ track, rows }: { track: Track; rows: LaneRows }) {
   const bars = LANE_ORDER.flatMap((lane) =>
     edit[lane].map((item, index) => ({
       place: { kind: 'item', lane, index } as const,
-      stretch: barStretch(item, videoMs, desk.editing.draft.sounds),
+      stretch: barStretch(item, videoMs, desk.editing.draft),
       row: rows.of[lane][index] ?? 0,
       selected: selection?.kind === 'item' && selection.lane === lane && selection.index === index,
     })),

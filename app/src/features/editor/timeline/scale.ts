@@ -1,8 +1,10 @@
 import { editLengthMs, playedLengthMs, within, type Edit, type Stretch } from '@svs/edit';
 
+import { TOUCH_TARGET_PT } from '@/constants/design-tokens';
+
 export const RULER_PT = 20;
-export const LANE_PITCH_PT = 36;
-export const LANE_BAR_PT = 30;
+export const LANE_PITCH_PT = TOUCH_TARGET_PT;
+export const LANE_BAR_PT = 34;
 
 /** At this zoom a frame is 20 points wide. */
 const CLOSEST_PT_PER_MS = 0.6;

@@ -125,7 +125,7 @@ export function Timeline({
             style={StyleSheet.absoluteFill}
             onPress={() => setFocus({})}
           />
-          <Sliding {...sliding} height={rows.count * LANE_PITCH_PT + SPACE.sm}>
+          <Sliding {...sliding} height={rows.count * LANE_PITCH_PT}>
             <LaneTracks track={track} rows={rows} />
           </Sliding>
         </ScrollView>

@@ -23,7 +23,7 @@ import { ifRoomIn, type Tool } from './tool';
 
 export function itemTools(desk: Desk, selection: ItemSelection): Tool[] {
   const { editing, setFocus } = desk;
-  const { edit, sounds } = editing.draft;
+  const { edit } = editing.draft;
   const { lane, index } = selection;
   const item = edit[lane][index]!;
   const videoMs = editLengthMs(edit);
@@ -39,7 +39,7 @@ export function itemTools(desk: Desk, selection: ItemSelection): Tool[] {
   };
   const duplicate = () => {
     const copyIndex = edit[lane].length;
-    const { endMs } = barStretch(item, videoMs, sounds);
+    const { endMs } = barStretch(item, videoMs, editing.draft);
     editing.apply((saved) => moveLaneItem(addLaneItem(saved, lane, item), lane, copyIndex, endMs));
     setFocus({ selection: { ...selection, index: copyIndex } });
   };

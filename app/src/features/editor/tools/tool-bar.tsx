@@ -11,6 +11,7 @@ import { useColumnSize } from '@/hooks/use-column-size';
 import type { Desk } from '../desk';
 import { clipTools } from './clip-tools';
 import { itemTools } from './item-tools';
+import { musicTools } from './music-tools';
 import type { Tool } from './tool';
 import { videoTools } from './video-tools';
 
@@ -20,6 +21,7 @@ const DESELECT_PT = 52;
 function toolsFor(desk: Desk): Tool[] {
   const { selection } = desk.focus;
   if (selection?.kind === 'item') return itemTools(desk, selection);
+  if (selection?.kind === 'music') return musicTools(desk);
   if (selection?.kind === 'clip')
     return clipTools(desk, segmentIndexOf(desk.editing.draft.edit, selection.id));
   return videoTools(desk);

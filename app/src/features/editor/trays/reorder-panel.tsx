@@ -1,5 +1,5 @@
 import { moveSegment, type EditSegment } from '@svs/edit';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -12,6 +12,8 @@ import { ClipTile, TILE_WIDTH_PT } from '../clip-tile';
 import type { Desk } from '../desk';
 import { PanelNote } from './panel-parts';
 
+const FIRST_ROWS = 3;
+
 export function ReorderPanel({ desk }: { desk: Desk }) {
   const { draft, apply } = desk.editing;
   const { selection } = desk.focus;
@@ -20,6 +22,8 @@ export function ReorderPanel({ desk }: { desk: Desk }) {
   const columns = Math.floor(
     (useColumnSize().width - 2 * SPACE.md + SPACE.sm) / (TILE_WIDTH_PT + SPACE.sm),
   );
+  // A draggable tile is slow to mount, so those in view come first and the rest follow.
+  const isWhole = useDeferredValue(true, false);
   // The grid keeps the order of a drop. If the change is then declined, it has to start afresh.
   const [refusals, setRefusals] = useState(0);
   const move = (id: string, toIndex: number) =>
@@ -50,7 +54,7 @@ export function ReorderPanel({ desk }: { desk: Desk }) {
         key={refusals}
         columns={columns}
         rowGap={SPACE.sm}
-        data={segments}
+        data={isWhole ? segments : segments.slice(0, FIRST_ROWS * columns)}
         renderItem={renderTile}
         scrollableRef={scroller}
         autoScrollActivationOffset={SPACE.xl}

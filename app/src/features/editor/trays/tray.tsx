@@ -63,7 +63,8 @@ function panelFor(desk: Desk, name: TrayName): ReactNode {
   if (selection?.kind === 'item')
     return <SoundVolumePanel editing={editing} selection={selection} />;
 
-  const clip = editing.draft.edit.segments.find(({ id }) => id === selection?.id);
+  if (selection?.kind !== 'clip') return null;
+  const clip = editing.draft.edit.segments.find(({ id }) => id === selection.id);
   if (!clip) return null;
   if (name === 'filter') return <FilterPanel editing={editing} segmentId={clip.id} />;
   const Panel = {

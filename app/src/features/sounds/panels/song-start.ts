@@ -1,4 +1,4 @@
-import { SHORTEST_VIDEO_MS } from '@svs/edit';
+import { latestSongStartMs } from '@svs/edit';
 
 import type { DraftMusic } from '../draft-sounds';
 
@@ -7,11 +7,9 @@ type Song = Pick<DraftMusic, 'durationMs' | 'beatsMs'>;
 /** A track with no beat grid moves in steps of this. */
 const STEP_MS = 100;
 
-const latestStartMs = ({ durationMs }: Song) => Math.max(0, durationMs - SHORTEST_VIDEO_MS);
-
 /** Where the music may start, in order: its very beginning, and then its beats. */
 function startsOf(song: Song): number[] {
-  const latestMs = latestStartMs(song);
+  const latestMs = latestSongStartMs(song.durationMs);
   if (song.beatsMs.length > 0) return [0, ...song.beatsMs.filter((ms) => ms > 0 && ms <= latestMs)];
   return Array.from({ length: Math.floor(latestMs / STEP_MS) + 1 }, (_, step) => step * STEP_MS);
 }

@@ -1,4 +1,4 @@
-import { editLengthMs, type Edit } from '@svs/edit';
+import { musicStretch, type Edit } from '@svs/edit';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -40,12 +40,13 @@ export function SongWindow({ editing, music, startMs, onDrag }: SongWindowProps)
   const [width, setWidth] = useState(0);
   const ptPerMs = width / music.durationMs;
   const left = Math.min(width - NARROWEST_PT, startMs * ptPerMs);
-  const framed = Math.max(NARROWEST_PT, Math.min(width - left, editLengthMs(draft.edit) * ptPerMs));
+  const { startMs: fromMs, endMs: untilMs } = musicStretch(draft.edit, Infinity);
+  const framed = Math.max(NARROWEST_PT, Math.min(width - left, (untilMs - fromMs) * ptPerMs));
 
   function startAt(soundOffsetMs: number) {
     onDrag(null);
     if (soundOffsetMs !== savedMs) editing.apply((edit: Edit) => ({ ...edit, soundOffsetMs }));
-    player.seek(0);
+    player.seek(fromMs);
     player.play();
   }
   const step = (direction: 1 | -1) => startAt(nextStart(music, savedMs, direction));
@@ -64,7 +65,7 @@ export function SongWindow({ editing, music, startMs, onDrag }: SongWindowProps)
     .maxDistance(SLOP_PT)
     .onEnd(({ x }) => startAt(nearestStart(music, x / ptPerMs)));
   const playhead = useAnimatedStyle(() => ({
-    transform: [{ translateX: timeMs.get() * ptPerMs }],
+    transform: [{ translateX: (timeMs.get() - fromMs) * ptPerMs }],
   }));
 
   const bars = { levels: music.waveform, width, height: BARS_PT };

@@ -17,10 +17,10 @@ export function SoundEffectPanel({ editing }: { editing: Editing }) {
     if (picking) pause();
   }, [picking, pause]);
 
-  const placed = edit.soundEffects.map(({ soundId, atMs }) => ({
+  const placed = edit.soundEffects.map(({ soundId, atMs, startMs = 0, endMs }) => ({
     name: sounds[soundId]?.title ?? 'Sound effect',
     atMs,
-    lengthMs: sounds[soundId]?.durationMs ?? 0,
+    lengthMs: (endMs ?? sounds[soundId]?.durationMs ?? 0) - startMs,
   }));
   return (
     <PanelScroll>

@@ -1,4 +1,4 @@
-import { editLengthMs } from '@svs/edit';
+import { musicStretch } from '@svs/edit';
 import Music from 'lucide-react-native/icons/music';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState } from 'react';
@@ -27,6 +27,7 @@ export function SoundPanel({ editing }: { editing: Editing }) {
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const startMs = draggedMs ?? edit.soundOffsetMs;
   const musicLeftMs = Math.max(0, (music?.durationMs ?? 0) - startMs);
+  const wanted = musicStretch(edit, Infinity);
   useEffect(() => {
     if (picking) pause();
   }, [picking, pause]);
@@ -52,7 +53,8 @@ export function SoundPanel({ editing }: { editing: Editing }) {
               </AppText>
               <AppText variant="note" tone="muted" tabular numberOfLines={1}>
                 Starts at {tenthsOfSeconds(startMs)}
-                {musicLeftMs < editLengthMs(edit) && `, lasts ${tenthsOfSeconds(musicLeftMs)}`}
+                {musicLeftMs < wanted.endMs - wanted.startMs &&
+                  `, lasts ${tenthsOfSeconds(musicLeftMs)}`}
               </AppText>
             </View>
             <Button pill kind="second" label="Change" onPress={() => setPicking(true)} />

@@ -1,0 +1,54 @@
+import { expect, it } from 'vitest';
+
+import {
+  chooseMusic,
+  moveMusic,
+  musicStretch,
+  removeSegment,
+  resizeMusic,
+  songPassages,
+  takesThrownOffSong,
+  trimSegment,
+  videoBeatsMs,
+} from '../index';
+import { beatsEvery, sources, threeClips, threeTakes } from './testing/sample-edits';
+
+const SONG_MS = 10_000;
+const edit = threeClips({ soundId: 'song' });
+
+it('brings the music in later, with its beats', () => {
+  const later = moveMusic(edit, 2500, SONG_MS);
+  expect(songPassages(later)).toEqual([{ atMs: 2500, songMs: 0, lengthMs: 3500 }]);
+  expect(videoBeatsMs(later, [0, 600])).toEqual([2500, 3100]);
+  expect(moveMusic(later, -2500, SONG_MS)).toEqual(edit);
+});
+
+it("starts further into the song when moved past the video's start, while there is song left", () => {
+  expect(moveMusic(edit, -1200, SONG_MS)).toEqual({ ...edit, soundOffsetMs: 1200 });
+  expect(musicStretch(moveMusic(edit, -Infinity, SONG_MS), SONG_MS)).toEqual({
+    startMs: 0,
+    endMs: 3000,
+  });
+});
+
+it('trims either end without moving the song, and opens out again', () => {
+  const trimmed = resizeMusic(resizeMusic(edit, 'start', 1000, SONG_MS), 'end', 3000, SONG_MS);
+  expect(songPassages(trimmed)).toEqual([{ atMs: 1000, songMs: 1000, lengthMs: 2000 }]);
+  expect(videoBeatsMs(trimmed, beatsEvery(900))).toEqual([1800, 2700]);
+  expect(resizeMusic(resizeMusic(trimmed, 'start', -500, SONG_MS), 'end', 9000, SONG_MS)).toEqual(
+    edit,
+  );
+  expect(chooseMusic(trimmed, { soundId: 'other' })).toEqual({ ...edit, soundId: 'other' });
+});
+
+it('keeps takes on the song through a trim of the music, but not through a move', () => {
+  const takes = threeTakes();
+  const trimmed = resizeMusic(takes, 'start', 1000, 60_000);
+  expect(takesThrownOffSong(takes, trimSegment(trimmed, 'a', 'start', 400, sources))).toEqual([]);
+  expect(takesThrownOffSong(takes, moveMusic(takes, 100, 60_000))).toEqual(['a', 'b', 'c']);
+});
+
+it('never leaves the music beyond the end of a shortened video', () => {
+  const shortened = removeSegment(moveMusic(edit, 5000, SONG_MS), 'c');
+  expect(musicStretch(shortened, SONG_MS)).toEqual({ startMs: 0, endMs: 4000 });
+});

@@ -1,0 +1,65 @@
+import { SHORTEST_VIDEO_MS } from '../limits';
+import type { Edit } from '../schema/edit';
+import { editLengthMs } from '../timeline';
+import { SHORTEST_LANE_ITEM_MS, type Edge, type Stretch } from './lanes';
+import { SLACK_MS, within } from './numbers';
+import { songPassages } from './song-time';
+
+/** A range that reaches either end of the video is left open there. */
+export function withMusicRange(edit: Edit, startMs = 0, endMs = Infinity): Edit {
+  const ranged: Edit = { ...edit, musicStartMs: startMs, musicEndMs: endMs };
+  if (startMs <= SLACK_MS) delete ranged.musicStartMs;
+  if (endMs >= editLengthMs(edit) - SLACK_MS) delete ranged.musicEndMs;
+  return ranged;
+}
+
+/** Music that a shortened video no longer reaches comes in at its start again. */
+export const withMusicInReach = (edit: Edit): Edit =>
+  (edit.musicStartMs ?? 0) > Math.max(0, editLengthMs(edit) - SHORTEST_LANE_ITEM_MS + SLACK_MS)
+    ? withMusicRange(edit)
+    : edit;
+
+/** The latest place in a song at which the music may start. */
+export const latestSongStartMs = (songLengthMs: number): number =>
+  Math.max(0, songLengthMs - SHORTEST_VIDEO_MS);
+
+/** From where the music comes in to where it, the song or the video ends. */
+export function musicStretch(edit: Edit, songLengthMs: number): Stretch {
+  const startMs = edit.musicStartMs ?? 0;
+  const endsMs = songPassages(edit)
+    .filter(({ songMs }) => songMs < songLengthMs)
+    .map(({ atMs, songMs, lengthMs }) => atMs + Math.min(lengthMs, songLengthMs - songMs));
+  return { startMs, endMs: Math.max(startMs, ...endsMs) };
+}
+
+/** Slides the music. Whatever of it would lie before the video is left out. */
+export function moveMusic(edit: Edit, byMs: number, songLengthMs: number): Edit {
+  const { soundOffsetMs, musicStartMs = 0, musicEndMs = Infinity } = edit;
+  const spareSongMs = Math.max(0, latestSongStartMs(songLengthMs) - soundOffsetMs);
+  const movedMs = within(
+    byMs,
+    Math.max(-musicStartMs - spareSongMs, SHORTEST_LANE_ITEM_MS - musicEndMs),
+    editLengthMs(edit) - SHORTEST_LANE_ITEM_MS - musicStartMs,
+  );
+  const startMs = musicStartMs + movedMs;
+  return withMusicRange(
+    { ...edit, soundOffsetMs: soundOffsetMs - Math.min(0, startMs) },
+    startMs,
+    musicEndMs + movedMs,
+  );
+}
+
+/** Drags one end of the music to a moment of the video. The song itself stays where it is. */
+export function resizeMusic(edit: Edit, edge: Edge, toMs: number, songLengthMs: number): Edit {
+  const { startMs, endMs } = musicStretch(edit, songLengthMs);
+  if (edge === 'end') {
+    const openEnded = withMusicRange(edit, startMs);
+    const atMs = Math.max(toMs, startMs + SHORTEST_LANE_ITEM_MS);
+    const isCutShort = atMs < musicStretch(openEnded, songLengthMs).endMs - SLACK_MS;
+    return isCutShort ? withMusicRange(edit, startMs, atMs) : openEnded;
+  }
+  const spareMs = Math.min(startMs, edit.soundOffsetMs);
+  const byMs = within(toMs - startMs, -spareMs, endMs - startMs - SHORTEST_LANE_ITEM_MS);
+  const trimmed = { ...edit, soundOffsetMs: edit.soundOffsetMs + byMs };
+  return withMusicRange(trimmed, startMs + byMs, edit.musicEndMs);
+}
