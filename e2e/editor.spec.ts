@@ -302,6 +302,7 @@ test('more clips come from the gallery, the camera and another tab, and a photo 
   const lengths = ({ segments }) => segments.map(({ startMs, endMs }) => endMs - startMs);
 
   await test.step('gallery', async () => {
+    await movePlayheadTo(page, 1500);
     await button(page, 'Add clips at the end').tap();
     const chooser = page.waitForEvent('filechooser');
     await button(page, 'Gallery').click();
