@@ -1,5 +1,5 @@
 import { Skia, type SkCanvas, type SkPicture } from '@shopify/react-native-skia';
-import { FRAME_HEIGHT, FRAME_WIDTH, type FramePlan } from '@svs/edit';
+import { FRAME_HEIGHT, FRAME_WIDTH, type FramePlan, type PlanSource } from '@svs/edit';
 import type { SourceImage } from '@svs/paint';
 
 import { framePainter, overlayPainter } from './painters';
@@ -14,6 +14,12 @@ export function paintOverlays(canvas: SkCanvas, plan: FramePlan): void {
 export function paintFrame(canvas: SkCanvas, plan: FramePlan, images: (SourceImage | null)[]) {
   framePainter.paint(canvas, plan, images);
   paintOverlays(canvas, plan);
+}
+
+/** The longest side that a source needs for each of its pixels to show in a picture this wide. */
+export function detailOf({ window }: PlanSource, widthPx: number): number {
+  const sidePx = Math.max(window.width / window.crop.width, window.height / window.crop.height);
+  return Math.round((sidePx * widthPx) / FRAME_WIDTH);
 }
 
 export const heightFor = (width: number): number => (width * FRAME_HEIGHT) / FRAME_WIDTH;

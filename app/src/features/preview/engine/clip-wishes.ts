@@ -12,7 +12,7 @@ export interface ClipWish extends Cue {
 }
 
 /** A clip with footage to spare starts this long before its cut, unseen and silent. */
-const RUN_UP_MS = 400;
+const RUN_UP_MS = 500;
 /** A player takes about this long to get going, so one with no run-up is started this early. */
 const START_UP_MS = 30;
 

@@ -8,7 +8,7 @@ import {
   type PlanSource,
 } from '@svs/edit';
 
-import { paintFrame, paintOverlays, recordFrame } from '../drawing/paint-frame';
+import { detailOf, paintFrame, paintOverlays, recordFrame } from '../drawing/paint-frame';
 import { framePainter } from '../drawing/painters';
 import { plainPlacement, type PlainPlacement } from '../drawing/plain-placement';
 import type { PreviewScreen } from '../drawing/screen';
@@ -61,7 +61,7 @@ export class FrameDrawer {
     const { scene, frame, moving } = order;
     const isFrozen = moving && frozenSources(scene, frame).length > 0;
     const sources = planSources(scene.edit, scene.context, frame);
-    const footage = sources.map((source) => this.footageOf(order, source, isFrozen));
+    const footage = sources.map((source) => this.footageOf(order, source, isFrozen, widthPx));
     if (footage.some(({ state }) => state === 'waiting')) return null;
 
     const plan = framePlan(scene.edit, scene.context, frame);
@@ -102,10 +102,15 @@ export class FrameDrawer {
     return this.rack.deckFor(playerKeyOf(scene, source.segmentIndex, lap));
   }
 
-  private footageOf(order: FrameOrder, source: PlanSource, isFrozen: boolean): Footage {
+  private footageOf(
+    order: FrameOrder,
+    source: PlanSource,
+    isFrozen: boolean,
+    widthPx: number,
+  ): Footage {
     const wish = stillWishFor(order.scene, source);
     if (isFrozen || wish.facts?.kind === 'photo') return this.stillOf(wish);
-    const footage = this.deckOf(order, source)?.footage() ?? WAITING;
+    const footage = this.deckOf(order, source)?.footage(detailOf(source, widthPx)) ?? WAITING;
     const isRough = footage.state === 'plain' || (footage.state === 'ready' && !footage.exact);
     if (order.moving || !isRough) return footage;
     const still = this.stillOf(wish);

@@ -17,10 +17,18 @@ const DECK_COUNT = 3;
 /** Long enough that a scrub under way never draws a frame twice. */
 const SECOND_LOOK_MS = 150;
 
+interface CopiedFrame {
+  bitmap: ImageBitmap;
+  image: SkImage;
+  seconds: number;
+  longestSidePx: number;
+}
+
 class ElementDeck implements Deck {
   private readonly video = document.createElement('video');
   private clip: { transport: ElementTransport; follower: Follower } | null = null;
-  private frame: { image: SkImage; seconds: number } | null = null;
+  private readonly copier = new OffscreenCanvas(1, 1);
+  private frame: CopiedFrame | null = null;
   private frameWatch = 0;
   private secondLook: ReturnType<typeof setTimeout> | undefined;
 
@@ -47,8 +55,19 @@ class ElementDeck implements Deck {
     this.signals.onNewFrame();
   }
 
+  /** With no GPU, uploading the whole frame costs more than drawing it, at any resolution. */
+  private copyFrame(longestSidePx: number): ImageBitmap {
+    const { copier, video } = this;
+    const scale = Math.min(1, longestSidePx / Math.max(video.videoWidth, video.videoHeight));
+    copier.width = Math.ceil(video.videoWidth * scale);
+    copier.height = Math.ceil(video.videoHeight * scale);
+    copier.getContext('2d', { alpha: false })?.drawImage(video, 0, 0, copier.width, copier.height);
+    return copier.transferToImageBitmap();
+  }
+
   private forgetFrame(): void {
     this.frame?.image.dispose();
+    this.frame?.bitmap.close();
     this.frame = null;
   }
 
@@ -75,7 +94,7 @@ class ElementDeck implements Deck {
     return !this.clip || this.clip.transport.fault() !== null || this.clip.follower.isOnCue();
   }
 
-  footage(): Footage {
+  footage(longestSidePx: number): Footage {
     const { clip, video } = this;
     const fault = clip?.transport.fault();
     if (fault) return { state: 'failed', fault };
@@ -83,10 +102,11 @@ class ElementDeck implements Deck {
     // A browser that lacks the picture's codec plays the sound alone, and reports no error.
     if (video.videoWidth === 0) return { state: 'failed', fault: 'undecodable' };
     if (!hasWebGl()) return PLAIN;
-    if (this.frame?.seconds !== video.currentTime) {
+    if (this.frame?.seconds !== video.currentTime || this.frame.longestSidePx < longestSidePx) {
       this.forgetFrame();
-      const image = Skia.Image.MakeImageFromNativeBuffer(video);
-      this.frame = { image, seconds: video.currentTime };
+      const bitmap = this.copyFrame(longestSidePx);
+      const image = Skia.Image.MakeImageFromNativeBuffer(bitmap);
+      this.frame = { bitmap, image, seconds: video.currentTime, longestSidePx };
     }
     return { state: 'ready', source: { image: this.frame.image }, exact: true };
   }

@@ -18,7 +18,8 @@ export interface Deck {
   stop(): void;
   /** Whether there is nothing left to wait for, in picture or sound. */
   isOnCue(): boolean;
-  footage(): Footage;
+  /** More detail than `longestSidePx` would not show. */
+  footage(longestSidePx: number): Footage;
   /** How far the clip's sound is ahead of its cue, or null if it is not running. */
   driftMs(): number | null;
   /** The plain player: the upright clip, stretched over its parent. */

@@ -27,6 +27,7 @@ const SETTLE_MS = 200;
 const NUDGE_FROM_MS = 25;
 const NUDGE_UNTIL_MS = 10;
 const JUMP_FROM_MS = 200;
+const SILENT_CATCH_UP_MS = 300;
 const FIRST_SEEK_LEAD_MS = 60;
 const LONGEST_SEEK_LEAD_MS = 1000;
 
@@ -110,7 +111,9 @@ export class Follower {
     if (Math.abs(driftMs) > JUMP_FROM_MS) return this.jump(cue, now);
 
     const isOff = Math.abs(driftMs) > (this.nudge === 0 ? NUDGE_FROM_MS : NUDGE_UNTIL_MS);
-    const nudge = isOff ? -Math.sign(driftMs) * this.nudgeShare : 0;
+    // Nobody hears a silent player hurry, as one does in its run-up to a cut.
+    const hurry = cue.gain === 0 ? Math.abs(driftMs) / SILENT_CATCH_UP_MS : 0;
+    const nudge = isOff ? -Math.sign(driftMs) * Math.max(this.nudgeShare, hurry) : 0;
     if (nudge !== this.nudge) this.transport.play(cue.speed * (1 + nudge));
     this.nudge = nudge;
     this.nextCheckAt = now + CHECK_EVERY_MS;

@@ -1,7 +1,7 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
 import { FRAME_HEIGHT, FRAME_WIDTH, framePlan } from '@svs/edit';
 
-import { paintFrame } from '../drawing/paint-frame';
+import { detailOf, paintFrame } from '../drawing/paint-frame';
 import { overlayPainter } from '../drawing/painters';
 import { standingMs } from '../engine/clip-wishes';
 import { planContextOf, type PreviewDraft } from '../engine/scene';
@@ -31,8 +31,7 @@ async function drawStill({ draft, frame, widthPx }: EditedStillWish): Promise<st
   const plan = framePlan(draft.edit, planContextOf(draft), frame);
   const scale = widthPx / FRAME_WIDTH;
   const wishes = plan.sources.map((source): StillWish => {
-    const { width, height, crop } = source.window;
-    const sidePx = scale * Math.max(width / crop.width, height / crop.height);
+    const sidePx = detailOf(source, widthPx);
     return {
       uri: source.uri,
       facts: draft.sources[source.uri],
