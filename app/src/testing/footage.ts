@@ -30,7 +30,9 @@ export function clipBytes({ seconds = 4, size = '90x160', options = [], extensio
     source,
   ]);
   const speed =
-    extension === 'webm' ? ['-c:v', 'libvpx', '-deadline', 'realtime'] : ['-preset', 'ultrafast'];
+    extension === 'webm'
+      ? ['-c:v', 'libvpx', '-deadline', 'realtime', '-threads', '1']
+      : ['-preset', 'ultrafast'];
   return ffmpegBytes(
     [...sources, '-t', String(seconds), ...speed, '-g', '30', ...options],
     extension,
