@@ -66,7 +66,8 @@ export function startChild(
   }, timeLimitMs);
   // Polled, because macOS does not enforce resource limits on memory.
   const memoryCheck = setInterval(() => {
-    pidusage(child.pid!, { maxage: 4 * MEMORY_CHECK_MS }, (error, usage) => {
+    // A short `maxage` can lapse during a slow frame, and pidusage then closes its file twice.
+    pidusage(child.pid!, (error, usage) => {
       if (error || usage.memory <= memoryLimitBytes) return;
       kill(new RenderRefusal('This video needs too much memory to process. Try smaller clips.'));
     });
