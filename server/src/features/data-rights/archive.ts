@@ -1,11 +1,12 @@
 import type { Readable } from 'node:stream';
 
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { ZipFile } from 'yazl';
 
 import type { Db } from '../../db/database';
 import type { Services } from '../../services';
+import { inGoodStanding } from '../accounts/standing';
 import { users, type UserRow } from '../accounts/tables';
 import { commentLikes, comments } from '../comments/tables';
 import { affinities, watchEvents } from '../feed/tables';
@@ -42,7 +43,8 @@ async function* records(db: Db, user: UserRow): AsyncGenerator<[string, unknown]
   }
   for (const [name, [own, other]] of Object.entries(TIES)) {
     const people = db.select({ id: users.id, handle: users.handle }).from(own.table);
-    yield [name, await people.innerJoin(users, eq(users.id, other)).where(eq(own, user.id))];
+    const shown = and(eq(own, user.id), inGoodStanding(users.id));
+    yield [name, await people.innerJoin(users, eq(users.id, other)).where(shown)];
   }
 }
 

@@ -7,6 +7,7 @@ import { daysAgo } from '../../db/columns';
 import { queryRows } from '../../db/database';
 import { removeDiscardedFiles } from '../../storage/discard';
 import { startStandIn } from '../../testing/stand-in';
+import { dataRights } from '.';
 import { exportTickets } from './tables';
 
 const server = await startStandIn();
@@ -106,6 +107,19 @@ it('a deletion hides and signs out at once, and the scheduled job erases everyth
   const totals = { likeCount: 0, followerCount: 0, followingCount: 0 };
   expect(await friend.ok('GET', '/me')).toMatchObject(totals);
   await guest.ok('POST', '/auth/signup', { email: user.email, password: user.password });
+});
+
+it("a removed user is in nobody's export, and an operator can erase them", async () => {
+  const [friend, removed] = [await addUser(), await addUser()];
+  await removed.ok('POST', '/follow', { userId: friend.id });
+  await db.execute(sql`update users set removed_at = now() where id = ${removed.id}`);
+  const files = unzipSync((await friend.get('/me/export')).body);
+  expect(JSON.parse(strFromU8(files['followers.json']))).toEqual([]);
+
+  await dataRights.commands[0].run(server.services, { args: [removed.handle] });
+  await server.runHourlyJobs();
+  expect(await tablesMentioning(removed.email)).toEqual([]);
+  expect((await friend.ok('GET', '/me')).followerCount).toBe(0);
 });
 
 describe('a profile', () => {

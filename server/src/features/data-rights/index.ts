@@ -8,6 +8,7 @@ import type { Feature } from '../../feature';
 import { ApiError } from '../../http/api-error';
 import { RATE_LIMITS } from '../../http/rate-limits';
 import { requireUser } from '../accounts/access';
+import { findAccount } from '../accounts/commands';
 import { endSession } from '../accounts/sessions';
 import { inGoodStanding } from '../accounts/standing';
 import { users, type UserRow } from '../accounts/tables';
@@ -33,6 +34,19 @@ export const dataRights: Feature = {
     'erase deleted accounts': eraseLeavers,
     'drop old export links': ({ db }) => db.delete(exportTickets).where(not(ticketIsFresh)),
   },
+
+  // Someone whom a moderator removed cannot sign in to ask for this.
+  commands: [
+    {
+      usage: 'delete-account <account>',
+      description: 'hide an account now and erase it for good, as if its user had asked',
+      async run({ db }, { args }) {
+        const user = await findAccount(db, args[0]);
+        await db.transaction((tx) => requestDeletion(tx, user.id));
+        return `${user.email} is hidden, and the next hourly job will erase it.`;
+      },
+    },
+  ],
 
   routes(api, services) {
     const { db } = services;
