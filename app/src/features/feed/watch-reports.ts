@@ -1,7 +1,9 @@
 import type { Video, WatchEvent } from '@svs/api';
 
+import { forgetPlayed } from '@/features/playback/played-videos';
 import type { Watch } from '@/features/playback/viewing';
 import { api, currentSession } from '@/features/session';
+import { asCallFailure } from '@/utils/call-failure';
 
 let allSent: Promise<unknown> = Promise.resolve();
 
@@ -15,7 +17,11 @@ export function reportWatch(video: Video, { watchedMs, completed }: Watch, moved
     liked: video.liked,
     skipped: movedOn && !completed,
   };
-  allSent = Promise.allSettled([allSent, api.post('/watch-events', event)]).then(() => undefined);
+  const sent = api.post('/watch-events', event).catch((error: unknown) => {
+    // The video has been hidden or deleted, so the offline feed must not bring it back.
+    if (asCallFailure(error).code === 'not_found') forgetPlayed(video.id);
+  });
+  allSent = Promise.allSettled([allSent, sent]).then(() => undefined);
 }
 
 /** The feed waits for this, so that its next page answers the latest swipes. */

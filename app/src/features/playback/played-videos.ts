@@ -2,7 +2,7 @@ import type { Page, RenditionName, Video } from '@svs/api';
 import { queryOptions, skipToken, type InfiniteData } from '@tanstack/react-query';
 
 import { KEPT_OFFLINE, queryClient } from '@/features/session';
-import { itemsOf } from '@/features/social/paged-query';
+import { changeCachedItems, itemsOf } from '@/features/social/paged-query';
 import { VIDEOS } from '@/features/social/video-lists';
 
 const MOST_KEPT = 30;
@@ -21,6 +21,11 @@ const played = () => itemsOf(queryClient.getQueryData(playedVideosQuery.queryKey
 
 export const cachedRenditionOf = (videoId: string): RenditionName | undefined =>
   played().find(({ id }) => id === videoId)?.rendition;
+
+export const forgetPlayed = (videoId: string): void =>
+  changeCachedItems<PlayedVideo>(playedVideosQuery.queryKey, (video) =>
+    video.id === videoId ? null : video,
+  );
 
 export function keepPlayed(video: PlayedVideo): void {
   const items = [...played().filter(({ id }) => id !== video.id), video].slice(-MOST_KEPT);

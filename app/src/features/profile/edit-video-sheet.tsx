@@ -26,9 +26,10 @@ interface EditVideoSheetProps {
 }
 
 export function EditVideoSheet({ video, visible, onClose }: EditVideoSheetProps) {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, resetField } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: formSchema.parse(video),
+    // The sheet outlives changes made on other screens, and Save must not undo those.
+    values: formSchema.parse(video),
   });
   const { field: visibility } = useController({ control, name: 'visibility' });
   const { field: comments } = useController({ control, name: 'commentsEnabled' });
@@ -42,8 +43,14 @@ export function EditVideoSheet({ video, visible, onClose }: EditVideoSheetProps)
       );
     },
   });
+  // Typed text is kept, but an unsaved "Private" would read as the truth when it is next opened.
+  const closeUnsaved = () => {
+    resetField('visibility');
+    resetField('commentsEnabled');
+    onClose();
+  };
   return (
-    <Sheet visible={visible} title="Edit video" onClose={onClose}>
+    <Sheet visible={visible} title="Edit video" onClose={closeUnsaved}>
       <SheetForm
         footer={
           <>

@@ -31,9 +31,12 @@ export function useFollowing(profile: Profile) {
     mutationFn: (wanted: boolean) => sendTie('follow', profile.id, wanted),
     onError: showFailure,
     onSuccess(_reply, followingCreator) {
-      changeCachedItems<Video>([VIDEOS], (video) =>
-        video.ownerId === profile.id ? { ...video, followingCreator } : video,
-      );
+      changeCachedItems<Video>([VIDEOS], (video) => {
+        if (video.ownerId !== profile.id) return video;
+        return followingCreator || video.visibility === 'public'
+          ? { ...video, followingCreator }
+          : null;
+      });
       void queryClient.resetQueries({ queryKey: feedKey('following') });
       return refreshAround(profile.id);
     },
