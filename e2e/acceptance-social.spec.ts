@@ -219,11 +219,18 @@ test('11. skipping five comedy videos lowers their share of the next 20', async 
 });
 
 test.describe('the feed in a browser', () => {
-  test('plays for a guest with two videos ready on a pool of players, and no Skia', async ({
-    page,
-  }) => {
+  test('plays for a guest without Skia, and asks them to sign in for a like', async ({ page }) => {
     const requested = [];
     page.on('request', (request) => requested.push(request.url()));
+    await page.goto('/');
+    await playingVideo(page);
+    await railButton(page, /^Like/).click();
+    await expect(page).toHaveURL(/sign-in/);
+    expect(requested.filter((url) => /canvaskit|skia/i.test(url))).toEqual([]);
+  });
+
+  test('has two videos ready on a pool of players', async ({ server, page }) => {
+    await signInAs(page, await newPerson(server.url));
     await page.goto('/discover?q=%23tech');
     await tile(page, /#tech/).first().click();
     const first = await playingVideo(page);
@@ -245,9 +252,6 @@ test.describe('the feed in a browser', () => {
     expect(await page.locator('video').evaluateAll((all) => all.every((each) => each.paused))).toBe(
       true,
     );
-    await railButton(page, /^Like/).click();
-    await expect(page).toHaveURL(/sign-in/);
-    expect(requested.filter((url) => /canvaskit|skia/i.test(url))).toEqual([]);
   });
 
   test('offline, plays what it has, says so, and sends a like on reconnecting', async ({

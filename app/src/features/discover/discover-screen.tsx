@@ -14,6 +14,7 @@ import { Page } from '@/components/page';
 import { EmptyState } from '@/components/screen-states';
 import { TextField } from '@/components/text-field';
 import { SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
+import { AccountGate } from '@/features/session';
 import { useRefetchOnReturn } from '@/features/social/paged-query';
 import { PersonRow } from '@/features/social/person-row';
 import { VideoGrid } from '@/features/social/video-grid';
@@ -30,7 +31,7 @@ const People = ({ users }: { users: User[] }) =>
     <PersonRow key={user.id} user={user} detail={countOf(user.followerCount, 'follower')} />
   ));
 
-export function DiscoverScreen() {
+function Discover() {
   const palette = usePalette();
   // The search lives in the address, so that a tapped hashtag or a reload can set it.
   const { q = '' } = useLocalSearchParams<{ q?: string }>();
@@ -106,6 +107,12 @@ export function DiscoverScreen() {
     </Page>
   );
 }
+
+export const DiscoverScreen = () => (
+  <AccountGate tab title="Discover" purpose="search videos and creators">
+    <Discover />
+  </AccountGate>
+);
 
 const styles = StyleSheet.create({
   box: { marginHorizontal: SPACE.md, marginBottom: SPACE.sm, justifyContent: 'center' },

@@ -15,7 +15,7 @@ import { MenuSheet } from '@/components/menu-sheet';
 import { Page } from '@/components/page';
 import { EmptyState, FailedState, LoadingState } from '@/components/screen-states';
 import { ReportSheet } from '@/features/moderation/report-sheet';
-import { ensureAccount, useOwnUser } from '@/features/session';
+import { AccountGate, useOwnUser } from '@/features/session';
 import { VideoGrid } from '@/features/social/video-grid';
 import { gridQuery } from '@/features/social/video-lists';
 import { atHandle } from '@/features/social/wording';
@@ -43,21 +43,12 @@ function OtherProfile({ profile }: { profile: Profile }) {
     if (agreed) block.mutate(true);
   };
   const unblock = { label: 'Unblock', onPress: () => block.mutate(false) };
-  const follow = {
-    label: shown.followed ? 'Unfollow' : 'Follow',
-    onPress: () => ensureAccount() && toggle(),
-  };
+  const follow = { label: shown.followed ? 'Unfollow' : 'Follow', onPress: toggle };
 
   return (
     <Page
       title={profile.displayName}
-      actions={
-        <IconButton
-          icon={Ellipsis}
-          label="More"
-          onPress={() => ensureAccount() && setSheet('menu')}
-        />
-      }>
+      actions={<IconButton icon={Ellipsis} label="More" onPress={() => setSheet('menu')} />}>
       <VideoGrid
         name={name}
         query={videos}
@@ -99,7 +90,7 @@ function OtherProfile({ profile }: { profile: Profile }) {
   );
 }
 
-export function CreatorScreen() {
+function Creator() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useOwnUser();
   const { data, error, refetch } = useQuery(profileQuery(id));
@@ -118,3 +109,9 @@ export function CreatorScreen() {
   if (data) return <OtherProfile profile={data} />;
   return <Page>{error ? <FailedState error={error} onRetry={refetch} /> : <LoadingState />}</Page>;
 }
+
+export const CreatorScreen = () => (
+  <AccountGate title="Profile" purpose="see this creator">
+    <Creator />
+  </AccountGate>
+);

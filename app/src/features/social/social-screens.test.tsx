@@ -14,6 +14,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { pushGateway } from '@/features/inbox/push-gateway';
 import { usePlaybackChoices } from '@/features/playback/playback-choices';
 import { api, currentSession, forgetSession, queryClient } from '@/features/session';
+import { changeCachedVideo } from '@/features/social/video-lists';
 import { addUser, addVideo, signInForTest, standIn } from '@/testing/accounts';
 import { draftOf } from '@/testing/drafts';
 import { currentPath, openApp } from '@/testing/open-app';
@@ -159,6 +160,27 @@ describe('the feed', () => {
     await expectPlaying(video.id);
     await press('Comments, 0');
     expect(currentPath()).toBe('/sign-in');
+    await press('Back');
+    await press(/^@/);
+    await screen.findByText('Sign in to see this creator');
+    await act(() => router.dismissTo('/discover'));
+    await screen.findByText('Sign in to search videos and creators');
+  });
+
+  it('keeps for offline no video that was deleted, or that went with a follow', async () => {
+    const { creator, videos } = await openFollowing(3);
+    const kept = () =>
+      queryClient.getQueryData(['videos', 'played'])?.pages[0].items.map(({ id }) => id);
+    await waitFor(() => expect(kept()).toHaveLength(3));
+    await expectPlaying(videos[0].id);
+    await callAs(creator, 'DELETE', `/videos/${videos[0].id}`);
+    await swipeUp();
+    await waitFor(() => expect(kept()).toEqual([videos[1].id, videos[2].id]));
+
+    act(() => changeCachedVideo(videos[2].id, () => ({ visibility: 'followers' })));
+    await go(`/creator/${creator.id}`);
+    await press('Unfollow');
+    await waitFor(() => expect(kept()).toEqual([videos[1].id]));
   });
 });
 
@@ -255,9 +277,17 @@ it('the owner sees each status, edits the profile, and changes and deletes a vid
 
   await press('Pond, Live, 0 views');
   await showPager('Pond');
-  await press('Manage');
-  await press('Edit caption and visibility');
-  fireEvent.changeText(await screen.findByLabelText('Caption'), 'Lake');
+  const openEditing = () => press('Manage').then(() => press('Edit caption and visibility'));
+  await openEditing();
+  await press('Private');
+  await press('Close');
+  await openEditing();
+  await screen.findByText('Anyone can watch it.');
+  // A change made on another screen, which saving a caption here must keep.
+  const changed = await callAs(owner, 'PATCH', `/videos/${video.id}`, { visibility: 'followers' });
+  act(() => changeCachedVideo(video.id, () => changed));
+  await screen.findByText('Only people who follow you can watch it.');
+  fireEvent.changeText(screen.getByLabelText('Caption'), 'Lake');
   await press('Private');
   await press('Save');
   await inView().findByText('Lake');
