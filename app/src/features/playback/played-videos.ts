@@ -27,8 +27,10 @@ export const forgetPlayed = (videoId: string): void =>
     video.id === videoId ? null : video,
   );
 
+/** One that is there already keeps its place, since offline this list is the feed being swiped. */
 export function keepPlayed(video: PlayedVideo): void {
-  const items = [...played().filter(({ id }) => id !== video.id), video].slice(-MOST_KEPT);
+  const byId = new Map([...played(), video].map((each) => [each.id, each]));
+  const items = [...byId.values()].slice(-MOST_KEPT);
   queryClient.setQueryData(playedVideosQuery.queryKey, {
     pages: [{ items, nextCursor: null }],
     pageParams: [null],

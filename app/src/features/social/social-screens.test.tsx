@@ -135,8 +135,12 @@ describe('the feed', () => {
     await showPager('Clip 0');
     await expectPlaying(videos[0].id);
     await press('Like, 0');
-    for (let cached = 0; cached < 3; cached++) await swipeUp();
-    inView().getByText("You're offline");
+    for (const { id } of videos.slice(1, 3)) {
+      await swipeUp();
+      await expectPlaying(id);
+    }
+    await swipeUp();
+    await inView().findByText("You're offline");
     expect(await AsyncStorage.getItem('choices:like-queue')).toContain(videos[0].id);
 
     await setOffline(false);

@@ -49,19 +49,23 @@ export async function forYouPage(
     now: new Date(),
   });
   const videoIds = ranked.slice(0, query.limit);
-  const rows = await db
-    .select()
-    .from(videos)
-    .where(and(inArray(videos.id, videoIds), listedFor(viewer)));
-  const items = videoIds.flatMap((id) => rows.find((row) => row.id === id) ?? []);
-  if (ranked.length === videoIds.length) return { items, nextCursor: null };
-
   const number = pagesGiven + 1;
-  await db
-    .insert(feedPages)
-    .values({ scrollId, number, videoIds })
-    .onConflictDoUpdate({ target: [feedPages.scrollId, feedPages.number], set: { videoIds } });
-  return { items, nextCursor: encodeCursor([scrollId, number]) };
+  const hasMore = ranked.length > videoIds.length;
+  const [rows] = await Promise.all([
+    db
+      .select()
+      .from(videos)
+      .where(and(inArray(videos.id, videoIds), listedFor(viewer))),
+    hasMore &&
+      db
+        .insert(feedPages)
+        .values({ scrollId, number, videoIds })
+        .onConflictDoUpdate({ target: [feedPages.scrollId, feedPages.number], set: { videoIds } }),
+  ]);
+  return {
+    items: videoIds.flatMap((id) => rows.find((row) => row.id === id) ?? []),
+    nextCursor: hasMore ? encodeCursor([scrollId, number]) : null,
+  };
 }
 
 /** Everything from the people followed, newest first, whether seen or not. */
