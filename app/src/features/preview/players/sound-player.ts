@@ -14,6 +14,7 @@ export function openSoundPlayer(uri: string): SoundPlayer {
   let fault: FileFault | null = null;
   let gain = 0;
   let isSeeking = false;
+  let isWanted = false;
   let isClosed = false;
 
   fileStore.urlOf(uri).then(
@@ -23,8 +24,10 @@ export function openSoundPlayer(uri: string): SoundPlayer {
       player = createAudioPlayer(url, { keepAudioSessionActive: true });
       player.shouldCorrectPitch = true;
       player.volume = gain;
-      player.addListener('playbackStatusUpdate', ({ error }) => {
+      player.addListener('playbackStatusUpdate', ({ error, playing }) => {
         if (error) fault = 'undecodable';
+        // expo-audio resumes by itself a player that a call or the Home button stopped.
+        if (playing && !isWanted) player?.pause();
       });
     },
     () => (fault = 'missing'),
@@ -40,10 +43,18 @@ export function openSoundPlayer(uri: string): SoundPlayer {
       player?.seekTo(fileMs / 1000, 0, 0).then(done, done);
     },
     play(speed) {
-      player?.setPlaybackRate(speed, 'high');
-      player?.play();
+      isWanted = true;
+      try {
+        player?.setPlaybackRate(speed, 'high');
+        player?.play();
+      } catch {
+        // iOS refuses during a phone call. The picture plays on, and the follower tries again.
+      }
     },
-    pause: () => player?.pause(),
+    pause() {
+      isWanted = false;
+      player?.pause();
+    },
     setGain(level) {
       gain = level;
       if (player) player.volume = level;
