@@ -28,7 +28,7 @@ function setUp(fault = (_chunk, _world) => undefined) {
     settled: [],
   };
   const isWhole = () => world.uploads.get(world.video.uploadId) === SIZE;
-  const video = () => ({ id: 'video', status: isWhole() ? 'live' : 'uploading' });
+  const video = () => ({ ...world.video, id: 'video', status: isWhole() ? 'live' : 'uploading' });
   const ports = {
     save: async (post) => void (world.stored = post),
     forget: async () => void (world.stored = null),
@@ -44,7 +44,7 @@ function setUp(fault = (_chunk, _world) => undefined) {
         return { id: created };
       }
       if (method === 'POST')
-        world.video = { uploadId: body.edit.segments[0].uri.slice('upload:'.length) };
+        world.video = { ...body, uploadId: body.edit.segments[0].uri.slice('upload:'.length) };
       if (kind === 'videos' ? !world.video : !world.uploads.has(id)) throw GONE;
       return kind === 'videos' ? video() : { offset: world.uploads.get(id) };
     },
@@ -82,6 +82,17 @@ describe('a post', () => {
     await queue.retry('post');
     await queue.idle();
     expect([world.settled, world.uploads.size, world.stored]).toEqual([['live'], 1, null]);
+  });
+
+  it('stays private through a Retry, if it was made so after it failed', async () => {
+    const { world, queue, post } = setUp((chunk) => {
+      if (chunk <= 4) throw DROPPED;
+    });
+    await post();
+    world.video.visibility = 'private';
+    await queue.retry('post');
+    await queue.idle();
+    expect([world.settled, world.video.visibility]).toEqual([['live'], 'private']);
   });
 
   it('gets its retries back with each chunk that arrives', async () => {

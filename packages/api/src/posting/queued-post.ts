@@ -33,6 +33,8 @@ export const queuedPostSchema = z.object({
   videoId: z.string().nullable().default(null),
   /** The server's video holds this edit with these uploads. */
   announced: z.boolean().default(false),
+  /** The server's video has had `details`, and its owner may have changed them there since. */
+  detailsSent: z.boolean().default(false),
   stage: z
     .enum(['preparing', 'uploading', 'processing', 'failed', 'cancelling'])
     .default('preparing'),

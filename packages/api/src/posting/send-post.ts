@@ -1,7 +1,7 @@
 import { renameUris } from '@svs/edit';
 
 import { uploadUri, type UploadState } from '../uploads';
-import type { Video } from '../videos';
+import type { PostDetails, Video } from '../videos';
 import type { ChunkSizer } from './chunk-sizer';
 import { unlessGone } from './ports';
 import type { PostRun } from './post-run';
@@ -45,9 +45,19 @@ async function locate(run: PostRun, file: OutgoingFile): Promise<void> {
   return recordFile(run, file, { uploadId: id, offset: 0 });
 }
 
+/** A Retry must not make public again a video that was made private while it waited. */
+async function currentDetails({ post, ports }: PostRun): Promise<PostDetails> {
+  const video =
+    post.detailsSent && (await unlessGone(ports.call<Video>('GET', `/videos/${post.videoId}`)));
+  if (!video) return post.details;
+  const { caption, category, visibility, commentsEnabled } = video;
+  return { ...post.details, caption, category, visibility, commentsEnabled };
+}
+
 /** Makes the video, or gives it this edit again. */
 export async function announce(run: PostRun): Promise<Video> {
-  const { id, details, edit } = run.post;
+  const { id, edit } = run.post;
+  const details = await currentDetails(run);
   const uploadIds = new Map(filesOf(run).map((file) => [file.uri, file.uploadId]));
   const posted = renameUris(edit, (uri) => uploadUri(uploadIds.get(uri) ?? ''));
   const video = await run.ports.call<Video>('POST', '/videos', {
@@ -55,7 +65,7 @@ export async function announce(run: PostRun): Promise<Video> {
     edit: posted,
     clientId: id,
   });
-  await run.record({ videoId: video.id, announced: true });
+  await run.record({ videoId: video.id, details, announced: true, detailsSent: true });
   return video;
 }
 

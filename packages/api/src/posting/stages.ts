@@ -10,6 +10,8 @@ const SLOWEST_LOOK_MS = 5_000;
 const LOOK_SLOWDOWN = 1.05;
 const CANCEL_AGAIN_MS = 60_000;
 const NO_REPLY = 'The connection kept dropping.';
+/** The offsets differ when the server keeps the start of a chunk that was cut off. */
+const DROPPED_CODES = ['offline', 'timeout', 'offset_mismatch'];
 
 type Next = Exclude<QueuedPost['stage'], 'failed'> | 'gone';
 
@@ -84,10 +86,10 @@ export async function runStages(run: PostRun, link: SharedLink): Promise<boolean
       await run.record({ stage: next });
     }
   } catch (error) {
-    const { code, message } = failureOf(error);
+    const { code = '', message } = failureOf(error);
     // Signed out, the post waits as it is for its owner to come back.
     if (code === 'unauthorized') return false;
-    const failure = code === 'offline' || code === 'timeout' ? NO_REPLY : message;
+    const failure = DROPPED_CODES.includes(code) ? NO_REPLY : message;
     // The failure is shown even if it cannot be stored, and the next start tries again.
     await run.record({ stage: 'failed', failure, announced: false }).catch(() => undefined);
   }
