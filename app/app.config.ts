@@ -40,6 +40,7 @@ const config: ExpoConfig = {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_DATA_SYNC',
       'POST_NOTIFICATIONS',
+      'WAKE_LOCK',
     ],
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
@@ -65,6 +66,7 @@ const config: ExpoConfig = {
     ],
     './plugins/upload-service',
     './plugins/network-security',
+    './plugins/draft-storage-size',
     ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
     [
       'expo-image-picker',
