@@ -10,6 +10,7 @@ import { Tappable } from '@/components/tappable';
 import { RADIUS, SCRIM, SPACE } from '@/constants/design-tokens';
 import { usePostOfDraft } from '@/features/posting/outbox';
 import { overallFraction, stageLabel } from '@/features/posting/post-wording';
+import { useOnline } from '@/features/session';
 import { usePalette } from '@/hooks/use-palette';
 import { countOf, dayOrTime, megabytes, minutesAndSeconds } from '@/utils/readouts';
 
@@ -23,6 +24,7 @@ export function DraftRow({ draft, onMenu }: { draft: Draft; onMenu: () => void }
   const palette = usePalette();
   const files = useDraftFiles(draft);
   const progress = usePostOfDraft(draft.id);
+  const online = useOnline();
   const title = draftTitle(draft);
   const failure = progress?.post.failure;
   const missing = files?.missing.length ?? 0;
@@ -32,7 +34,7 @@ export function DraftRow({ draft, onMenu }: { draft: Draft; onMenu: () => void }
     dayOrTime(new Date(draft.updatedAt)),
   ];
   const status = progress
-    ? [stageLabel(progress), failure]
+    ? [stageLabel(progress, online), failure]
     : [draft.postedVideoId && 'Posted', files && megabytes(files.bytes)];
   return (
     <SwipeToDelete testId={`swipe ${title}`} onDelete={() => deleteWithUndo(draft)}>

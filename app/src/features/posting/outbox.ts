@@ -17,18 +17,19 @@ export const useOutbox = create<{ posts: PostProgress[] }>(() => ({ posts: [] })
 
 let queue: Promise<PostingQueue | null> = Promise.resolve(null);
 
-const isSending = ({ post }: PostProgress) =>
-  post.stage === 'preparing' || post.stage === 'uploading';
-const stagesOf = (posts: PostProgress[]) =>
-  posts.map(({ post }) => `${post.id} ${post.stage}`).join();
+let lastStanding = '';
 
 function onChange(all: PostProgress[]): void {
   const before = useOutbox.getState().posts;
   const posts = all.filter(({ post }) => post.stage !== 'cancelling');
   useOutbox.setState({ posts });
-  if (stagesOf(posts) === stagesOf(before)) return;
-  stayAwake(posts.some(isSending));
-  wantWakeUps(posts.some(isSending));
+  const standing = all.map(({ post }) => `${post.id} ${post.stage}`).join();
+  if (standing === lastStanding) return;
+  lastStanding = standing;
+  const stages = all.map(({ post }) => post.stage);
+  stayAwake(stages);
+  // A cancel made offline must reach the server too, or a video that it holds whole stays live.
+  wantWakeUps(stages.some((stage) => stage !== 'failed'));
   // The profile's grid and the feed show a video's status too.
   void queryClient.invalidateQueries({ queryKey: ['videos'] });
   const wasUnderWay = (id: string) =>

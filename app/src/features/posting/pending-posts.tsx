@@ -11,6 +11,7 @@ import { ProgressBar } from '@/components/progress';
 import { RADIUS, SPACE } from '@/constants/design-tokens';
 import { useDraft } from '@/features/drafts';
 import { DraftCover } from '@/features/drafts/draft-cover';
+import { useOnline } from '@/features/session';
 import { usePalette } from '@/hooks/use-palette';
 
 import { cancelPost, retryPost, useOutbox } from './outbox';
@@ -31,6 +32,7 @@ function PendingPost({ progress }: { progress: PostProgress }) {
   const palette = usePalette();
   const { id, draftId, details, stage, failure } = progress.post;
   const draft = useDraft(draftId);
+  const online = useOnline();
   const failed = stage === 'failed';
   return (
     <View style={[styles.card, { backgroundColor: palette.card }]}>
@@ -38,7 +40,7 @@ function PendingPost({ progress }: { progress: PostProgress }) {
         <DraftCover draft={draft} />
         <View style={styles.words}>
           <AppText variant="label" tone={failed ? 'danger' : 'text'} tabular>
-            {stageLabel(progress)}
+            {stageLabel(progress, online)}
           </AppText>
           <AppText
             role={failed ? 'alert' : undefined}

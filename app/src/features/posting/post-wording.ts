@@ -1,12 +1,18 @@
 import type { Video } from '@svs/api';
 import type { PostProgress } from '@svs/api/posting';
 
-/** Where a post is, in a few words. */
-export function stageLabel({ post, waitingForNetwork, fraction }: PostProgress): string {
+/**
+ * Where a post is, in a few words. A post may not know that it is offline: it may be waiting its
+ * turn, and iOS holds a chunk until there is a network rather than fail it.
+ */
+export function stageLabel(
+  { post, waitingForNetwork, fraction }: PostProgress,
+  online: boolean,
+): string {
   const percent = `${Math.floor(fraction * 100)}%`;
   if (post.stage === 'failed') return 'Failed';
-  if (waitingForNetwork) return 'Waiting for network';
   if (post.stage === 'preparing') return 'Preparing';
+  if (waitingForNetwork || !online) return 'Waiting for network';
   if (post.stage === 'uploading') return `Uploading ${percent}`;
   return fraction > 0 ? `Processing ${percent}` : 'Processing';
 }

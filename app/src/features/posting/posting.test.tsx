@@ -3,12 +3,14 @@ import { registeredTasks } from 'expo-background-task';
 import { File } from 'expo-file-system';
 import { gallery } from 'expo-media-library';
 import { shared } from 'expo-sharing';
+import { createVideoPlayer } from 'expo-video';
 import { Alert, AppState, Platform } from 'react-native';
 import { service } from 'react-native-background-actions';
-import { compressor } from 'react-native-compressor';
+import { compressor, Video } from 'react-native-compressor';
 
 import { findDraft } from '@/features/drafts';
 import { fileStore, readFacts } from '@/features/media';
+import { openFrameGrabber } from '@/features/media/frame-grabber';
 import { apiGet, currentSession } from '@/features/session';
 import { useServerAddress } from '@/features/session/server-address';
 import { storeSession } from '@/features/session/session-store';
@@ -18,9 +20,11 @@ import { clipBytes, ffmpegBytes, keepClip, keptBytes } from '@/testing/footage';
 import { sendTransfersForReal } from '@/testing/native-transfers';
 import { currentPath, openApp } from '@/testing/open-app';
 
+import { stayAwake } from './background/stay-awake';
 import { openOutbox, outboxIdle, postDraft, useOutbox } from './outbox';
 import { prepareFiles } from './prepare/prepare-files';
 import { videoFileChoices } from './take-away/video-file-choices';
+import { sendChunk } from './transport/send-chunk';
 
 const DETAILS = { caption: '', category: 'music', visibility: 'private', commentsEnabled: true };
 const ownVideos = async () => (await apiGet('/videos')).items;
@@ -85,6 +89,16 @@ describe('what is sent', () => {
     },
   );
 
+  it('is the used part of a song whose tags are in UTF-16', async () => {
+    const tags = ['-metadata', 'title=नमस्ते', '-id3v2_version', '3'];
+    const song = ffmpegBytes(['-f', 'lavfi', '-i', 'sine=440:d=60', ...tags], 'mp3');
+    const picked = new File('file:///mock/cache/song');
+    picked.write(song);
+    const soundUri = await fileStore.keep(picked.uri, 'mp3');
+    const { edit } = await prepared(await draftOf({ soundUri, soundOffsetMs: 30_000 }));
+    expect(await fileStore.sizeOf(edit.soundUri)).toBeLessThan(song.length / 10);
+  });
+
   it('is the original where it cannot be cut', async () => {
     const uncuttable = clipBytes({
       seconds: 20,
@@ -120,6 +134,10 @@ describe('what is sent', () => {
     compressor.quirks = ['-an'];
     expect((await prepared(draft)).files[0].size).toBe(heavy.length);
     compressor.quirks = [];
+
+    const aborter = new AbortController();
+    jest.spyOn(Video, 'compress').mockImplementation(() => new Promise(() => aborter.abort()));
+    expect((await prepareFiles(draft, aborter.signal)).files[0].size).toBe(heavy.length);
   });
 });
 
@@ -166,6 +184,46 @@ describe('the Publish screen', () => {
   });
 });
 
+describe('the phone', () => {
+  it('does not stop its service before that has started', async () => {
+    stayAwake(['preparing']);
+    while (service.running === null) await Promise.resolve();
+    stayAwake(['failed']);
+    await waitFor(() => expect(service.running).toBeNull());
+    expect(service.stoppedWhileStarting).toBe(false);
+  });
+
+  it('ends a silent chunk, but not for the time that it was suspended', async () => {
+    const { uri } = await keepClip();
+    const { signal } = new AbortController();
+    const { currentState } = AppState;
+    const request = new Promise((begun) =>
+      File.prototype.upload.mockImplementationOnce((_url, options) => {
+        begun(options);
+        return new Promise((_, reject) => options.signal.addEventListener('abort', reject));
+      }),
+    );
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+    const sent = sendChunk({ uploadId: 'silent', uri, offset: 0, length: 10, signal });
+    const { signal: stalled } = await request;
+    AppState.currentState = 'background';
+    jest.advanceTimersByTime(600_000);
+    const endedInBackground = stalled.aborted;
+    AppState.currentState = currentState;
+    jest.advanceTimersByTime(60_000);
+    jest.useRealTimers();
+    expect(endedInBackground).toBe(Platform.OS === 'android');
+    await expect(sent).rejects.toMatchObject({ code: 'offline' });
+  });
+
+  it('waits for a thumbnail until the player has its clip', async () => {
+    const player = Object.getPrototypeOf(createVideoPlayer(null));
+    jest.spyOn(player, 'generateThumbnailsAsync').mockResolvedValueOnce([]);
+    const grabber = await openFrameGrabber('file:///clip.mp4');
+    expect(await grabber.grab(1000, 160)).toMatchObject({ requestedTime: 1 });
+  });
+});
+
 describe('a post', () => {
   it('resumes from the server’s offset after a dropped connection and an expired token', async () => {
     const clip = await noisyClip();
@@ -173,11 +231,17 @@ describe('a post', () => {
     // Other test files share the server, and none of theirs is this large.
     await standIn.post('/stand-in/drop', { offset: size - 1000 });
     const upload = File.prototype.upload.getMockImplementation();
-    File.prototype.upload.mockImplementationOnce(async function (url, options) {
+    // iOS may hold each request for longer than its token lasts.
+    async function heldTooLong(url, options) {
       await storeSession({ ...currentSession(), accessToken: 'expired' });
-      expect(service.running).toMatchObject({ foregroundServiceType: ['dataSync'] });
-      expect(registeredTasks.size).toBe(1);
-      return upload.call(this, url, options);
+      const headers = { ...options.headers, Authorization: 'Bearer expired' };
+      return upload.call(this, url, { ...options, headers });
+    }
+    File.prototype.upload.mockImplementationOnce(heldTooLong).mockImplementationOnce(heldTooLong);
+    const whileProcessing = [];
+    const unsubscribe = useOutbox.subscribe(({ posts }) => {
+      if (posts[0]?.post.stage === 'processing')
+        whileProcessing.push([service.running?.foregroundServiceType, registeredTasks.size]);
     });
     await postDraft(await draftOf({ clip }), DETAILS);
     await outboxIdle();
@@ -185,7 +249,9 @@ describe('a post', () => {
     const [video, ...others] = await ownVideos();
     expect([video.status, others]).toEqual(['live', []]);
     expect(uploads.at(-1).size).toBeLessThan(size / 2);
-    expect([service.running, registeredTasks.size]).toEqual([null, 0]);
+    unsubscribe();
+    expect(whileProcessing.at(-1)).toEqual([['dataSync'], 1]);
+    await waitFor(() => expect([service.running, registeredTasks.size]).toEqual([null, 0]));
 
     // The stand-in's renditions are the uploaded bytes.
     const [save, share] = videoFileChoices(video);

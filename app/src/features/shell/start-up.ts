@@ -8,6 +8,8 @@ import { loadServerAddress } from '@/features/session/server-address';
 import { onAccountChange, readStoredSession, useSession } from '@/features/session/session-store';
 
 async function openAccount(userId: string | null): Promise<void> {
+  // First, since without its owner's token a post would find its video gone, and be forgotten.
+  void openOutbox(null);
   await loadDrafts(userId);
   await openOutbox(userId);
 }

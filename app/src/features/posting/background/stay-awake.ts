@@ -1,3 +1,4 @@
+import type { QueuedPost } from '@svs/api/posting';
 import { AppState, Platform } from 'react-native';
 import BackgroundService from 'react-native-background-actions';
 
@@ -5,29 +6,52 @@ const SERVICE = {
   taskName: 'posting',
   taskTitle: 'Posting your video',
   taskDesc: 'This goes on while you use other apps.',
-  taskIcon: { name: 'ic_launcher', type: 'mipmap' },
+  // Written by expo-notifications' plugin. The launcher's icon is adaptive, which a status bar can't draw.
+  taskIcon: { name: 'notification_icon', type: 'drawable' },
   linkingURI: 'svs://profile',
   // Must match the manifest, which `plugins/upload-service.js` writes.
   foregroundServiceType: ['dataSync' as const],
 };
 
-/** The service lasts until it is stopped. The work itself runs in the app. */
-const doNothing = () => new Promise<void>(() => undefined);
+/** A service that Android refuses late never begins its task. */
+const LONGEST_START_MS = 10_000;
 
+let wanted = false;
 let lastChange: Promise<void> = Promise.resolve();
 
-/**
- * On Android, a foreground service keeps the app running. On iOS, the same call buys about half a
- * minute, in which the queue hands all that is left to the system's own uploader.
- */
-export function stayAwake(wanted: boolean): void {
+/** Resolves once the service runs: Android crashes an app that stops one which has yet to start. */
+function startService(): Promise<void> {
+  let timer: ReturnType<typeof setTimeout>;
+  return new Promise<void>((started, refused) => {
+    timer = setTimeout(started, LONGEST_START_MS);
+    // The task lasts until the service is stopped. The work itself runs in the app.
+    BackgroundService.start(() => new Promise(() => started()), SERVICE).catch(refused);
+  }).finally(() => clearTimeout(timer));
+}
+
+function matchWanted({ renew = false } = {}): void {
   lastChange = lastChange
     .then(async () => {
-      if (wanted === BackgroundService.isRunning()) return;
-      await (wanted ? BackgroundService.start(doNothing, SERVICE) : BackgroundService.stop());
+      if (wanted && (renew || !BackgroundService.isRunning())) await startService();
+      else if (!wanted && BackgroundService.isRunning()) await BackgroundService.stop();
     })
     // Android refuses a service that is started from the background. The post then goes on unaided.
     .catch(() => undefined);
+}
+
+// Android now allows what it refused. On iOS the time has run out, though `isRunning` stays true.
+AppState.addEventListener('change', (state) => {
+  if (state === 'active') matchWanted({ renew: Platform.OS === 'ios' });
+});
+
+/**
+ * On Android, a foreground service keeps the app running until the creator has been told the
+ * outcome. On iOS, the same call buys about half a minute, in which the queue hands all that is left
+ * to the system's own uploader.
+ */
+export function stayAwake(stages: readonly QueuedPost['stage'][]): void {
+  wanted = stages.some((stage) => stage !== 'failed' && stage !== 'cancelling');
+  matchWanted();
 }
 
 export const aboutToBeSuspended = (): boolean =>

@@ -13,7 +13,7 @@ export function defineWakeUp(work: () => Promise<void>): void {
   });
 }
 
-/** Has the system start the app now and then, for as long as a post is unsent. */
+/** Has the system start the app now and then, for as long as a post is unfinished. */
 export function wantWakeUps(wanted: boolean): void {
   const change = wanted
     ? BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: INTERVAL_MINUTES })

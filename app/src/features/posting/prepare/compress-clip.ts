@@ -4,10 +4,43 @@ import { Video } from 'react-native-compressor';
 import { fileStore, readFacts } from '@/features/media';
 import { movingPicture, withContainer } from '@/features/media/container';
 
-import { compressionTarget } from './compression-target';
+import { compressionTarget, type CompressionTarget } from './compression-target';
 
 const LENGTH_SLACK_MS = 3 * FRAME_MS;
 const SHAPE_SLACK = 0.01;
+const STALL_MS = 30_000;
+
+/** The library never answers if an encoder hangs or, on Android, after some cancels. */
+function runCompressor(url: string, target: CompressionTarget, signal: AbortSignal) {
+  let cancellationId = '';
+  let stall: ReturnType<typeof setTimeout>;
+  let giveUp: () => void;
+  return new Promise<string>((resolve, reject) => {
+    giveUp = () => {
+      reject(new Error('The compression was given up.'));
+      Video.cancelCompression(cancellationId);
+    };
+    const expectProgress = () => {
+      clearTimeout(stall);
+      stall = setTimeout(giveUp, STALL_MS);
+    };
+    signal.addEventListener('abort', giveUp);
+    expectProgress();
+    Video.compress(
+      url,
+      {
+        compressionMethod: 'manual',
+        maxSize: target.longestSidePx,
+        bitrate: target.bitsPerSecond,
+        getCancellationId: (id) => (cancellationId = id),
+      },
+      expectProgress,
+    ).then(resolve, reject);
+  }).finally(() => {
+    clearTimeout(stall);
+    signal.removeEventListener('abort', giveUp);
+  });
+}
 
 /** Resolves to a lighter copy of a heavy clip, or to the clip itself. */
 export async function compressClip(
@@ -26,15 +59,10 @@ export async function compressClip(
     ]);
     return compressionTarget({ ...facts, bytes, highDynamicRange, mirrored }, segments);
   });
-  if (target === null) return uri;
-
   const url = await fileStore.urlOf(uri);
-  const made = await Video.compress(url, {
-    compressionMethod: 'manual',
-    maxSize: target.longestSidePx,
-    bitrate: target.bitsPerSecond,
-    getCancellationId: (id) => signal.addEventListener('abort', () => Video.cancelCompression(id)),
-  });
+  if (target === null || signal.aborted) return uri;
+
+  const made = await runCompressor(url, target, signal);
   // Where it declines the work, it gives back the very file, which must stay where it is.
   if (made.endsWith(uri)) return uri;
   const copy = await fileStore.keep(made, 'mp4', { move: true });

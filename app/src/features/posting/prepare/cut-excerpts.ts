@@ -44,28 +44,36 @@ async function copyStretch(
   // MP4 whatever the source, since its edit list can hide the sound that precedes the keyframe.
   const file = fileStore.create('mp4');
   const writable = new WritableStream<StreamTargetChunk>({
-    write: ({ position, data }) => file.write(position, data),
+    async write({ position, data }) {
+      file.write(position, data);
+      // A phone's reads and writes are synchronous, so without this no touch is handled until the end.
+      await new Promise((resolve) => setTimeout(resolve));
+    },
   });
   const keepIfUsed = (track: InputTrack) => ({ discard: !tracks.includes(track) });
   try {
+    const output = new Output({
+      format: new Mp4OutputFormat(),
+      target: new StreamTarget(writable, { chunked: true, chunkSize: WRITE_BYTES }),
+    });
     const conversion = await Conversion.init({
       input,
-      output: new Output({
-        format: new Mp4OutputFormat(),
-        target: new StreamTarget(writable, { chunked: true, chunkSize: WRITE_BYTES }),
-      }),
+      output,
       video: keepIfUsed,
       audio: keepIfUsed,
       trim: { start: startMs / 1000, end: endMs / 1000 },
       copy: { mode: 'forced' },
-      // Leaves out the location and device tags.
-      tags: {},
+      // Leaves out the location and device tags, and leaves them unread: many songs have theirs in
+      // UTF-16, which a phone's TextDecoder refuses.
+      composable: true,
       showWarnings: false,
     });
     if (!tracks.every((track) => conversion.utilizedTracks.includes(track))) {
       throw new Error('A track cannot be copied.');
     }
+    await output.start();
     await conversion.execute();
+    await output.finalize();
   } catch (error) {
     await fileStore.remove(await file.finish());
     throw error;

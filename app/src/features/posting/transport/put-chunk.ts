@@ -21,6 +21,8 @@ async function writeChunk({ uri, offset, length }: Chunk, staged: File): Promise
     } finally {
       target.close();
     }
+  } catch (cause) {
+    throw new Error('Free some space on this phone, then try again.', { cause });
   } finally {
     source.close();
   }
@@ -56,6 +58,9 @@ export async function putChunk(path: string, chunk: Chunk): Promise<number> {
       await refreshAfter(token);
       reply = await put(authorization());
     }
+    // iOS may hold a request until the new token has expired too. Whether the sign-in is over is
+    // for the next call through axios to find.
+    if (reply.status === 401) throw offlineFailure();
     if (reply.status !== 200) throw failureOfReply(reply.status, jsonOrNothing(reply.body));
     return JSON.parse(reply.body).offset;
   } finally {
