@@ -42,12 +42,22 @@ beforeEach(async () => {
 });
 
 describe('what is sent', () => {
-  /** A digest of the frame that starts at about that time. */
+  /** A digest of the colours of the frame that starts at about that time. */
   const frameAt = (bytes, ms) =>
     String(
       Buffer.from(
         ffmpegBytes(
-          ['-ss', String((ms - 12) / 1000), '-frames:v', '1', '-an', '-f', 'md5'],
+          [
+            '-ss',
+            String((ms - 12) / 1000),
+            '-frames:v',
+            '1',
+            '-an',
+            '-pix_fmt',
+            'rgb24',
+            '-f',
+            'md5',
+          ],
           'txt',
           bytes,
         ),

@@ -36,6 +36,15 @@ async function fromKeyframe(track: InputTrack, stretch: Footage): Promise<Footag
   return { ...stretch, startMs };
 }
 
+/** Untagged VP8 and VP9 are BT.601, but an MP4 must name a matrix, and the muxer would say BT.709. */
+async function nameMatrix(track: InputTrack): Promise<void> {
+  if (!track.isVideoTrack()) return;
+  // The track keeps this one object, and the copy is described by it.
+  const config = await track.getDecoderConfig();
+  if (config?.codec.startsWith('vp') && !config.colorSpace?.matrix)
+    config.colorSpace = { ...config.colorSpace, matrix: 'smpte170m' };
+}
+
 async function copyStretch(
   input: Input,
   tracks: InputTrack[],
@@ -115,6 +124,7 @@ export function cutExcerpts(
       0,
     );
     if (usedMs > lengthMs * WORTHWHILE_SHARE) return [];
+    await nameMatrix(leader);
     const excerpts: Excerpt[] = [];
     for (const stretch of stretches)
       excerpts.push({ ...stretch, excerptUri: await copyStretch(input, tracks, stretch) });
