@@ -90,8 +90,9 @@ test('check 5: a saved draft is listed and resumes intact after the app is kille
     await makeSound(test.info().outputPath('voice.m4a'), 330, 2),
   );
   expect(Object.keys(edit.segments[0]).sort()).toEqual(Object.keys(segmentSchema.shape).sort());
-  // The creator's own audio file takes the place of `soundId`, so no edit has both.
-  expect([...Object.keys(edit), 'soundUri'].sort()).toEqual(
+  // The creator's own audio file takes the place of `soundId`, so no edit has both. The last two
+  // belong to the draft around it.
+  expect([...Object.keys(edit), 'soundUri', 'id', 'updatedAt'].sort()).toEqual(
     Object.keys(editSchema.in.shape).sort(),
   );
 

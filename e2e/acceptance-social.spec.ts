@@ -20,7 +20,7 @@ import { newPerson, signInAs } from './support/people';
 const test = base.extend({
   /** A server that already has comedy and tech videos, and a clip and a picture to post. */
   server: [
-    async ({}, provide) => {
+    async ({ browserName: _ }, provide) => {
       const folder = await mkdtemp(path.join(tmpdir(), 'svs-feed-'));
       const file = (name) => path.join(folder, 'media', name);
       await mkdir(file(''));

@@ -4,12 +4,12 @@ const path = require('node:path');
 const readline = require('node:readline');
 
 /** Jest's global set-up: one in-memory server for every test file. It ends when Jest does. */
-module.exports = async function startStandInServer() {
+module.exports = async function startStandInServer({ rootDir }) {
   const server = spawn(
     process.execPath,
     ['--import', 'tsx', 'server/src/testing/stand-in-process.ts'],
     {
-      cwd: path.join(__dirname, '../../..'),
+      cwd: path.dirname(rootDir),
       stdio: ['pipe', 'pipe', 'inherit'],
     },
   );
