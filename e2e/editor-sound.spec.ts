@@ -66,6 +66,8 @@ test('music from a chosen beat and an effect at the playhead are in the posted v
   await edit(page).toMatchObject({ soundId: 'nine-nights', soundOffsetMs: 0 });
 
   const song = builtInSound('nine-nights');
+  // A raw touch does not wait for the picker to fade away, as a hover does.
+  await slider(page, 'Music start').hover();
   await dragBy(slider(page, 'Music start'), { x: 90 });
   await edit(page).not.toMatchObject({ soundOffsetMs: 0 });
   const { soundOffsetMs } = await storedEdit(page);

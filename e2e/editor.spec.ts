@@ -93,6 +93,8 @@ test('the timeline slides, zooms, trims and reorders by touch, one undo step eac
   await test.step('reorder in the tray', async () => {
     await pressTool(page, 'Reorder');
     const [first, last] = [1, 3].map((number) => slider(page, `Position of clip ${number}`));
+    // The grid takes no touch until it has measured its tiles and placed them itself.
+    await tray(page).locator('[style*="position: absolute"]').filter({ has: last }).waitFor();
     const restingPt = await widthOf(last);
     const x = (await centreOf(first)).x - (await centreOf(last)).x;
     await dragBy(
