@@ -65,6 +65,33 @@ async function expectNotFindable(page, video, word) {
   expect((await page.request.get(video.renditions.p360)).status()).toBe(404);
 }
 
+// First, while no other test's video has the engagement to outrank the comedy.
+test('11. skipping five comedy videos lowers their share of the next 20', async ({
+  server,
+  page,
+}) => {
+  const viewer = await newPerson(server.url, { interests: ['comedy'] });
+  const comedyShare = async () =>
+    (await feedOf(viewer, 'for_you', 20)).filter(({ category }) => category === 'comedy').length /
+    20;
+  expect(await comedyShare()).toBe(1);
+  // At a tenth of the speed, a swipe comes within 2 s of video however busy the machine is.
+  await page.addInitScript(() =>
+    addEventListener('play', ({ target }) => (target.playbackRate = 0.1), true),
+  );
+  await signInAs(page, viewer);
+
+  for (let skipped = 0; skipped < 5; skipped++) {
+    await playingVideo(page);
+    await expect(pageInView(page)).toContainText('#comedy');
+    await Promise.all([page.waitForResponse('**/watch-events'), swipeUp(page)]);
+  }
+  expect(await comedyShare()).toBeLessThan(0.5);
+  await openTab(page, 'For You');
+  await expect(pageInView(page)).toContainText('@');
+  await expect(pageInView(page)).not.toContainText('#comedy');
+});
+
 test('6. a followers-only video reaches a follower and nobody else', async ({
   server,
   page,
@@ -190,32 +217,6 @@ test('10. a deletion request signs the user out and hides them from others', asy
   await expect(page.getByText('Profile not found')).toBeVisible();
   expect((await other.call('GET', `/videos/${seeded.id}/comments`)).items).toEqual([]);
   await expectNotFindable(page, video, 'farewell');
-});
-
-test('11. skipping five comedy videos lowers their share of the next 20', async ({
-  server,
-  page,
-}) => {
-  const viewer = await newPerson(server.url, { interests: ['comedy'] });
-  const comedyShare = async () =>
-    (await feedOf(viewer, 'for_you', 20)).filter(({ category }) => category === 'comedy').length /
-    20;
-  expect(await comedyShare()).toBe(1);
-  // At a tenth of the speed, a swipe comes within 2 s of video however busy the machine is.
-  await page.addInitScript(() =>
-    addEventListener('play', ({ target }) => (target.playbackRate = 0.1), true),
-  );
-  await signInAs(page, viewer);
-
-  for (let skipped = 0; skipped < 5; skipped++) {
-    await playingVideo(page);
-    await expect(pageInView(page)).toContainText('#comedy');
-    await Promise.all([page.waitForResponse('**/watch-events'), swipeUp(page)]);
-  }
-  expect(await comedyShare()).toBeLessThan(0.5);
-  await openTab(page, 'For You');
-  await expect(pageInView(page)).toContainText('@');
-  await expect(pageInView(page)).not.toContainText('#comedy');
 });
 
 test.describe('the feed in a browser', () => {

@@ -100,18 +100,21 @@ export async function centreOf(locator) {
 export async function touchDrag(page, fingers, { whenHeld, whenMoved } = {}) {
   const [STEPS, RESTING_MS] = [10, 150];
   const device = await page.context().newCDPSession(page);
-  const touch = (type: string, part: number) =>
+  const touch = (type: string, part: number, wobble = 0) =>
     device.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: fingers.map(({ from, by: { x = 0, y = 0 } }, id) => ({
         id,
         x: from.x + x * part,
-        y: from.y + y * part,
+        y: from.y + y * part + wobble,
       })),
     });
   await touch('touchStart', 0);
   await whenHeld?.();
   for (let step = 1; step <= STEPS; step += 1) await touch('touchMove', step / STEPS);
+  // Gesture Handler passes over a move that enters or leaves the dragged view. A real finger makes
+  // many more as it comes to rest.
+  for (const wobble of [1, 0, 1, 0]) await touch('touchMove', 1, wobble);
   await whenMoved?.();
   // A finger that lifts while moving is a fling, and Chromium takes the next tap for stopping it.
   await page.waitForTimeout(RESTING_MS);
