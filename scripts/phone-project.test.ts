@@ -52,6 +52,10 @@ it('Android asks for what the app uses, runs uploads as a data-sync service, and
   expect(manifest).toContain('<data android:scheme="svs"/>');
   expect(manifest).toContain('android:allowBackup="false"');
   expect(await read('android/gradle.properties')).toContain('android.minSdkVersion=26');
+  expect(await read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=512');
+  expect(await readdir(path.join(PROJECT, 'android/app/src/main/res/drawable-mdpi'))).toContain(
+    'notification_icon.png',
+  );
 });
 
 it('an Android release allows no cleartext, and only a debug build trusts a local CA', async () => {
