@@ -110,7 +110,12 @@ export async function touchDrag(page, fingers, { whenHeld, whenMoved } = {}) {
       })),
     });
   await touch('touchStart', 0);
-  await whenHeld?.();
+  try {
+    await whenHeld?.();
+  } catch (error) {
+    await device.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+    throw error;
+  }
   for (let step = 1; step <= STEPS; step += 1) await touch('touchMove', step / STEPS);
   // Gesture Handler passes over a move that enters or leaves the dragged view. A real finger makes
   // many more as it comes to rest.
