@@ -262,6 +262,11 @@ test.describe('the feed in a browser', () => {
   }) => {
     const videoId = /videos\/([^/]+)/.exec(await playingVideo(page))[1];
     await expect.poll(() => readyVideos(page)).toHaveLength(3);
+    // A video counts as cached only once the app has noted it, a moment after it is ready.
+    for (const address of await readyVideos(page)) {
+      const cache = () => page.evaluate(() => localStorage.getItem('query-cache') ?? '');
+      await expect.poll(cache).toContain(/videos\/([^/]+)/.exec(address)[1]);
+    }
     await context.setOffline(true);
     await railButton(page, 'Pause').dblclick();
     await expect(railButton(page, 'Unlike, 1')).toBeVisible();
