@@ -9,7 +9,7 @@ export { screen, takeChannels } from './light';
 export { mixByMask, mixEvenly } from './mix';
 export { mosaicPlane } from './mosaic';
 export { readFrom } from './sample';
-export { addCorner, beginArea, bendPlanes, fillArea, tintArea } from './warp';
+export { addCorner, beginArea, bendPlanes, fillArea, tintArea, tintSpan } from './warp';
 
 export function heapStart(): usize {
   return __heap_base;

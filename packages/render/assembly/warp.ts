@@ -68,8 +68,8 @@ function copySpan(to: usize, from: usize, count: i32): void {
   storeFirst(to + at, v128.load(from + at), count - at);
 }
 
-function tintSpan(to: usize, alphas: usize, count: i32, tint: i32, opacity: f32): void {
-  v128.store(alphas + count, i8x16.splat(0));
+/** Paints one level through `count` alphas, which must be followed by zeros up to a whole 16. */
+export function tintSpan(to: usize, alphas: usize, count: i32, tint: i32, opacity: f32): void {
   const tints = i8x16.splat(tint as i8);
   // An alpha of 255, shifted, is a little short of 32768; the opacity makes that up.
   const strength = i16x8.splat(min<f32>(32767, opacity * 32896) as i16);
@@ -126,8 +126,12 @@ function scanArea(plane: usize, width: i32, height: i32, tint: i32, opacity: f32
       samplePlaces(line, count, 0);
     }
     const span = plane + row * width + start;
-    if (tint === NO_TINT) copySpan(span, sampled, count);
-    else tintSpan(span, sampled, count, tint, opacity);
+    if (tint === NO_TINT) {
+      copySpan(span, sampled, count);
+    } else {
+      v128.store(sampled + count, i8x16.splat(0));
+      tintSpan(span, sampled, count, tint, opacity);
+    }
   }
 }
 

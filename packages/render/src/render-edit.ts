@@ -14,7 +14,7 @@ import { openFootage, type Footage } from './decode/footage';
 import { drawFrames } from './draw-frames';
 import { startEncoder } from './encode/encoder';
 import { COVER_FILE } from './encode/renditions';
-import { openCompositor } from './kernels';
+import { openCompositor, type Compositor } from './kernels';
 import { mixSound } from './mix/mix-sound';
 import { openSources, planContextOf } from './probe/open-sources';
 import type { RenderJob, RenderResult } from './render-job';
@@ -31,34 +31,33 @@ function checkJob({ edit, sounds }: RenderJob): void {
 async function renderInto(scratchDir: string, job: RenderJob, over: AbortController) {
   const { edit, sounds, coverMs = 0 } = job;
   const { signal } = over;
-  const opening = [openSources(edit, job.files, signal), openCompositor(edit)] as const;
-  const started: Promise<unknown>[] = [...opening];
+  const started: Promise<unknown>[] = [];
   let footage: Footage | undefined;
+  let compositor: Compositor | undefined;
   try {
-    const [sources, compositor] = await Promise.all(opening);
+    const sources = await openSources(edit, job.files, signal);
     const song = edit.soundUri === null && edit.soundId !== null ? sounds[edit.soundId] : undefined;
     const context = planContextOf(sources, song?.beatsMs);
     const coverFrame = Math.max(0, Math.min(nearestFrame(coverMs), editFrameCount(edit) - 1));
     const encoder = startEncoder(scratchDir, coverFrame, signal);
-    footage = await openFootage(edit, context, sources, signal);
     const mixing = mixSound(soundPlan(edit, context, sounds), sources, sounds, {
       scratchDir,
       signal,
     });
-    started.push(
-      mixing.then(encoder.addSound),
-      drawFrames(job, context, { footage, compositor, encoder }),
-    );
+    const draw = async () => {
+      footage = await openFootage(edit, context, sources, signal);
+      // Last, so that Skia loads while the other cores are busy starting ffmpeg.
+      compositor = await openCompositor(edit);
+      await drawFrames(job, context, { footage, compositor, encoder });
+    };
+    started.push(mixing.then(encoder.addSound), draw());
     await Promise.all(started);
     await encoder.finish();
   } finally {
     over.abort();
     await Promise.allSettled(started);
     footage?.close();
-    await opening[1].then(
-      (compositor) => compositor.dispose(),
-      () => {},
-    );
+    compositor?.dispose();
   }
 }
 

@@ -69,6 +69,10 @@ beforeAll(async () => {
   firstHalf('good.mp4', 'half.mp4');
   firstHalf('good.mp4', 'zero-filled.mp4', { zeroFilled: true });
   firstHalf('good.mkv', 'half.mkv');
+  for (const format of ['flv', 'avi', 'asf', 'ts']) {
+    await copy(`good.${format}`, '-bsf:v', format === 'flv' ? 'null' : 'h264_mp4toannexb');
+    firstHalf(`good.${format}`, `half.${format}`);
+  }
   await copy('no-sound.mp4', '-an');
   await copy('many-tracks.mp4', '-map', '0:v', ...Array(32).fill(['-map', '0:a']).flat());
   await copy('odd-sound.mov', '-c:a', 'pcm_alaw');
@@ -108,6 +112,10 @@ describe('a file that cannot serve', () => {
     ['half.mp4', /damaged/],
     ['zero-filled.mp4', /damaged/],
     ['half.mkv', 'is damaged or incomplete'],
+    ['half.flv', /damaged|is only [\d.]+ s long/],
+    ['half.avi', /damaged|is only [\d.]+ s long/],
+    ['half.asf', /damaged|is only [\d.]+ s long/],
+    ['half.ts', /damaged|is only [\d.]+ s long/],
     ['half.jpg', 'is a damaged photo'],
     ['odd-sound.mov', 'has sound in an unknown format. Mute it'],
     ['many-tracks.mp4', 'has more than 32 tracks'],

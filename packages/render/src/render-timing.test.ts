@@ -58,6 +58,12 @@ describe('awkward timing', () => {
     'broadcast.ts': { times: timesAt(30) },
     'fragmented.mp4': { times: timesAt(30) },
     'open-gop.mp4': { times: timesAt(30) },
+    'b-frames.avi': { times: timesAt(30) },
+    'xvid.avi': { times: timesAt(30) },
+    'intra-refresh.mp4': { times: timesAt(30) },
+    'b-frames-hevc.mp4': { times: timesAt(30) },
+    'no-b-frames.mp4': { times: timesAt(30) },
+    'starts-at-100s.mov': { times: timesAt(30) },
     'clock.mp4': { times: timesAt(30) },
   };
   let parts: Awaited<ReturnType<typeof play>>['parts'];
@@ -145,6 +151,25 @@ describe('awkward timing', () => {
       fragments,
       file('fragmented.mp4'),
     );
+    const encode = (name: string, ...args: string[][]) =>
+      runFfmpeg(source, ...args, [
+        '-c:a',
+        'pcm_s16le',
+        '-f',
+        /avi$/.test(name) ? 'avi' : 'mov',
+        file(name),
+      ]);
+    await encode('b-frames.avi', WITH_B_FRAMES);
+    await encode('xvid.avi', ['-c:v', 'mpeg4', '-bf', '2', '-q:v', '2']);
+    await encode('intra-refresh.mp4', QUICK_H264, ['-x264-params', 'intra-refresh=1:keyint=22']);
+    await encode('b-frames-hevc.mp4', [
+      '-c:v',
+      'libx265',
+      '-x265-params',
+      'keyint=12:log-level=none',
+    ]);
+    await encode('no-b-frames.mp4', QUICK_H264, ['-g', '10']);
+    await encode('starts-at-100s.mov', QUICK_H264, ['-output_ts_offset', '100']);
     const segments = Object.entries(CASES).map(([uri, { startMs = 810 }]) => ({
       uri,
       startMs,

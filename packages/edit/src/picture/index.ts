@@ -1,5 +1,6 @@
 export * from './catalogue';
 export type { EffectLook, FilterLook, Look, TransitionLook } from './catalogue/look';
+export { UNIT_SQUARE } from './compose';
 export * from './frame-plan';
 export * from './geometry';
 export * from './plain-view';

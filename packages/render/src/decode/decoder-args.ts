@@ -42,7 +42,7 @@ function threadsFor({ width, height }: PictureTrack): number {
 export function decoderArgs(source: Source, picture: PictureTrack, pass: Pass): string[] {
   const seekMs = Math.max(0, Math.min(pass.timesMs[0]!, picture.endMs - 1) - source.seekSlackMs);
   const filters = [
-    ...framePicker(pass.timesMs.map((time) => time - seekMs)),
+    ...framePicker(pass.timesMs.map((time) => time + picture.stampLagMs - seekMs)),
     // Free unless the size changes midway, which would otherwise restart the filters.
     `scale=${picture.width}:${picture.height}`,
     ...(picture.interlaced ? ['yadif=deint=interlaced'] : []),
@@ -50,10 +50,11 @@ export function decoderArgs(source: Source, picture: PictureTrack, pass: Pass): 
   ];
   return [
     ...['-filter_threads', '1', '-reinit_filter', '0', '-threads', String(threadsFor(picture))],
+    ...(picture.indexed ? ['-nofind_stream_info'] : []),
     // The frame on show at the first time may have begun before it, so keep what precedes it.
     ...['-noautorotate', '-noaccurate_seek', ...seekArgs(seekMs), ...inputArgs(source.path)],
     ...['-map', `0:${picture.index}`, '-vf', filters.join(',')],
     ...['-fps_mode', 'passthrough', '-frames:v', String(pass.timesMs.length)],
-    ...['-threads', '1', '-avioflags', 'direct', '-f', 'rawvideo', 'pipe:1'],
+    ...['-threads', '1', '-f', 'rawvideo', 'pipe:1'],
   ];
 }

@@ -57,6 +57,7 @@ export async function openFootage(
     }
   }
 
+  openThoseDue(0);
   return {
     framesFor(frame) {
       closeThoseDone(frame);

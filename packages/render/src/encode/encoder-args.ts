@@ -6,6 +6,8 @@ import { bitRateArgs, COVER_FILE, RENDITIONS, SOUND_KBPS, X264_ARGS } from './re
 
 /** More threads add memory, and the single thread that draws the frames could not feed them. */
 const MOST_THREADS = 4;
+/** Frames that may wait inside the encoder while the next ones are drawn. */
+const FRAMES_AHEAD = 8;
 
 const BT709_TAGS = 'setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709';
 
@@ -30,7 +32,7 @@ export function renditionGraph(input: string, extra = ''): string {
 }
 
 /** Encodes those streams, and the stream `sound` once for all three, into the current folder. */
-export function renditionOutputArgs(sound: string): string[] {
+export function renditionOutputArgs(sound: string, cores = availableParallelism()): string[] {
   const files = RENDITIONS.map(
     ({ name }, stream) => `[select=\\'v:${stream},a\\':movflags=+faststart]${name}.mp4`,
   );
@@ -40,7 +42,7 @@ export function renditionOutputArgs(sound: string): string[] {
       ...bitRateArgs(rendition, stream),
     ]),
     ...['-c:v', 'libx264', ...X264_ARGS],
-    ...['-threads', String(Math.min(MOST_THREADS, availableParallelism()))],
+    ...['-threads', String(Math.min(MOST_THREADS, cores))],
     ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
     ...['-map', sound, '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', `${SOUND_KBPS}k`],
     ...['-flags', '+global_header', '-f', 'tee', files.join('|')],
@@ -49,7 +51,14 @@ export function renditionOutputArgs(sound: string): string[] {
 
 /** Takes frames on standard input and the mix on `pipe:3`. Neither carries any tags of a source. */
 export function encoderArgs(coverFrame: number): string[] {
-  const raw = ['-probesize', '32', '-analyzeduration', '0', '-thread_queue_size', '4'];
+  const raw = [
+    '-probesize',
+    '32',
+    '-analyzeduration',
+    '0',
+    '-thread_queue_size',
+    `${FRAMES_AHEAD}`,
+  ];
   const cover = `[to_cover]${coverFilters(coverFrame).join(',')}[cover]`;
   return [
     ...['-progress', 'pipe:1', '-stats_period', '60', '-filter_complex_threads', '1'],

@@ -4,13 +4,10 @@ import { text } from 'node:stream/consumers';
 import { startChild } from '../ffmpeg/child';
 import { encoderArgs } from './encoder-args';
 
-/** Frames that may wait for the encoder while the next ones are drawn. */
-const FRAMES_AHEAD = 3;
-
 export interface Encoder {
   /** Takes the whole mix. No frame is encoded before it arrives. */
   addSound(samples: Float32Array): void;
-  /** Copies the frame, waiting first while the encoder is behind. */
+  /** The frame must stay as it is until this settles. It waits while the encoder is behind. */
   addFrame(frame: Uint8Array): Promise<void>;
   /** Completes the files, and checks that every frame reached them. */
   finish(): Promise<void>;
@@ -31,7 +28,6 @@ export function startEncoder(folder: string, coverFrame: number, signal: AbortSi
   for (const pipe of [frames, sound]) pipe.on('error', () => {});
   const progress = text(child.process.stdout!).catch(() => '');
 
-  const ring: { buffer: Uint8Array; failed: Promise<unknown> }[] = [];
   let added = 0;
 
   return {
@@ -39,14 +35,10 @@ export function startEncoder(folder: string, coverFrame: number, signal: AbortSi
       sound.end(new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength));
     },
     async addFrame(frame) {
-      const oldest = ring.length < FRAMES_AHEAD ? undefined : ring.shift();
-      if (await oldest?.failed) {
+      if (await new Promise((resolve) => frames.write(frame, resolve))) {
         await child.ended;
         throw new Error('The encoder stopped before the last frame.');
       }
-      const buffer = oldest?.buffer ?? new Uint8Array(frame.length);
-      buffer.set(frame);
-      ring.push({ buffer, failed: new Promise((resolve) => frames.write(buffer, resolve)) });
       added++;
     },
     async finish() {

@@ -22,7 +22,8 @@ export type Kernels = Record<
   | 'screen'
   | 'splitLayer'
   | 'takeChannels'
-  | 'tintArea',
+  | 'tintArea'
+  | 'tintSpan',
   Kernel
 > & { cubeTableBytes(): number; heapStart(): number };
 

@@ -3,6 +3,7 @@ import { inputsOf, mosaicInset, readCounts, sizeOf, type Picture, type PictureOp
 import type { CubeTables } from './cube-tables';
 import type { KernelMemory } from './kernel-memory';
 import { BLACK_LUMA, frameBytes, LUMA_RANGE, planesOf, type Plane, type YuvFrame } from './planes';
+import { isVeil, type Veils } from './veils';
 import {
   drawBlur,
   drawGrid,
@@ -12,6 +13,13 @@ import {
   stretchPlane,
   wholePiece,
 } from './warps';
+
+/** What lasts from one frame to the next. */
+interface Workshop {
+  memory: KernelMemory;
+  cubes: CubeTables;
+  veils: Veils;
+}
 
 /** Operations that never look at a pixel's neighbours, and so can write over their first input. */
 const worksInPlace = (picture: Picture): boolean =>
@@ -50,8 +58,7 @@ function mosaic(memory: KernelMemory, frame: Plane, input: Plane, cell: number):
 
 /** Works out a picture with the kernels. The caller gives the resulting frame back to `memory`. */
 export function runPicture(
-  memory: KernelMemory,
-  cubes: CubeTables,
+  { memory, cubes, veils }: Workshop,
   root: Picture,
   sources: readonly YuvFrame[],
 ): Plane {
@@ -101,7 +108,7 @@ export function runPicture(
         );
       case 'sprites':
         startFromFirst();
-        return drawSprites(memory, to, picture);
+        return isVeil(picture) ? veils.draw(to, picture) : drawSprites(memory, to, picture);
     }
   }
 

@@ -13,6 +13,7 @@ export interface ProbedTrack {
   pix_fmt?: string;
   field_order?: string;
   has_b_frames?: number;
+  r_frame_rate?: string;
   color_range?: string;
   color_space?: string;
   color_transfer?: string;

@@ -14,6 +14,8 @@ import type { Source } from './source';
 export type Sources = ReadonlyMap<string, Source>;
 
 const MOST_PROBES_AT_ONCE = 4;
+/** Enough to reach a video's first frame, past an index that covers half an hour. */
+const HEAD_BYTES = 1024 ** 2;
 
 const seconds = (ms: number) => `${Number((ms / 1000).toFixed(1))} s`;
 
@@ -31,8 +33,10 @@ async function openSource(file: NamedFile, signal: AbortSignal): Promise<Source>
   if (entry.size > MOST_SOURCE_BYTES) {
     throw refusalOf(file, `is larger than ${MOST_SOURCE_BYTES / 1024 ** 3} GB`);
   }
-  const head = await buffer(createReadStream(file.path, { end: 15 }));
-  return beginsAsPhoto(head) ? probePhoto(file) : probeMedia(file, signal);
+  const head = await buffer(
+    createReadStream(file.path, { end: HEAD_BYTES - 1, highWaterMark: HEAD_BYTES }),
+  );
+  return beginsAsPhoto(head) ? probePhoto(file) : probeMedia(file, head, signal);
 }
 
 function checkUses(edit: Edit, sources: Sources): void {

@@ -7,8 +7,8 @@ import { describeFile, measureTrackEnds, type ProbedFile, type ProbedTrack } fro
 import { orientationOfMatrix, turnedBy } from './orientation';
 import type { Source } from './source';
 
-/** For these, ffprobe may only guess the length from the bit rate. */
-const GUESSED_LENGTH_FORMATS = ['aac', 'mp3', 'amr'];
+/** For these, ffprobe guesses the length from the bit rate, or believes a cut-off file's header. */
+const GUESSED_LENGTH_FORMATS = ['aac', 'mp3', 'amr', 'flv'];
 const UNINDEXED_FORMATS = ['mpegts', 'mpeg'];
 const LONGEST_KEYFRAME_GAP_MS = 10_000;
 /** In an open GOP, as HEVC often has, a seek this near a keyframe can land on it, and too late. */
@@ -42,14 +42,28 @@ function displayedSize(track: ProbedTrack) {
   return { width: (track.width ?? 0) * pixelShape, height: track.height ?? 0 };
 }
 
-function seekSlackOf({ format }: ProbedFile, picture?: ProbedTrack): number {
+function seekSlackOf({ format }: ProbedFile, head: Buffer, picture?: ProbedTrack): number {
   if (UNINDEXED_FORMATS.includes(format.format_name)) return LONGEST_KEYFRAME_GAP_MS;
+  // x264 notes this setting in the first frame. Each of its keyframes only begins a slow redraw.
+  if (head.includes('intra_refresh=1')) return LONGEST_KEYFRAME_GAP_MS;
   return picture?.has_b_frames ? LONGEST_B_FRAME_RUN_MS : 0;
+}
+
+/** As phones record. The trial is also how ffmpeg learns of a late start, and of reordered frames. */
+const isIndexed = ({ format }: ProbedFile, { codec_name, has_b_frames }: ProbedTrack) =>
+  format.format_name.startsWith('mov') &&
+  Number(format.start_time) === 0 &&
+  (codec_name === 'hevc' || (codec_name === 'h264' && !has_b_frames));
+
+/** AVI stores no display times, so ffmpeg stamps each frame with the time of a later packet. */
+function stampLagOf({ format }: ProbedFile, { has_b_frames = 0, r_frame_rate }: ProbedTrack) {
+  const [frames = 0, seconds = 0] = r_frame_rate?.split('/').map(Number) ?? [];
+  return format.format_name === 'avi' && frames > 0 ? (1000 * has_b_frames * seconds) / frames : 0;
 }
 
 const pixelsOf = ({ width = 0, height = 0 }: ProbedTrack) => width * height;
 
-async function describeMedia(file: NamedFile, signal: AbortSignal): Promise<Source> {
+async function describeMedia(file: NamedFile, head: Buffer, signal: AbortSignal): Promise<Source> {
   const probed = await describeFile(file.path, signal);
   const videoTracks = tracksOfType(probed.streams, 'video');
   if (videoTracks.some((track) => pixelsOf(track) > MOST_VIDEO_PIXELS)) {
@@ -84,16 +98,18 @@ async function describeMedia(file: NamedFile, signal: AbortSignal): Promise<Sour
       orientation,
       colour: colourOfTrack(picture),
       interlaced: ['tt', 'bb', 'tb', 'bt'].includes(picture.field_order ?? ''),
+      indexed: isIndexed(probed, picture),
+      stampLagMs: stampLagOf(probed, picture),
       endMs: endOf(picture),
     },
     sound: sound && { index: sound.index, mono: sound.channels === 1, endMs: endOf(sound) },
     unreadableSound: !sound && tracksOfType(probed.streams, 'audio').some((t) => endOf(t) > 0),
-    seekSlackMs: seekSlackOf(probed, picture),
+    seekSlackMs: seekSlackOf(probed, head, picture),
   };
 }
 
-/** Opens a video or a sound file. */
-export const probeMedia = (file: NamedFile, signal: AbortSignal): Promise<Source> =>
-  describeMedia(file, signal).catch((error: unknown) => {
+/** Opens a video or a sound file, whose first bytes are `head`. */
+export const probeMedia = (file: NamedFile, head: Buffer, signal: AbortSignal): Promise<Source> =>
+  describeMedia(file, head, signal).catch((error: unknown) => {
     throw error instanceof ProgramGaveUp ? refusalOf(file, reasonFor(error), error) : error;
   });

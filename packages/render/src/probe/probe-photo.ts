@@ -7,7 +7,7 @@ import type { Source } from './source';
 const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF....WEBP|....ftyp(avif|hei[cx]|mif1))/s;
 
 export const beginsAsPhoto = (head: Buffer): boolean =>
-  PHOTO_SIGNATURE.test(head.toString('latin1'));
+  PHOTO_SIGNATURE.test(head.toString('latin1', 0, 16));
 
 export async function probePhoto(file: NamedFile): Promise<Source> {
   const { default: sharp } = await import('sharp');

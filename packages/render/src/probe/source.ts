@@ -12,6 +12,10 @@ export interface PictureTrack {
   orientation: Orientation;
   colour: SourceColour;
   interlaced: boolean;
+  /** The file's index tells a decoder all that it needs, so it can skip ffmpeg's trial decode. */
+  indexed: boolean;
+  /** How much later than its true time the decoder stamps each frame. */
+  stampLagMs: number;
   /** Sound may go on after this. */
   endMs: number;
 }
