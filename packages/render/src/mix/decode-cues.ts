@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { ProgramGaveUp, startChild } from '../ffmpeg/child';
 import { inputArgs, seekArgs } from '../ffmpeg/input-args';
-import type { SoundTrack } from '../probe/source';
+import type { PictureTrack, SoundTrack } from '../probe/source';
 import { refusalOf, type NamedFile } from '../render-refusal';
 import { entriesIn, SAMPLE_RATE } from './samples';
 import { bridgedBackBy, SPLICE_MARGIN_MS } from './splice';
@@ -22,6 +22,7 @@ const READS_PER_PROCESS = 12;
 
 export interface SoundFile extends NamedFile {
   sound: SoundTrack;
+  picture?: PictureTrack;
 }
 
 interface Read {
@@ -80,8 +81,9 @@ const rawFile = (scratchDir: string, index: number) => path.join(scratchDir, `${
 
 async function decodeToFiles(reads: Read[], tools: Tools): Promise<void> {
   const inputs = reads.flatMap(({ file, fromMs, toMs }) => [
-    // Opening a file would otherwise decode a frame of its picture.
-    ...['-skip_frame:v', 'all', '-threads', '1'],
+    // Spares a trial decode of the picture. Newer ffmpeg refuses the option where there is none.
+    ...(file.picture ? ['-skip_frame:v', 'all'] : []),
+    ...['-threads', '1'],
     ...[...seekArgs(fromMs), '-t', ((toMs - fromMs) / 1000).toFixed(6)],
     ...inputArgs(file.path),
   ]);
