@@ -14,6 +14,9 @@ export const wordsColumn = () =>
     .notNull()
     .default(sql`'{}'`);
 
+/** Every search reads a GIN index's unsorted new entries whole, which are 4 MB by default. */
+export const FEW_PENDING_ENTRIES = { gin_pending_list_limit: 128 };
+
 /** By the database's clock, which every machine shares. Negative for the past. */
 export const secondsFromNow = (seconds: number): SQL<Date> =>
   sql`now() + make_interval(secs => ${seconds})`;

@@ -20,8 +20,8 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
 
   const pool = new pg.Pool({
     ...connection,
-    // Compiling the feed's query takes half a second, and running it about a millisecond.
-    onConnect: (client) => client.query('set jit = off'),
+    // Compiling a query, or starting workers for it, takes far longer than any of ours runs.
+    onConnect: (client) => client.query('set jit = off; set max_parallel_workers_per_gather = 0'),
   });
   const warn = (err: Error) => log.warn({ err }, 'lost a database connection');
   // A client in use reports a lost connection itself, and an idle one through the pool as well.

@@ -3,8 +3,8 @@ import type { Credentials } from '@svs/api';
 import { eq, lt, sql } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
-import { secondsFromNow } from '../db/columns';
 import { theRow, type Db } from '../db/database';
+import { given, SKIP_FLUSH } from '../db/prepared';
 import { rateCounters } from '../db/tables';
 import type { Services } from '../services';
 import type { Api } from './api';
@@ -48,22 +48,29 @@ function sharedStore(db: Db) {
   const { count, resetsAt } = rateCounters;
   const lapsed = sql`${resetsAt} <= now()`;
   const state = {
+    ...SKIP_FLUSH,
     current: count,
     ttl: sql<number>`ceil(extract(epoch from ${resetsAt} - now()) * 1000)::int`,
   };
+  const countOne = db
+    .insert(rateCounters)
+    .values({
+      key: given('key'),
+      count: 1,
+      resetsAt: sql`now() + ${given('windowMs', 'int')} * interval '1 ms'`,
+    })
+    .onConflictDoUpdate({
+      target: rateCounters.key,
+      set: {
+        count: sql`case when ${lapsed} then 1 else ${count} + 1 end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${resetsAt} end`,
+      },
+    })
+    .returning(state)
+    .prepare('count a call');
   return class {
     incr(key: string, done: Counted, windowMs = MINUTE_MS) {
-      db.insert(rateCounters)
-        .values({ key, count: 1, resetsAt: secondsFromNow(windowMs / 1000) })
-        .onConflictDoUpdate({
-          target: rateCounters.key,
-          set: {
-            count: sql`case when ${lapsed} then 1 else ${count} + 1 end`,
-            resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${resetsAt} end`,
-          },
-        })
-        .returning(state)
-        .then((rows) => done(null, theRow(rows)), done);
+      countOne.execute({ key, windowMs }).then((rows) => done(null, theRow(rows)), done);
     }
 
     decr(key: string, done: Counted) {

@@ -6,6 +6,7 @@ import { eq } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import type { OperatorCommand } from '../../feature';
 import { OperatorError } from '../../operator/operator-error';
+import { changeStanding } from '../comments/change-standing';
 import { hashPassword } from './passwords';
 import { endAllSessions } from './sessions';
 import { users, type UserRow } from './tables';
@@ -62,7 +63,8 @@ export const accountCommands: OperatorCommand[] = [
     usage: 'reinstate <account>',
     description: 'bring back an account that a moderator removed',
     async run({ db }, { args }) {
-      const user = await changeAccount(db, args[0], { removedAt: null });
+      const user = await findAccount(db, args[0]);
+      await db.transaction((tx) => changeStanding(tx, user.id, { removedAt: null }));
       return `${user.email} ${user.removedAt ? 'is reinstated' : 'had not been removed'}.`;
     },
   },

@@ -4,6 +4,7 @@ import type { FastifyReply } from 'fastify';
 
 import { daysAgo } from '../../db/columns';
 import { theRow, type Db } from '../../db/database';
+import { given, prepared } from '../../db/prepared';
 import { ApiError } from '../../http/api-error';
 import type { Services } from '../../services';
 import { presentOwnUser } from './present-user';
@@ -51,12 +52,16 @@ export async function startSession(services: Services, reply: FastifyReply, user
   return sessionReply(reply, user, await createSession(services, user.id));
 }
 
-export async function findSession(db: Db, sessionId: string) {
-  const [found] = await db
+const sessionWithUser = prepared('session with user', (db) =>
+  db
     .select({ session: sessions, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.id, sessionId));
+    .where(eq(sessions.id, given('sessionId'))),
+);
+
+export async function findSession(db: Db, sessionId: string) {
+  const [found] = await sessionWithUser(db).execute({ sessionId });
   return found && isInGoodStanding(found.user) ? found : null;
 }
 

@@ -2,7 +2,15 @@ import { USER_ROLES, USER_STATUSES, type Category } from '@svs/api';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
 
-import { countColumn, createdAtColumn, idColumn, timeColumn, wordsColumn } from '../../db/columns';
+import {
+  countColumn,
+  createdAtColumn,
+  FEW_PENDING_ENTRIES,
+  idColumn,
+  timeColumn,
+  wordsColumn,
+} from '../../db/columns';
+import { HANDLE_ENDINGS } from '../search/handle-endings';
 
 export const users = pgTable(
   'users',
@@ -30,6 +38,7 @@ export const users = pgTable(
   },
   (table) => [
     index('users_handle_prefix').on(table.handle.op('text_pattern_ops')),
+    index('users_handle_endings').using('gin', HANDLE_ENDINGS).with(FEW_PENDING_ENTRIES),
     index('users_hidden')
       .on(table.id)
       .where(sql`status <> 'active' or removed_at is not null`),

@@ -8,6 +8,7 @@ import { notifyOfActivity } from '../inbox/notify';
 import { addToVideo, lockPublishedVideo, lockVideos } from '../social/counts';
 import { videos } from '../videos/tables';
 import { publishedTo } from '../videos/visibility';
+import { holdGoodStanding } from './change-standing';
 import { commentShownTo } from './read-comments';
 import { commentLikes, comments, type CommentRow } from './tables';
 
@@ -16,6 +17,7 @@ export async function addComment(
   user: UserRow,
   written: Pick<CommentRow, 'videoId' | 'text' | 'flagged'>,
 ): Promise<CommentRow> {
+  await holdGoodStanding(tx, user.id);
   const video = await lockPublishedVideo(tx, user, written.videoId);
   if (!video.commentsEnabled) throw new ApiError('forbidden', 'Comments are off for this video.');
   const comment = theRow(
@@ -56,6 +58,7 @@ export async function lockShownComment(tx: Db, user: UserRow, id: string): Promi
 
 /** Authors may delete their words even under a video that they can no longer see. */
 export async function deleteComment(tx: Db, user: UserRow, id: string): Promise<void> {
+  await holdGoodStanding(tx, user.id);
   const comment = await lockComment(tx, id);
   if (comment?.authorId !== user.id) {
     await lockShownComment(tx, user, id);

@@ -1,4 +1,6 @@
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { setImmediate } from 'node:timers/promises';
+
+import { eq, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
@@ -6,6 +8,7 @@ import { queryRows, type Db } from '../../db/database';
 import { discardFiles } from '../../storage/discard';
 import { endAllSessions } from '../accounts/sessions';
 import { users, type UserRow } from '../accounts/tables';
+import { changeStanding, lockAuthor } from '../comments/change-standing';
 import { commentLikes, comments } from '../comments/tables';
 import { avatarFolderKey } from '../profiles/avatars';
 import { lockUsers, lockVideos } from '../social/counts';
@@ -24,8 +27,6 @@ interface Trace {
   count: PgColumn;
   /** Locks the targets, in the order that everything else does. */
   lock(tx: Db, targetIds: string[]): PromiseLike<unknown>;
-  /** Which rows are in the count, if not all. */
-  counted?: SQL;
 }
 
 const lockTheVideos = (tx: Db, ids: string[]) => lockVideos(tx, inArray(videos.id, ids));
@@ -41,13 +42,6 @@ const TRACES: Trace[] = [
     },
   },
   { own: shares.userId, target: shares.videoId, count: videos.shareCount, lock: lockTheVideos },
-  {
-    own: comments.authorId,
-    target: comments.videoId,
-    count: videos.commentCount,
-    lock: lockTheVideos,
-    counted: eq(comments.status, 'visible'),
-  },
   {
     own: commentLikes.userId,
     target: commentLikes.commentId,
@@ -73,7 +67,7 @@ const TRACES: Trace[] = [
 
 /** Takes back one batch with its counts, and tells whether there was any. */
 async function retractBatch(tx: Db, userId: string, trace: Trace): Promise<boolean> {
-  const { own, target, count, counted = sql`true` } = trace;
+  const { own, target, count } = trace;
   const batch = await queryRows<{ id: string }>(
     tx,
     sql`select ${target} as id from ${own.table} where ${own} = ${userId} limit ${BATCH_SIZE}`,
@@ -90,9 +84,9 @@ async function retractBatch(tx: Db, userId: string, trace: Trace): Promise<boole
   await tx.execute(sql`
     with deleted as (
       delete from ${own.table} where ${own} = ${userId} and ${inArray(target, targetIds)}
-      returning ${target} as id, ${counted} as counted
+      returning ${target} as id
     ), gone as (
-      select id, count(*) as amount from deleted where counted group by id
+      select id, count(*) as amount from deleted group by id
     ), lowered as (
       update ${count.table} set ${sql.identifier(toSnakeCase(count.name))} = ${count} - amount
       from gone where gone.id = ${count.table}.id
@@ -100,14 +94,25 @@ async function retractBatch(tx: Db, userId: string, trace: Trace): Promise<boole
   return true;
 }
 
+/** The embedded database blocks the process while it works, so requests get a turn before each. */
+async function step<Result>(db: Db, work: (tx: Db) => Promise<Result>): Promise<Result> {
+  await setImmediate();
+  return db.transaction(work);
+}
+
 /** Every step can be repeated, so an erasure that was cut short goes on at the next run. */
 async function erase(db: Db, user: UserRow): Promise<void> {
   const own = await db.select({ id: videos.id }).from(videos).where(eq(videos.ownerId, user.id));
-  for (const { id } of own) await db.transaction((tx) => deleteVideo(tx, id));
+  for (const { id } of own) await step(db, (tx) => deleteVideo(tx, id));
   for (const trace of TRACES) {
-    while (await db.transaction((tx) => retractBatch(tx, user.id, trace)));
+    while (await step(db, (tx) => retractBatch(tx, user.id, trace)));
   }
-  await db.transaction(async (tx) => {
+  // These left their videos' counts when the user was hidden.
+  await step(db, async (tx) => {
+    await lockAuthor(tx, user.id);
+    await tx.delete(comments).where(eq(comments.authorId, user.id));
+  });
+  await step(db, async (tx) => {
     await deleteUploadsOf(tx, user.id);
     await discardFiles(tx, [avatarFolderKey(user.id)]);
     // Every other row goes with this one. What stays is only the record that it was done.
@@ -124,9 +129,9 @@ export async function eraseLeavers({ db }: { db: Db }): Promise<void> {
 
 /** Hides the user and signs them out everywhere at once. The next hourly run erases them. */
 export async function requestDeletion(tx: Db, userId: string): Promise<void> {
-  await tx
-    .update(users)
-    .set({ status: 'deletionRequested', deletionRequestedAt: sql`now()` })
-    .where(and(eq(users.id, userId), eq(users.status, 'active')));
+  await changeStanding(tx, userId, {
+    status: sql`case status when 'active' then 'deletionRequested' else status end`,
+    deletionRequestedAt: sql`coalesce(deletion_requested_at, now())`,
+  });
   await endAllSessions(tx, userId);
 }

@@ -2,6 +2,7 @@ import { VIDEO_CATEGORIES, type Category } from '@svs/api';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
+import { given, prepared } from '../../db/prepared';
 import type { Viewer } from '../../http/api';
 import type { UserRow } from '../accounts/tables';
 import { affinities } from './tables';
@@ -19,10 +20,15 @@ const REACTIONS = {
 const seedOf = (viewer: Viewer, category: Category): number =>
   viewer?.interests.includes(category) ? 0.7 : 0.3;
 
+const learnedAffinities = prepared('learned affinities', (db) =>
+  db
+    .select()
+    .from(affinities)
+    .where(eq(affinities.userId, given('userId'))),
+);
+
 export async function affinitiesOf(db: Db, viewer: Viewer): Promise<Affinities> {
-  const learned = viewer
-    ? await db.select().from(affinities).where(eq(affinities.userId, viewer.id))
-    : [];
+  const learned = viewer ? await learnedAffinities(db).execute({ userId: viewer.id }) : [];
   const valueOf = (category: Category) =>
     learned.find((row) => row.category === category)?.value ?? seedOf(viewer, category);
   return Object.fromEntries(VIDEO_CATEGORIES.map((name) => [name, valueOf(name)])) as Affinities;

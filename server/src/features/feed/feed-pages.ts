@@ -1,36 +1,45 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page, PageQuery } from '@svs/api';
-import { and, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { daysAgo } from '../../db/columns';
 import type { Db } from '../../db/database';
 import { decodeCursor, encodeCursor, newestFirst } from '../../db/paging';
+import { given, prepared, SKIP_FLUSH } from '../../db/prepared';
 import type { Viewer } from '../../http/api';
 import { follows } from '../social/tables';
 import { videos, type VideoRow } from '../videos/tables';
-import { publishedTo } from '../videos/visibility';
+import { forViewer, GIVEN_VIEWER, listedFor } from '../videos/visibility';
 import { affinitiesOf } from './affinity';
 import { bestVideoIds } from './best-videos';
-import { feedPages, watchEvents } from './tables';
-
-const SEEN_DAYS = 7;
+import { SEEN_DAYS } from './category-scans';
+import { feedPages } from './tables';
 
 const scrollCursor = z.tuple([z.uuid(), z.int().min(1).max(1_000_000)]);
 
-/** An owner may watch their private videos, but would be alarmed to meet one in a public list. */
-export const listedFor = (viewer: Viewer): SQL =>
-  sql`(${publishedTo(viewer)} and ${ne(videos.visibility, 'private')})`;
+const listedVideos = prepared('listed videos', (db) =>
+  db
+    .select()
+    .from(videos)
+    .where(and(sql`${videos.id} = any(${given('videoIds', 'text[]')})`, listedFor(GIVEN_VIEWER))),
+);
 
-const unseenBy = (viewer: Viewer): SQL =>
-  viewer
-    ? sql`not exists (
-        select from ${watchEvents} seen
-        where seen.user_id = ${viewer.id} and seen.video_id = ${videos.id}
-          and seen.at > ${daysAgo(SEEN_DAYS)}
-      )`
-    : sql`true`;
+const notePage = prepared('note a feed page', (db) =>
+  db
+    .insert(feedPages)
+    .values({
+      scrollId: given('scrollId'),
+      number: given('number', 'int'),
+      videoIds: given('videoIds', 'text[]'),
+    })
+    .onConflictDoUpdate({
+      target: [feedPages.scrollId, feedPages.number],
+      set: { videoIds: sql`excluded.video_ids` },
+    })
+    .returning(SKIP_FLUSH),
+);
 
 export async function forYouPage(
   db: Db,
@@ -38,12 +47,10 @@ export async function forYouPage(
   query: PageQuery,
 ): Promise<Page<VideoRow>> {
   const [scrollId, pagesGiven] = decodeCursor(query.cursor, scrollCursor) ?? [randomUUID(), 0];
-  const notGiven = sql`${videos.id} not in (
-    select unnest(video_ids) from ${feedPages}
-    where scroll_id = ${scrollId} and number <= ${pagesGiven}
-  )`;
   const ranked = await bestVideoIds(db, {
-    eligible: sql`${listedFor(viewer)} and ${unseenBy(viewer)} and ${notGiven}`,
+    viewer,
+    scrollId,
+    pagesGiven,
     affinities: await affinitiesOf(db, viewer),
     count: query.limit + 1,
     now: new Date(),
@@ -52,15 +59,8 @@ export async function forYouPage(
   const number = pagesGiven + 1;
   const hasMore = ranked.length > videoIds.length;
   const [rows] = await Promise.all([
-    db
-      .select()
-      .from(videos)
-      .where(and(inArray(videos.id, videoIds), listedFor(viewer))),
-    hasMore &&
-      db
-        .insert(feedPages)
-        .values({ scrollId, number, videoIds })
-        .onConflictDoUpdate({ target: [feedPages.scrollId, feedPages.number], set: { videoIds } }),
+    listedVideos(db).execute({ videoIds, ...forViewer(viewer) }),
+    hasMore && notePage(db).execute({ scrollId, number, videoIds }),
   ]);
   return {
     items: videoIds.flatMap((id) => rows.find((row) => row.id === id) ?? []),

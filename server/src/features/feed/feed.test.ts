@@ -7,7 +7,6 @@ import { startStandIn } from '../../testing/stand-in';
 import { videos } from '../videos/tables';
 import { affinitiesOf } from './affinity';
 import { bestVideoIds } from './best-videos';
-import { listedFor } from './feed-pages';
 import { watchEvents } from './tables';
 
 const server = await startStandIn();
@@ -52,8 +51,10 @@ describe('the ranking', () => {
   const affinity = fc.constantFrom(0, 0.3, 0.35, 0.7, 1);
   const someAffinities = fc.record(Object.fromEntries(VIDEO_CATEGORIES.map((c) => [c, affinity])));
 
-  it('finds the same best scores as scoring every video', async () => {
+  it('finds the same best scores as scoring every unseen video', async () => {
     const catalogue = fc.array(someVideo, { minLength: 1, maxLength: 150, size: 'max' });
+    const viewer = await addUser();
+    const firstPage = { viewer, scrollId: 'new', pagesGiven: 0 };
     const pageSize = fc.integer({ min: 1, max: 8 });
     await fc.assert(
       fc.asyncProperty(catalogue, someAffinities, pageSize, async (made, affinities, count) => {
@@ -63,9 +64,15 @@ describe('the ranking', () => {
           .insert(videos)
           .values(made.map((fields) => ({ ...common, ...fields })))
           .returning();
+        const watched = { userId: viewer.id, watchedMs: 1, completed: false, liked: false };
+        const seen = rows.filter((_, index) => index % 4 === 0);
+        await db
+          .insert(watchEvents)
+          .values(seen.map(({ id }) => ({ ...watched, skipped: true, videoId: id })));
+        const unseen = rows.filter((row) => !seen.includes(row));
         const now = new Date();
-        const scores = new Map(rows.map((row) => [row.id, scoreOf(row, affinities, now)]));
-        const found = await bestVideoIds(db, { eligible: listedFor(null), affinities, count, now });
+        const scores = new Map(unseen.map((row) => [row.id, scoreOf(row, affinities, now)]));
+        const found = await bestVideoIds(db, { ...firstPage, affinities, count, now });
         const best = [...scores.values()].sort((a, b) => b - a).slice(0, count);
         expect(found.map((id) => scores.get(id))).toEqual(best.map((s) => expect.closeTo(s, 9)));
       }),
@@ -157,13 +164,14 @@ describe('For You', () => {
   });
 });
 
-it('Following has only the followed, newest first', async () => {
+it('Following has only the followed, newest first, whether seen or not', async () => {
   const [fan, other] = [await addUser(), await addUser()];
   const older = await addVideo(creator, { createdAt: hoursAgo(2) });
   const newer = await addVideo(creator, { visibility: 'followers' });
   await addVideo(other);
   expect(await feedOf(fan, 'tab=following')).toEqual([]);
   await fan.ok('POST', '/follow', { userId: creator.id });
+  await watch(fan, newer, { watchedMs: 10_000, completed: true });
   expect(idsOf(await feedOf(fan, 'tab=following'))).toEqual([newer.id, older.id]);
 });
 

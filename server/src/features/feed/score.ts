@@ -17,9 +17,9 @@ export const QUALITY = sql.raw(
 export function feedScore(
   video: { quality: SQLWrapper; createdAt: SQLWrapper },
   affinity: SQLWrapper,
-  now: Date,
+  now: SQLWrapper,
 ): SQL<number> {
-  const age = sql`date_part('epoch', ${now.toISOString()}::timestamptz - ${video.createdAt})`;
+  const age = sql`date_part('epoch', ${now} - ${video.createdAt})`;
   const halfLives = sql`least(greatest(${age}, 0) / ${HALF_LIFE_SECONDS}, ${MOST_HALF_LIVES})`;
   return sql`(${WEIGHTS.affinity} * ${affinity} + ${video.quality}
     + ${WEIGHTS.recency} * power(0.5::float8, ${halfLives}))`;

@@ -4,16 +4,17 @@ import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { ApiError } from '../../http/api-error';
 import { endAllSessions } from '../accounts/sessions';
-import { users, type UserRow } from '../accounts/tables';
+import type { UserRow } from '../accounts/tables';
+import { changeStanding, lockAuthor } from '../comments/change-standing';
 import { comments, type CommentRow } from '../comments/tables';
 import { lockComment } from '../comments/write-comments';
 import { notifyOfModeration } from '../inbox/notify';
 import { notifications } from '../inbox/tables';
-import { addToVideo, lockUsers, lockVideos } from '../social/counts';
+import { addToVideo, lockVideos } from '../social/counts';
 import { videos, type VideoRow } from '../videos/tables';
-import { findWaiting } from './queue';
 import { openReportsOn } from './reporting';
 import { reports } from './tables';
+import { isWaiting } from './waiting';
 
 /** The reason for a removal, or undefined for an approval. */
 type Removal = ReportReason | undefined;
@@ -46,10 +47,7 @@ async function settleComment(tx: Db, comment: CommentRow, reason: Removal): Prom
 
 async function removeUser(tx: Db, moderator: UserRow, id: string): Promise<void> {
   if (id === moderator.id) throw new ApiError('forbidden', "You can't remove your own account.");
-  await tx
-    .update(users)
-    .set({ removedAt: sql`now()` })
-    .where(eq(users.id, id));
+  await changeStanding(tx, id, { removedAt: sql`now()` });
   await endAllSessions(tx, id);
 }
 
@@ -57,8 +55,8 @@ async function removeUser(tx: Db, moderator: UserRow, id: string): Promise<void>
 export async function decide(tx: Db, moderator: UserRow, id: string, decision: Decision) {
   const [video] = await lockVideos(tx, eq(videos.id, id));
   const comment = await lockComment(tx, id);
-  await lockUsers(tx, [id]);
-  if (!(await findWaiting(tx, id))) {
+  await lockAuthor(tx, id);
+  if (!(await isWaiting(tx, id))) {
     throw new ApiError('conflict', 'That is no longer waiting for a decision.');
   }
   const reason = decision.decision === 'remove' ? decision.reason : undefined;

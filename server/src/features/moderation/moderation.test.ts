@@ -79,6 +79,28 @@ describe('a live video', () => {
   });
 });
 
+it.each([
+  ['reports', 0.2, 0.5, 3],
+  ['its pictures', 0.6, 0.6, 0],
+  ['a failed scoring', null, null, 0],
+])(
+  'a video held for %s has each new caption scored, and stays held',
+  async (_cause, moderationScore, withWord, reportCount) => {
+    const status = reportCount > 0 ? 'live' : 'underReview';
+    const { owner, video } = await ownedVideo({ status, moderationScore });
+    await reportAll(reporters.slice(0, reportCount), video);
+    for (const [caption, score] of [
+      ['free porn', withWord],
+      ['all clean', moderationScore],
+    ]) {
+      await owner.ok('PATCH', `/videos/${video.id}`, { caption });
+      expect(await queue()).toMatchObject([
+        { moderationScore: score, video: { caption, status: 'underReview' } },
+      ]);
+    }
+  },
+);
+
 describe('a decision', () => {
   it('to remove needs a reason, tells the owner, closes the reports and is final', async () => {
     const { owner, video, status } = await ownedVideo();
@@ -144,6 +166,8 @@ it('the queue pages through hidden videos, then the reported, then automatic rem
   const deleted = await reporters[0].ok('POST', '/comments', { videoId: video.id, text: 'Gone' });
   await report(reporters[1], 'comment', deleted);
   await reporters[0].ok('DELETE', `/comments/${deleted.id}`);
+  await report(reporters[1], 'comment', rude);
+  await reportAll(reporters.slice(0, 2), video);
   const hidden = await ownedVideo({ status: 'underReview' });
 
   const ids = [];
@@ -152,5 +176,5 @@ it('the queue pages through hidden videos, then the reported, then automatic rem
     ids.push(...page.items.map((item) => item.id));
     cursor = page.nextCursor;
   }
-  expect(ids).toEqual([hidden.video.id, rude.id, removed.video.id]);
+  expect(ids).toEqual([hidden.video.id, rude.id, video.id, removed.video.id]);
 });

@@ -1,62 +1,22 @@
-import type { Page, PageQuery, QueueItem, ReportReason, ReportTarget } from '@svs/api';
-import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Page, PageQuery, QueueItem, ReportReason } from '@svs/api';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { queryRows, type Db } from '../../db/database';
+import type { Db } from '../../db/database';
 import { decodeCursor, encodeCursor } from '../../db/paging';
 import type { Audience } from '../../http/api';
 import { presentUser } from '../accounts/present-user';
-import { inGoodStanding } from '../accounts/standing';
 import { users } from '../accounts/tables';
 import { selectComments } from '../comments/read-comments';
 import { comments } from '../comments/tables';
 import { presentVideos } from '../videos/present-video';
 import { videos } from '../videos/tables';
 import { reports } from './tables';
+import { waitingEntries, type Entry } from './waiting';
 
 const NOTES_PER_REASON = 3;
 
-interface Entry {
-  id: string;
-  type: ReportTarget;
-  userId: string;
-  /** Videos hidden while they wait come first, then what is reported, then automatic removals. */
-  rank: number;
-  sinceMs: number;
-}
-
-const position = z.tuple([z.int32(), z.number(), z.string()]);
-
-/** Everything that waits for a decision, as `entry`. */
-function waitingEntries(db: Db, where: SQL, limit: number) {
-  return queryRows<Entry>(
-    db,
-    sql`select * from (
-      select id, type, user_id as "userId", min(rank) as rank,
-        round(date_part('epoch', min(created_at)) * 1000) as "sinceMs"
-      from (
-        select id, 'video' as type, owner_id as user_id, created_at,
-          case status when 'underReview' then 0 else 2 end as rank
-        from ${videos} where status = 'underReview' or (status = 'removed' and decided_at is null)
-        union all
-        select id, 'comment', author_id, created_at, 1 from ${comments} where flagged
-        union all
-        select target_id, target_type, accused_id, created_at, 1 from ${reports}
-        where status = 'open' and case target_type
-          when 'video' then (select status = 'live' from ${videos} where id = target_id)
-          when 'comment' then (select true from ${comments} where id = target_id)
-          else true end
-      ) flag
-      where ${inGoodStanding(sql`flag.user_id`)}
-      group by id, type, user_id
-    ) entry
-    where ${where} order by rank, "sinceMs", id limit ${limit}`,
-  );
-}
-
-export async function findWaiting(db: Db, id: string): Promise<Entry | undefined> {
-  return (await waitingEntries(db, sql`entry.id = ${id}`, 1))[0];
-}
+const position = z.tuple([z.int32(), z.iso.datetime(), z.string()]);
 
 function tallyReports(db: Db, targetIds: string[]) {
   return db
@@ -103,19 +63,21 @@ async function presentEntries(db: Db, audience: Audience, entries: Entry[]): Pro
   });
 }
 
-/** The longest wait comes first within each rank. */
+/** Videos hidden while they wait come first, then what is reported, then automatic removals. */
 export async function queuePage(
   db: Db,
   audience: Audience,
   { cursor, limit }: PageQuery,
 ): Promise<Page<QueueItem>> {
   const last = decodeCursor(cursor, position);
-  const after = last ? sql`(rank, "sinceMs", id) > ${last}` : sql`true`;
+  const [lastRank = -1, since, id] = last ?? [];
+  const after = (rank: number) =>
+    rank === lastRank ? sql`(since, id) > (${since}::timestamptz, ${id})` : sql`${rank > lastRank}`;
   const found = await waitingEntries(db, after, limit + 1);
   const entries = found.slice(0, limit);
   const end = found.length > limit ? entries.at(-1) : undefined;
   return {
     items: await presentEntries(db, audience, entries),
-    nextCursor: end ? encodeCursor([end.rank, end.sinceMs, end.id]) : null,
+    nextCursor: end ? encodeCursor([end.rank, new Date(end.sinceMs), end.id]) : null,
   };
 }

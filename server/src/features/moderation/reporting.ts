@@ -25,9 +25,13 @@ async function findAccused(tx: Db, reporter: UserRow, { targetType, targetId }: 
   return video.ownerId;
 }
 
-async function reviewIfReportedEnough(tx: Db, videoId: string): Promise<void> {
+export async function isReportedEnough(tx: Db, videoId: string): Promise<boolean> {
   const counted = and(openReportsOn(videoId), inGoodStanding(reports.reporterId));
-  if ((await tx.$count(reports, counted)) < REPORTS_TO_REVIEW) return;
+  return (await tx.$count(reports, counted)) >= REPORTS_TO_REVIEW;
+}
+
+async function reviewIfReportedEnough(tx: Db, videoId: string): Promise<void> {
+  if (!(await isReportedEnough(tx, videoId))) return;
   const [video] = await tx
     .update(videos)
     .set({ status: 'underReview', decidedAt: null })

@@ -24,6 +24,9 @@ export const reports = pgTable(
     index('reports_open')
       .on(table.targetId)
       .where(sql`${table.status} = 'open'`),
+    index('reports_waiting')
+      .on(table.createdAt, table.targetId)
+      .where(sql`${table.status} = 'open'`),
     index('reports_reporter').on(table.reporterId),
     index('reports_accused').on(table.accusedId),
   ],

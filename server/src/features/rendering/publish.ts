@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Services } from '../../services';
 import { tellOwner } from '../scoring/tell-owner';
 import { recordSoundUse } from '../library/trending';
-import { verdictOf } from '../scoring/verdict';
+import { verdictOf, withCaption } from '../scoring/verdict';
 import { releaseUploads } from '../uploads/release-uploads';
 import { attemptFolderKey } from '../videos/media-files';
 import { videos } from '../videos/tables';
@@ -17,17 +17,14 @@ import { renders } from './tables';
  */
 export function publish(services: Services, lease: Lease, edit: Edit, pictureScore: number | null) {
   const overlayTexts = edit.overlays.flatMap((each) => (each.kind === 'text' ? each.text : []));
-  const overlaysFlagged = overlayTexts.some(services.hasReviewWords);
+  const { moderationScore } = verdictOf(pictureScore, overlayTexts.some(services.hasReviewWords));
 
   return services.db.transaction(async (tx) => {
     const video = await lockVideo(tx, lease.videoId);
     const held = await tx.delete(renders).where(heldBy(lease)).returning({ id: renders.videoId });
     if (!video || held.length === 0) return null;
 
-    const verdict = verdictOf(
-      pictureScore,
-      overlaysFlagged || services.hasReviewWords(video.caption),
-    );
+    const verdict = withCaption(moderationScore, services.hasReviewWords(video.caption));
     await tx
       .update(videos)
       .set({ ...verdict, mediaKey: attemptFolderKey(video.id, lease.attemptId) })

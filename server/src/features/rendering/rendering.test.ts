@@ -171,6 +171,24 @@ describe('the automated score', () => {
     expect((await change({ caption: 'porn talk', visibility: 'followers' })).status).toBe('live');
     expect((await change({ caption: 'free porn' })).status).toBe('underReview');
     expect(await noticesAbout(approved.id)).toBe(1);
-    expect((await change({ caption: 'all clean' })).status).toBe('underReview');
+  });
+
+  it('scores a caption that is changed under review, and frees a video that only it held', async () => {
+    const recaption = ({ id }, caption) => user.ok('PATCH', `/videos/${id}`, { caption });
+    const clean = await outcomeOf({ caption: 'all clean' });
+    const byCaption = await outcomeOf({ caption: 'free porn' });
+    expect((await recaption(byCaption, 'more porn')).status).toBe('underReview');
+    expect(await noticesAbout(byCaption.id)).toBe(1);
+    expect(await recaption(byCaption, 'all clean')).toMatchObject({
+      status: 'live',
+      moderationScore: clean.moderationScore,
+    });
+
+    const edit = { overlays: [{ kind: 'text', text: 'chutiya' }] };
+    const byOverlayToo = await outcomeOf({ caption: 'free porn', edit });
+    expect(await recaption(byOverlayToo, 'all clean')).toMatchObject({
+      status: 'underReview',
+      moderationScore: 0.5,
+    });
   });
 });

@@ -16,3 +16,9 @@ export function verdictOf(pictureScore: number | null, hasReviewWords: boolean):
   if (moderationScore >= REMOVAL_SCORE) return { status: 'removed', moderationScore };
   return { status: moderationScore >= REVIEW_SCORE ? 'underReview' : 'live', moderationScore };
 }
+
+/** Keeps the score of all but the caption, so that a later caption can be scored in its place. */
+export const withCaption = (score: number | null, captionHasReviewWords: boolean) => ({
+  ...verdictOf(score, captionHasReviewWords),
+  scoreWithoutCaption: captionHasReviewWords ? score : null,
+});

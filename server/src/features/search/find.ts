@@ -5,14 +5,18 @@ import type { Db } from '../../db/database';
 import { newestFirst } from '../../db/paging';
 import type { Viewer } from '../../http/api';
 import { users, type UserRow } from '../accounts/tables';
-import { listedFor } from '../feed/feed-pages';
 import { videos, type VideoRow } from '../videos/tables';
-import { personVisibleTo } from '../videos/visibility';
+import { listedFor, personVisibleTo } from '../videos/visibility';
+import { HANDLE_ENDINGS } from './handle-endings';
 import { searchWords } from './search-words';
 
 const MOST_PEOPLE = 10;
 /** A shorter text is inside nearly every handle, so it matches only their starts. */
 const SHORTEST_INFIX = 3;
+
+/** Each word starts an entry of the vector. No word holds a quote or a backslash. */
+const startsSomeOf = (vector: SQL, words: string[]): SQL =>
+  sql`${vector} @@ ${words.map((word) => `'${word}':*`).join(' & ')}::tsquery`;
 
 /** The exact handle first, then those that start with the text, each by their following. */
 export async function findPeople(db: Db, viewer: Viewer, typed: string): Promise<UserRow[]> {
@@ -20,15 +24,14 @@ export async function findPeople(db: Db, viewer: Viewer, typed: string): Promise
   if (!/^[a-z0-9_. ]+$/.test(part)) return [];
   // A space stands for whichever of "_" and "." the handle has, or for neither.
   const start = `${part.replaceAll('_', '\\_').replace(/ +/g, '%')}%`;
+  const matches =
+    part.length < SHORTEST_INFIX
+      ? like(users.handle, start)
+      : and(like(users.handle, `%${start}`), startsSomeOf(HANDLE_ENDINGS, part.trim().split(/ +/)));
   return db
     .select()
     .from(users)
-    .where(
-      and(
-        like(users.handle, part.length < SHORTEST_INFIX ? start : `%${start}`),
-        personVisibleTo(viewer, users.id),
-      ),
-    )
+    .where(and(matches, personVisibleTo(viewer, users.id)))
     .orderBy(
       desc(eq(users.handle, part)),
       desc(like(users.handle, start)),
@@ -43,10 +46,8 @@ function captionMatches(typed: string): SQL | undefined {
   const words = searchWords(typed);
   if (words.length === 0) return undefined;
   const tags = hashtagsIn(typed);
-  // A word holds only letters, digits, marks and emoji, so quoting it is enough.
-  const prefixes = words.map((word) => `'${word}':*`).join(' & ');
   return and(
-    sql`array_to_tsvector(${videos.searchWords}) @@ ${prefixes}::tsquery`,
+    startsSomeOf(sql`array_to_tsvector(${videos.searchWords})`, words),
     tags.length > 0 ? arrayContains(videos.hashtags, tags) : undefined,
   );
 }

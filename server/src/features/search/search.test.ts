@@ -49,6 +49,8 @@ it.each([
   ['@River_Cam', ['river_cam', 'river_cam.fans']],
   ['river cam', ['river_cam.fans', 'riverxcam', 'river_cam']],
   ['fans', ['river_cam.fans']],
+  ['er_cam.f', ['river_cam.fans']],
+  ['@ cam', ['river_cam.fans', 'riverxcam', 'river_cam']],
   ['am', []],
 ])('%j finds the people %j', async (q, handles) => {
   expect((await search({ q })).users.map((user) => user.handle)).toEqual(handles);

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { afterAll, expect, it } from 'vitest';
 
 import { queryRows } from '../../db/database';
+import { runCommand } from '../../operator/run-command';
 import { startStandIn } from '../../testing/stand-in';
 
 const server = await startStandIn();
@@ -21,7 +22,9 @@ const wrongCounts = () =>
       union all select 'shares', share_count,
         (select count(*) from shares where video_id = v.id) from videos v
       union all select 'comments', comment_count,
-        (select count(*) from comments where video_id = v.id and status = 'visible') from videos v
+        (select count(*) from comments c join users u on u.id = author_id
+          where video_id = v.id and c.status = 'visible' and u.status = 'active' and removed_at is null
+        ) from videos v
       union all select 'comment likes', like_count,
         (select count(*) from comment_likes where comment_id = c.id) from comments c
       union all select 'user likes', like_count,
@@ -94,16 +97,48 @@ it('stays right, and never fails, under any mix of actions, deletions and erasur
       for (const kind of [0, 2, 3, 7, 9]) await leaver.ok(...ACTIONS[kind](targets[index]));
       await user.ok('POST', '/follow', { userId: leaver.id });
     }
-    await leaver.ok('POST', '/me/deletion');
 
     const [, ...replies] = await Promise.all([
-      server.runHourlyJobs(),
+      leaver.ok('POST', '/me/deletion').then(server.runHourlyJobs),
+      ...targets.map((target) => leaver.send(...ACTIONS[3](target))),
       ...round.map(([who, kind, whom]) => people[who].send(...ACTIONS[kind](targets[whom]))),
     ]);
     expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
     expect(replies.filter(({ status }) => status < 300).length).toBeGreaterThan(10);
     expect(await wrongCounts()).toEqual([]);
   }
+});
+
+it("counts a user's comments only while the list shows them", async () => {
+  const [owner, leaver, troll] = await many(3, () => addUser());
+  const { id } = await addVideo(owner);
+  for (const author of [owner, leaver, troll, troll]) {
+    await author.ok('POST', '/comments', { videoId: id, text: 'Hello' });
+  }
+  async function expectComments(count) {
+    expect((await owner.ok('GET', `/videos/${id}`)).commentCount).toBe(count);
+    expect((await owner.ok('GET', `/videos/${id}/comments`)).items).toHaveLength(count);
+  }
+  async function removeTroll() {
+    await owner.ok('POST', '/reports', { targetType: 'user', targetId: troll.id, reason: 'hate' });
+    const decision = { decision: 'remove', reason: 'hate' };
+    await server.users.moderator.ok('POST', `/moderation/${troll.id}/decision`, decision);
+  }
+  const onTroll = (name) =>
+    runCommand(server.services, { name, input: { args: [troll.email], options: {}, cwd: '' } });
+
+  await leaver.ok('POST', '/me/deletion');
+  await expectComments(3);
+  await removeTroll();
+  await expectComments(1);
+  await onTroll('reinstate');
+  await onTroll('reinstate');
+  await expectComments(3);
+  await removeTroll();
+  await onTroll('delete-account');
+  await expectComments(1);
+  await server.runHourlyJobs();
+  await expectComments(1);
 });
 
 it('a block ends the follows both ways, and unblocking does not bring them back', async () => {

@@ -5,8 +5,9 @@ import { theRow, type Db } from '../../db/database';
 import { ApiError, notFound } from '../../http/api-error';
 import type { Services } from '../../services';
 import type { UserRow } from '../accounts/tables';
+import { isReportedEnough } from '../moderation/reporting';
 import { tellOwner } from '../scoring/tell-owner';
-import { REVIEW_SCORE } from '../scoring/verdict';
+import { withCaption } from '../scoring/verdict';
 import { captionColumns } from './caption-columns';
 import { videos, type VideoRow } from './tables';
 import { visibleTo } from './visibility';
@@ -23,26 +24,37 @@ export async function lockOwnVideo(tx: Db, user: UserRow, id: string): Promise<V
   return video;
 }
 
-/** A new caption is checked like the first, even on a video that a moderator has approved. */
+/**
+ * A new caption is scored like the first, even on a video that a moderator has approved. A video that
+ * only its old caption held back goes live. One not yet rendered is scored when it is.
+ */
+async function scoreNewCaption(tx: Db, video: VideoRow, hasReviewWords: boolean) {
+  if (video.status !== 'live' && video.status !== 'underReview') return {};
+  const { scoreWithoutCaption, moderationScore } = video;
+  const { status, ...scores } = withCaption(scoreWithoutCaption ?? moderationScore, hasReviewWords);
+  if (hasReviewWords) return { ...scores, status: 'underReview' as const, decidedAt: null };
+  const cleared =
+    scoreWithoutCaption !== null && status === 'live' && !(await isReportedEnough(tx, video.id));
+  return { ...scores, status: cleared ? status : video.status };
+}
+
 export function changeVideo(services: Services, user: UserRow, id: string, changes: VideoChanges) {
   return services.db.transaction(async (tx) => {
     const video = await lockOwnVideo(tx, user, id);
     const { caption = video.caption } = changes;
-    const flagged =
-      video.status === 'live' && caption !== video.caption && services.hasReviewWords(caption);
-    const review = {
-      status: 'underReview' as const,
-      decidedAt: null,
-      moderationScore: Math.max(video.moderationScore ?? 0, REVIEW_SCORE),
-    };
+    const scored =
+      caption !== video.caption &&
+      (await scoreNewCaption(tx, video, services.hasReviewWords(caption)));
     const changed = theRow(
       await tx
         .update(videos)
-        .set({ ...changes, ...captionColumns(caption), ...(flagged && review) })
+        .set({ ...changes, ...captionColumns(caption), ...scored })
         .where(eq(videos.id, id))
         .returning(),
     );
-    if (flagged) await tellOwner(tx, changed, review.status);
+    if (video.status === 'live' && changed.status === 'underReview') {
+      await tellOwner(tx, changed, changed.status);
+    }
     return changed;
   });
 }

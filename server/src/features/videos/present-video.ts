@@ -1,7 +1,8 @@
 import type { UserSummary, Video } from '@svs/api';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
+import { given, prepared } from '../../db/prepared';
 import type { Audience } from '../../http/api';
 import { notFound } from '../../http/api-error';
 import { presentUserSummary, userSummaryColumns } from '../accounts/present-user';
@@ -10,7 +11,7 @@ import { renders } from '../rendering/tables';
 import { likes } from '../social/tables';
 import { mediaFileKey, mediaUrl, type MediaFile } from './media-files';
 import { videos, type VideoRow } from './tables';
-import { isFollowedBy } from './visibility';
+import { forViewer, GIVEN_VIEWER, isFollowedBy } from './visibility';
 
 interface Surroundings {
   creator: UserSummary;
@@ -56,30 +57,29 @@ function toVideo(audience: Audience, row: VideoRow, { progress, ...around }: Sur
   };
 }
 
-/** Keeps the order, in one query. The rows must already have passed the visibility rule. */
-export async function presentVideos(db: Db, audience: Audience, rows: VideoRow[]) {
-  if (rows.length === 0) return [];
-  const { viewer } = audience;
-  const found = await db
+const surroundings = prepared('surroundings of videos', (db) =>
+  db
     .select({
       id: videos.id,
       creator: userSummaryColumns,
       liked: sql<boolean>`exists (
         select from ${likes}
-        where ${likes.videoId} = ${videos.id} and ${likes.userId} = ${viewer?.id ?? null}
+        where ${likes.videoId} = ${videos.id} and ${likes.userId} = ${GIVEN_VIEWER.id} offset 0
       )`,
-      followingCreator: isFollowedBy(viewer, videos.ownerId),
+      followingCreator: isFollowedBy(GIVEN_VIEWER, videos.ownerId),
       progress: renders.progress,
     })
     .from(videos)
     .innerJoin(users, eq(users.id, videos.ownerId))
     .leftJoin(renders, eq(renders.videoId, videos.id))
-    .where(
-      inArray(
-        videos.id,
-        rows.map((row) => row.id),
-      ),
-    );
+    .where(sql`${videos.id} = any(${given('ids', 'text[]')})`),
+);
+
+/** Keeps the order, in one query. The rows must already have passed the visibility rule. */
+export async function presentVideos(db: Db, audience: Audience, rows: VideoRow[]) {
+  if (rows.length === 0) return [];
+  const ids = rows.map((row) => row.id);
+  const found = await surroundings(db).execute({ ids, ...forViewer(audience.viewer) });
   const byId = new Map(found.map(({ id, ...around }) => [id, around]));
   return rows.flatMap((row) => {
     const around = byId.get(row.id);

@@ -10,7 +10,14 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
 
-import { countColumn, createdAtColumn, idColumn, timeColumn, wordsColumn } from '../../db/columns';
+import {
+  countColumn,
+  createdAtColumn,
+  FEW_PENDING_ENTRIES,
+  idColumn,
+  timeColumn,
+  wordsColumn,
+} from '../../db/columns';
 import { userColumn } from '../accounts/tables';
 import { QUALITY } from '../feed/score';
 
@@ -45,6 +52,8 @@ export const videos = pgTable(
     quality: doublePrecision().generatedAlwaysAs(QUALITY),
     /** Null before scoring, and where scoring failed. */
     moderationScore: doublePrecision(),
+    /** What the score would be without the caption, while that has a listed word. */
+    scoreWithoutCaption: doublePrecision(),
     /** When a moderator set the status. Null while it is the automatic one. */
     decidedAt: timeColumn(),
     removalReason: text(),
@@ -54,10 +63,17 @@ export const videos = pgTable(
   (table) => [
     index('videos_by_owner').on(table.ownerId, table.createdAt, table.id),
     uniqueIndex('videos_client_id').on(table.ownerId, table.clientId),
-    index('videos_best').on(table.category, table.quality, table.createdAt).where(isLive),
+    index('videos_best')
+      .on(table.category, table.quality, table.createdAt, table.id, table.ownerId, table.visibility)
+      .where(isLive),
     index('videos_newest').on(table.createdAt, table.id).where(isLive),
     index('videos_newest_in_category').on(table.category, table.createdAt, table.id).where(isLive),
-    index('videos_words').using('gin', sql`array_to_tsvector(${table.searchWords})`),
+    index('videos_words')
+      .using('gin', sql`array_to_tsvector(${table.searchWords})`)
+      .with(FEW_PENDING_ENTRIES),
+    index('videos_undecided')
+      .on(table.status, table.createdAt, table.id)
+      .where(sql`status = 'underReview' or (status = 'removed' and decided_at is null)`),
     index('videos_not_live')
       .on(table.status)
       .where(sql`${table.status} <> 'live'`),
