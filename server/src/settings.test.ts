@@ -1,4 +1,5 @@
 import { X509Certificate } from 'node:crypto';
+import { homedir } from 'node:os';
 
 import { expect, it, onTestFinished } from 'vitest';
 
@@ -15,6 +16,13 @@ it('defaults to loopback, and takes an empty variable as unset', () => {
   });
 });
 
+it('reads values as an env file leaves them', () => {
+  const DATABASE_URL = 'postgres://db:5432/svs?user=svs@example';
+  expect(
+    readSettings({ DATA_DIR: '"~/svs"', PORT: "'81'\r", METRICS_HOST: 'localhost', DATABASE_URL }),
+  ).toMatchObject({ DATA_DIR: `${homedir()}/svs`, PORT: 81, METRICS_HOST: '127.0.0.1' });
+});
+
 it.each([
   ['PORT', 'eighty'],
   ['HTTPS_PORT', '70000'],
@@ -23,6 +31,9 @@ it.each([
   ['PUBLIC_URL', 'http://clips.example.in'],
   ['PUBLIC_URL', 'https://example.in/clips'],
   ['DATABASE_URL', 'mysql://user:hunter2@db'],
+  ['DATABASE_URL', 'postgres://user:12/hunter2@db/svs'],
+  ['S3_ACCESS_KEY_ID', 'lacks-its-bucket'],
+  ['REVIEW_WORDS_FILE', `${import.meta.filename}/words.txt`],
   ['S3_BUCKET', 'lacks-its-keys'],
   ['TLS_CERT_FILE', 'no/such.pem'],
   ['TLS_KEY_FILE', import.meta.filename],
