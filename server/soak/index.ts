@@ -36,6 +36,10 @@ for (const name of picked.length > 0 ? picked : Object.keys(RUNS)) {
   if (!RUNS[name]) throw new Error(`Choose among: ${Object.keys(RUNS).join(', ')}.`);
   console.log(`${name}: running`);
   const scratch = createScratch();
+  const startedAt = performance.now();
   const result = await RUNS[name](scratch).finally(scratch.end);
-  console.log(`${name}: passed`, result ?? '');
+  console.log(
+    `${name}: passed in ${Math.round((performance.now() - startedAt) / 1000)} s`,
+    result ?? '',
+  );
 }

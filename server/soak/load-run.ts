@@ -14,6 +14,8 @@ const POSTS_EACH = 3;
 const WATCHES_EACH = 10;
 /** How long a viewer stays on a video, on average, before the next. */
 const DWELL_MS = 6_000;
+/** A post may queue behind one from every other poster, on a machine that the viewers keep busy. */
+const LONGEST_POST_MS = POSTERS * 60_000;
 
 /**
  * Viewers page the feed, download, watch, like, comment and follow while posters post. Throws on any
@@ -42,7 +44,8 @@ export async function runUnderLoad(scratch: Scratch, settings: Record<string, st
 
   async function post(poster): Promise<string> {
     const category = VIDEO_CATEGORIES[Math.floor(random() * VIDEO_CATEGORIES.length)];
-    const video = await poster.settled((await poster.postVideo(clip, { category })).id);
+    const { id } = await poster.postVideo(clip, { category });
+    const video = await poster.settled(id, LONGEST_POST_MS);
     assert.equal(video.status, 'live');
     return video.id;
   }
@@ -100,6 +103,7 @@ export async function runUnderLoad(scratch: Scratch, settings: Record<string, st
     server.log.filter(({ level }) => level === 'error'),
     [],
   );
+  const renders = server.log.filter(({ msg }) => msg === 'render ended');
 
   times.sort((a, b) => a - b);
   const percentile = (share) => Math.round(times[Math.floor(times.length * share)]);
@@ -108,5 +112,6 @@ export async function runUnderLoad(scratch: Scratch, settings: Record<string, st
     seconds: Math.round(seconds),
     medianMs: percentile(0.5),
     p99Ms: percentile(0.99),
+    longestRenderSeconds: Math.max(...renders.map((each) => each.seconds)),
   };
 }

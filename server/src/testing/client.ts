@@ -68,11 +68,13 @@ export function createClient(baseUrl: string, accessToken?: string) {
     postVideo: async (bytes: Uint8Array, details = {}) =>
       ok('POST', '/videos', newPost([await upload(bytes)], details)),
     /** The video, once it is neither uploading nor processing. */
-    settled: (videoId: string) =>
-      until(`video ${videoId} to settle`, async () => {
+    settled(videoId: string, timeoutMs?: number) {
+      const ifSettled = async () => {
         const video = await ok('GET', `/videos/${videoId}`);
         return !['uploading', 'processing'].includes(video.status) && video;
-      }),
+      };
+      return until(`video ${videoId} to settle`, ifSettled, timeoutMs);
+    },
   };
 }
 
