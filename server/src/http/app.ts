@@ -23,6 +23,8 @@ import { inlineScriptHashes, registerWebApp } from './web-app';
 const LARGEST_JSON_BYTES = 1024 * 1024;
 /** A connection that moves no byte for this long is closed. */
 export const SILENT_CONNECTION_MS = 120_000;
+/** Longer than Caddy's two minutes, or it may send a request down a connection just as that closes. */
+const IDLE_CONNECTION_MS = 130_000;
 
 const contentSecurityPolicy = (webFolder: string) => ({
   useDefaults: false,
@@ -68,6 +70,7 @@ export async function createApi(
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LARGEST_JSON_BYTES,
     connectionTimeout: SILENT_CONNECTION_MS,
+    keepAliveTimeout: IDLE_CONNECTION_MS,
     // With a public address, what reaches the loopback port comes through the operator's proxy.
     trustProxy: settings.TRUST_PROXY ?? (settings.PUBLIC_URL ? 'loopback' : false),
     return503OnClosing: false,
