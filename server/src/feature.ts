@@ -8,8 +8,8 @@ export interface OperatorCommand {
   description: string;
   /** By flag in commander's notation, such as `--title <text>`, each with its description. */
   options?: Record<string, string>;
-  /** Refuses to run while a server holds the embedded database. */
-  needsStoppedServer?: boolean;
+  /** It fills a new installation, so it needs none to exist, and refuses one that is serving. */
+  fillsInstallation?: boolean;
   /** Returns what to print. An `OperatorError` is printed as one line. */
   run(services: Services, input: CommandInput): Promise<string>;
 }

@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, rmSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { request } from 'node:http';
 import { get } from 'node:https';
 
@@ -78,6 +78,12 @@ describe('svs serve', () => {
     expect((await user.get('/me')).body.role).toBe('moderator');
     expect((await svs('backup', scratch.path('backup'))).stdout).toMatch('accounts: 1, videos: 2');
     expect((await svs('restore', scratch.path('backup'))).stderr).toBe('Stop the server first.');
+  });
+
+  it('makes no installation for a command that is given the wrong folder', async () => {
+    const { stderr } = await runSvs({ DATA_DIR: scratch.path('elsewhere') }, 'sounds', 'list');
+    expect(stderr).toMatch(/^DATA_DIR .* has no database/);
+    expect(existsSync(scratch.path('elsewhere'))).toBe(false);
   });
 
   it('does not start without ffmpeg', async () => {

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { chmod, mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
 import { connect, createServer, type Socket } from 'node:net';
 import path from 'node:path';
@@ -19,6 +20,14 @@ export async function createDataFolder(folder: string): Promise<void> {
   await mkdir(folder, { recursive: true, mode: 0o700 }).catch((error) => {
     throw new OperatorError(`DATA_DIR ${folder} cannot be created (${errorCodeOf(error)}).`);
   });
+}
+
+/** A command typed in the wrong folder must not make a new installation there, and act on that. */
+export function requireDatabaseIn(folder: string): void {
+  if (existsSync(databaseFolderIn(folder))) return;
+  throw new OperatorError(
+    `DATA_DIR ${folder} has no database. Give the settings that the server has, or start it once.`,
+  );
 }
 
 /** A deep folder is reached through a short link for as long as `action` takes. */

@@ -1,12 +1,14 @@
 import { renderCommand } from '@svs/render/command';
 import { Command } from 'commander';
 
+// eslint-disable-next-line import/no-relative-packages -- The root package is the one that ships.
+import shipped from '../../../package.json' with { type: 'json' };
 import type { CommandInput, OperatorCommand } from '../feature';
 import { commandName, OPERATOR_COMMANDS } from '../features';
 import { openInstallation } from '../installation';
 import { createLog } from '../log';
 import { readSettings } from '../settings';
-import { connectToHolder } from './data-folder';
+import { connectToHolder, requireDatabaseIn } from './data-folder';
 import { OperatorError } from './operator-error';
 import { askHolder, runCommand } from './run-command';
 
@@ -18,15 +20,16 @@ Settings are environment variables. The usual ones:
   PUBLIC_URL    the https address that people use
   DATABASE_URL  PostgreSQL, in place of the embedded database
   S3_BUCKET     an S3-compatible store, in place of the disk
-docs/operations.md has them all.`;
+docs/operations.md, in the package, has them all.`;
 
 /** Runs in the server if that holds the embedded database, and otherwise here. */
 async function runOperatorCommand(command: OperatorCommand, input: CommandInput): Promise<string> {
   const name = commandName(command);
   const settings = readSettings(process.env);
   const holder = settings.DATABASE_URL ? null : await connectToHolder(settings.DATA_DIR);
-  if (holder && command.needsStoppedServer) throw new OperatorError('Stop the server first.');
+  if (holder && command.fillsInstallation) throw new OperatorError('Stop the server first.');
   if (holder) return askHolder(holder, { name, input });
+  if (!settings.DATABASE_URL && !command.fillsInstallation) requireDatabaseIn(settings.DATA_DIR);
   const services = await openInstallation(settings, createLog('warn', process.stderr));
   return runCommand(services, { name, input }).finally(services.close);
 }
@@ -34,6 +37,7 @@ async function runOperatorCommand(command: OperatorCommand, input: CommandInput)
 export function createProgram(): Command {
   const program = new Command('svs')
     .description('Short Video Sharing: the server, its workers and the tools to run them')
+    .version(shipped.version)
     .addHelpText('after', SETTINGS_HELP);
 
   program

@@ -14,13 +14,13 @@ export const backups: Feature = {
     {
       usage: 'restore <folder>',
       description: 'fill an empty installation from a backup',
-      needsStoppedServer: true,
+      fillsInstallation: true,
       run: (services, { args, cwd }) => restore(services, path.resolve(cwd, ...args)),
     },
     {
       usage: 'move',
       description: 'copy the installation in DATA_DIR onto DATABASE_URL and S3_BUCKET',
-      needsStoppedServer: true,
+      fillsInstallation: true,
       run: moveOut,
     },
   ],

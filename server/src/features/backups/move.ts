@@ -1,9 +1,13 @@
-import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Db } from '../../db/database';
-import { databaseFolderIn, holdDataFolder, mediaFolderIn } from '../../operator/data-folder';
+import {
+  databaseFolderIn,
+  holdDataFolder,
+  mediaFolderIn,
+  requireDatabaseIn,
+} from '../../operator/data-folder';
 import { OperatorError } from '../../operator/operator-error';
 import type { Services } from '../../services';
 import { diskStorage } from '../../storage/disk';
@@ -29,9 +33,7 @@ async function copyEmbeddedRows(dataFolder: string, target: Db) {
 export async function moveOut({ settings, db, storage }: Services): Promise<string> {
   const { DATA_DIR, DATABASE_URL, S3_BUCKET } = settings;
   if (!DATABASE_URL) throw new OperatorError('Set DATABASE_URL, and the S3 settings for media.');
-  if (!existsSync(databaseFolderIn(DATA_DIR))) {
-    throw new OperatorError(`DATA_DIR ${DATA_DIR} has no embedded database.`);
-  }
+  requireDatabaseIn(DATA_DIR);
   await refuseUnlessEmpty(db);
 
   const letGo = await holdDataFolder(DATA_DIR, (socket) => socket.destroy());
