@@ -5,7 +5,7 @@ import { runTool } from '../run-tool';
 // Hermes's compiler is not built for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
 
-const CHECKS: Record<string, () => Promise<void>> = {
+const CHECKS = {
   format: () => runTool('prettier', ['--check', '.']),
   lint: () => runTool('eslint', ['--max-warnings', '0', '.']),
   async types() {
@@ -14,28 +14,38 @@ const CHECKS: Record<string, () => Promise<void>> = {
     await runTool('tsc', []);
     await runTool('tsc', ['--project', 'app']);
   },
-  unit: () => runTool('vitest', ['run', '--maxWorkers=100%']),
-  screens: () => runTool('jest', ['--maxWorkers=100%'], 'app'),
-  async browser() {
-    await buildAll();
-    await runTool('playwright', ['test']);
-  },
+  build: buildAll,
   phones: () =>
     runTool(
       'expo',
       ['export', '-p', 'ios', '-p', 'android', '--output-dir', 'dist/phones', ...bytecode],
       'app',
     ),
+  unit: () => runTool('vitest', ['run', '--maxWorkers=100%']),
+  screens: () => runTool('jest', ['--maxWorkers=100%'], 'app'),
+  async browser() {
+    await buildAll();
+    await runTool('playwright', ['test']);
+  },
 };
+type Check = keyof typeof CHECKS;
 
 const wanted = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(CHECKS);
+if (wanted.some((name) => !(name in CHECKS))) {
+  throw new Error(`The checks are: ${Object.keys(CHECKS).join(', ')}.`);
+}
+
+async function runInOrder(...names: Check[]): Promise<void> {
+  for (const name of names.filter((each) => wanted.includes(each))) {
+    console.log(`\n── ${name} ──`);
+    const startedAt = performance.now();
+    await CHECKS[name]();
+    console.log(`── ${name} passed in ${Math.round((performance.now() - startedAt) / 1000)} s`);
+  }
+}
+
 await ensureProgram(FFMPEG);
 await ensureProgram(CHROMIUM);
-for (const name of wanted) {
-  const check = CHECKS[name];
-  if (check === undefined) throw new Error(`The checks are: ${Object.keys(CHECKS).join(', ')}.`);
-  console.log(`\n── ${name} ──`);
-  const startedAt = performance.now();
-  await check();
-  console.log(`── ${name} passed in ${Math.round((performance.now() - startedAt) / 1000)} s`);
-}
+// These leave cores idle, and a busy machine cannot fail them. Tests get the machine to themselves.
+await Promise.all([runInOrder('format', 'lint', 'types'), runInOrder('build', 'phones')]);
+await runInOrder('unit', 'screens', 'browser');
