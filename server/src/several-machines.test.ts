@@ -102,6 +102,21 @@ describe.runIf(canRun)('on PostgreSQL and SeaweedFS', () => {
     expect((await user.settled((await user.postVideo(clip)).id)).status).toBe('live');
   });
 
+  it('a database user who may not create tables is told so', async () => {
+    const admin = new pg.Client(postgresUrl);
+    await admin.connect();
+    await admin.query('create user guest');
+    await admin.end();
+    const DATABASE_URL = postgresUrl.replace('svs@', 'guest@');
+    const { stderr } = await runSvs(machine('e', { DATABASE_URL }), 'worker');
+    expect(stderr).toMatch(/^DATABASE_URL's user may not create tables/);
+  });
+
+  it('nothing is restored under running servers', async () => {
+    const { stderr } = await runSvs(machine('e'), 'restore', scratch.path('backup'));
+    expect(stderr).toMatch(/^Stop every server and worker/);
+  });
+
   it('`svs move` brings an embedded installation over, still signed in', async () => {
     const DATA_DIR = scratch.path('embedded');
     const embedded = await startSvs(scratch, { DATA_DIR });

@@ -11,6 +11,7 @@ import { readSettings } from '../settings';
 import { connectToHolder, requireDatabaseIn } from './data-folder';
 import { OperatorError } from './operator-error';
 import { askHolder, runCommand } from './run-command';
+import { isServedElsewhere } from './running-servers';
 
 const SETTINGS_HELP = `
 Settings are environment variables. The usual ones:
@@ -31,7 +32,15 @@ async function runOperatorCommand(command: OperatorCommand, input: CommandInput)
   if (holder) return askHolder(holder, { name, input });
   if (!settings.DATABASE_URL && !command.fillsInstallation) requireDatabaseIn(settings.DATA_DIR);
   const services = await openInstallation(settings, createLog('warn', process.stderr));
-  return runCommand(services, { name, input }).finally(services.close);
+  try {
+    // One that ran on would keep the old token key, and sign everybody out.
+    if (settings.DATABASE_URL && command.fillsInstallation && (await isServedElsewhere(services))) {
+      throw new OperatorError('Stop every server and worker on DATABASE_URL first.');
+    }
+    return await runCommand(services, { name, input });
+  } finally {
+    await services.close();
+  }
 }
 
 export function createProgram(): Command {

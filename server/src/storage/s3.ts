@@ -34,7 +34,8 @@ export async function openS3Storage(settings: Settings): Promise<Storage> {
   });
 
   await client.headBucket({ Bucket }).catch((error: Error & Partial<NotFound>) => {
-    const reason = errorCodeOf(error) ?? `status ${error.$metadata?.httpStatusCode}`;
+    const status = error.$metadata?.httpStatusCode;
+    const reason = errorCodeOf(error) ?? (status ? `status ${status}` : error.message);
     throw new OperatorError(
       `S3_BUCKET cannot be opened (${reason}). Check that it exists, and S3_ENDPOINT, S3_REGION and the two keys.`,
     );
