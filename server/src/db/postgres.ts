@@ -11,6 +11,8 @@ import { errorCodeOf, type Database } from './database';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const RECONNECT_MS = 2_000;
+/** A new connection has to plan every prepared statement again. The pool's own default is 10 s. */
+const IDLE_CONNECTION_MS = 3 * 60_000;
 
 export async function openPostgres(url: string, log: Logger): Promise<Database> {
   const connection = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
@@ -20,6 +22,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
 
   const pool = new pg.Pool({
     ...connection,
+    idleTimeoutMillis: IDLE_CONNECTION_MS,
     // Compiling a query, or starting workers for it, takes far longer than any of ours runs.
     onConnect: (client) => client.query('set jit = off; set max_parallel_workers_per_gather = 0'),
   });
