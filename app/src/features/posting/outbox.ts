@@ -12,8 +12,14 @@ import { wantWakeUps } from './background/wake-up-task';
 import { devicePorts } from './device-ports';
 import { loadPosts } from './stored-posts';
 
-/** The signed-in user's posts that are on their way or have failed. */
-export const useOutbox = create<{ posts: PostProgress[] }>(() => ({ posts: [] }));
+interface Outbox {
+  /** The signed-in user's posts that are on their way or have failed. */
+  posts: PostProgress[];
+  /** Cancelled posts that the server may still publish, since it has not heard yet. */
+  withdrawing: PostProgress[];
+}
+
+export const useOutbox = create<Outbox>(() => ({ posts: [], withdrawing: [] }));
 
 let queue: Promise<PostingQueue | null> = Promise.resolve(null);
 
@@ -22,7 +28,10 @@ let lastStanding = '';
 function onChange(all: PostProgress[]): void {
   const before = useOutbox.getState().posts;
   const posts = all.filter(({ post }) => post.stage !== 'cancelling');
-  useOutbox.setState({ posts });
+  const withdrawing = all.filter(
+    ({ post }) => post.stage === 'cancelling' && post.videoId !== null,
+  );
+  useOutbox.setState({ posts, withdrawing });
   const standing = all.map(({ post }) => `${post.id} ${post.stage}`).join();
   if (standing === lastStanding) return;
   lastStanding = standing;

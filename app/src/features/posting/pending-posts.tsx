@@ -15,17 +15,17 @@ import { useOnline } from '@/features/session';
 import { usePalette } from '@/hooks/use-palette';
 
 import { cancelPost, retryPost, useOutbox } from './outbox';
-import { overallFraction, stageLabel } from './post-wording';
+import { cancelWarning, overallFraction, stageLabel, UNTIL_WITHDRAWN } from './post-wording';
 
-async function askToCancel(id: string): Promise<void> {
+async function askToCancel(progress: PostProgress, online: boolean): Promise<void> {
   const agreed = await askFirst({
     title: 'Cancel this post?',
-    message: 'Nothing will be posted. Your draft stays as it is.',
+    message: `${cancelWarning(progress, online)} Your draft stays as it is.`,
     agreeLabel: 'Cancel post',
     refuseLabel: 'Keep it',
     destructive: true,
   });
-  if (agreed) await cancelPost(id);
+  if (agreed) await cancelPost(progress.post.id);
 }
 
 function PendingPost({ progress }: { progress: PostProgress }) {
@@ -34,6 +34,8 @@ function PendingPost({ progress }: { progress: PostProgress }) {
   const draft = useDraft(draftId);
   const online = useOnline();
   const failed = stage === 'failed';
+  const cancelled = stage === 'cancelling';
+  const warning = cancelled && (progress.waitingForNetwork || !online) ? UNTIL_WITHDRAWN : failure;
   return (
     <View style={[styles.card, { backgroundColor: palette.card }]}>
       <View style={styles.line}>
@@ -43,20 +45,24 @@ function PendingPost({ progress }: { progress: PostProgress }) {
             {stageLabel(progress, online)}
           </AppText>
           <AppText
-            role={failed ? 'alert' : undefined}
+            role={warning ? 'alert' : undefined}
             variant="note"
             tone="muted"
-            numberOfLines={failed ? undefined : 1}>
-            {failure ?? (details.caption || 'Your new video')}
+            numberOfLines={warning ? undefined : 1}>
+            {warning ?? (details.caption || 'Your new video')}
           </AppText>
-          {!failed && <ProgressBar label="Posting progress" fraction={overallFraction(progress)} />}
+          {!failed && !cancelled && (
+            <ProgressBar label="Posting progress" fraction={overallFraction(progress)} />
+          )}
         </View>
-        <IconButton
-          icon={X}
-          label="Cancel this post"
-          iconColor={palette.muted}
-          onPress={() => askToCancel(id)}
-        />
+        {!cancelled && (
+          <IconButton
+            icon={X}
+            label="Cancel this post"
+            iconColor={palette.muted}
+            onPress={() => askToCancel(progress, online)}
+          />
+        )}
       </View>
       {failed && (
         <View style={styles.actions}>
@@ -77,8 +83,10 @@ function PendingPost({ progress }: { progress: PostProgress }) {
 
 /** The posts that are on their way, for the top of the creator's own profile. */
 export function PendingPosts() {
-  const posts = useOutbox((outbox) => outbox.posts);
-  return posts.map((progress) => <PendingPost key={progress.post.id} progress={progress} />);
+  const { posts, withdrawing } = useOutbox();
+  return [...withdrawing, ...posts].map((progress) => (
+    <PendingPost key={progress.post.id} progress={progress} />
+  ));
 }
 
 const styles = StyleSheet.create({

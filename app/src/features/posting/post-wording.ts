@@ -11,6 +11,7 @@ export function stageLabel(
 ): string {
   const percent = `${Math.floor(fraction * 100)}%`;
   if (post.stage === 'failed') return 'Failed';
+  if (post.stage === 'cancelling') return 'Cancelling';
   if (post.stage === 'preparing') return 'Preparing';
   if (waitingForNetwork || !online) return 'Waiting for network';
   if (post.stage === 'uploading') return `Uploading ${percent}`;
@@ -23,6 +24,17 @@ export function overallFraction({ post, fraction }: PostProgress): number {
   return post.stage === 'processing'
     ? UPLOAD_SHARE + fraction * (1 - UPLOAD_SHARE)
     : fraction * UPLOAD_SHARE;
+}
+
+/** The server publishes a video at its last byte, and the reply to that byte may have been lost. */
+export const UNTIL_WITHDRAWN =
+  'If the whole video has reached the server, it stays posted until this app can reconnect and delete it.';
+
+export function cancelWarning({ post, waitingForNetwork }: PostProgress, online: boolean): string {
+  if (post.videoId === null) return 'Nothing will be posted.';
+  return online && !waitingForNetwork
+    ? 'It will be deleted from the server.'
+    : `You're offline. ${UNTIL_WITHDRAWN}`;
 }
 
 export function outcomeMessage({ status }: Video): string {

@@ -12,6 +12,7 @@ import { findDraft } from '@/features/drafts';
 import { fileStore, readFacts } from '@/features/media';
 import { openFrameGrabber } from '@/features/media/frame-grabber';
 import { apiGet, currentSession } from '@/features/session';
+import { checkServer } from '@/features/session/reachability';
 import { useServerAddress } from '@/features/session/server-address';
 import { storeSession } from '@/features/session/session-store';
 import { signInForTest, standIn } from '@/testing/accounts';
@@ -19,6 +20,7 @@ import { draftOf } from '@/testing/drafts';
 import { clipBytes, ffmpegBytes, keepClip, keptBytes } from '@/testing/footage';
 import { sendTransfersForReal } from '@/testing/native-transfers';
 import { currentPath, openApp } from '@/testing/open-app';
+import { otherServer } from '@/testing/other-server';
 
 import { stayAwake } from './background/stay-awake';
 import { openOutbox, outboxIdle, postDraft, useOutbox } from './outbox';
@@ -293,6 +295,34 @@ describe('a post', () => {
     AppState.currentState = currentState;
     expect(uploads.length === 1).toBe(Platform.OS === 'ios');
     expect((await ownVideos())[0].status).toBe('live');
+  });
+
+  it('cancelled offline after its last byte is said to stay up, and goes on reconnecting', async () => {
+    const draft = await draftOf({ clip: await noisyClip() });
+    const deadLink = await otherServer((request) => request.destroy());
+    const size = await fileStore.sizeOf(draft.edit.segments[0].uri);
+    const upload = File.prototype.upload.getMockImplementation();
+    File.prototype.upload.mockImplementation(async function (url, options) {
+      const reply = await upload.call(this, url, options);
+      if (JSON.parse(reply.body).offset === size)
+        useServerAddress.setState({ origin: deadLink.origin });
+      return reply;
+    });
+    const alert = jest
+      .spyOn(Alert, 'alert')
+      .mockImplementation((_title, _message, buttons) => buttons[1].onPress());
+    await openApp('/profile');
+    await act(() => postDraft(draft, DETAILS));
+    await screen.findByText('Waiting for network');
+    fireEvent.press(screen.getByLabelText('Cancel this post'));
+    expect(alert.mock.lastCall[1]).toMatch(/offline.*stays posted until/);
+    await screen.findByText('Cancelling');
+    await screen.findByText(/stays posted until/);
+
+    useServerAddress.setState({ origin: process.env.STAND_IN_URL });
+    await act(() => checkServer().then(outboxIdle));
+    expect(screen.queryAllByText('Cancelling')).toHaveLength(0);
+    expect(await ownVideos()).toEqual([]);
   });
 
   it('shows why the server refused it, keeps the draft, and can be cancelled', async () => {

@@ -38,7 +38,7 @@ export function OwnProfile({ user, tab }: { user: OwnUser; tab?: boolean }) {
   });
   useRefetchOnReturn(videos.refetch);
   useRefetchOnReturn(useQuery({ queryKey: ['me'], queryFn: readOwnUser }).refetch);
-  const posting = useOutbox((outbox) => outbox.posts.length > 0);
+  const posting = useOutbox(({ posts, withdrawing }) => posts.length + withdrawing.length > 0);
   const link = { pill: true, kind: 'second', style: styles.link } as const;
   return (
     <Page tab={tab} title="Profile" actions={<SettingsButton />}>
