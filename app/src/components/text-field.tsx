@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -15,6 +15,8 @@ interface TextFieldProps extends TextInputProps {
   counter?: string;
   help?: string;
   error?: string;
+  /** A button inside the field, at its right. */
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -24,6 +26,7 @@ export function TextField({
   counter,
   help,
   error,
+  trailing,
   style,
   ...input
 }: TextFieldProps) {
@@ -31,22 +34,26 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!labelHidden && <FieldLabel label={label} counter={counter} />}
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={palette.muted}
-        keyboardAppearance={palette.scheme}
-        style={[
-          styles.input,
-          input.multiline && styles.multiline,
-          {
-            color: palette.text,
-            backgroundColor: palette.card,
-            borderColor: error ? palette.danger : palette.line,
-          },
-          style,
-        ]}
-        {...input}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.muted}
+          keyboardAppearance={palette.scheme}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            trailing !== undefined && styles.besideTrailing,
+            {
+              color: palette.text,
+              backgroundColor: palette.card,
+              borderColor: error ? palette.danger : palette.line,
+            },
+            style,
+          ]}
+          {...input}
+        />
+        {trailing !== undefined && <View style={styles.trailing}>{trailing}</View>}
+      </View>
       <FieldNote help={help} error={error} />
     </View>
   );
@@ -109,5 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: StyleSheet.hairlineWidth,
   },
+  besideTrailing: { paddingRight: WIDE_BUTTON_PT },
+  trailing: { position: 'absolute', top: 0, bottom: 0, right: SPACE.xs, justifyContent: 'center' },
   multiline: { minHeight: 104, paddingTop: 12, paddingBottom: 12, textAlignVertical: 'top' },
 });

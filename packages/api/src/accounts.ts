@@ -24,6 +24,8 @@ const typedPassword = z
   .string({ error: 'Enter your password.' })
   .max(LONGEST_PASSWORD, `A password can be at most ${LONGEST_PASSWORD} characters.`);
 
+const knownPassword = typedPassword.min(1, 'Enter your password.');
+
 export const passwordSchema = typedPassword.min(
   SHORTEST_PASSWORD,
   `A password needs at least ${SHORTEST_PASSWORD} characters.`,
@@ -51,9 +53,10 @@ export const interestsSchema = z
   .max(MOST_INTERESTS, INTERESTS_ERROR);
 
 export const signUpSchema = z.object({ email: emailSchema, password: passwordSchema });
-export const logInSchema = z.object({
-  email: emailSchema,
-  password: typedPassword.min(1, 'Enter your password.'),
+export const logInSchema = z.object({ email: emailSchema, password: knownPassword });
+export const changePasswordSchema = z.object({
+  currentPassword: knownPassword,
+  newPassword: passwordSchema,
 });
 export const googleSignInSchema = z.object({ idToken: z.string().min(1).max(8192) });
 /** The body of both `POST /auth/refresh` and `POST /auth/logout`. */
@@ -80,6 +83,7 @@ export const serverInfoSchema = z.object({
 });
 
 export type Credentials = z.output<typeof signUpSchema>;
+export type PasswordChange = z.output<typeof changePasswordSchema>;
 export type HandleChoice = z.output<typeof chooseHandleSchema>;
 export type Session = z.output<typeof sessionSchema>;
 export type ServerInfo = z.output<typeof serverInfoSchema>;

@@ -31,7 +31,13 @@ export const userSchema = userSummarySchema
   .meta({ id: 'User' });
 
 /** The signed-in user, as only they see themselves. */
-export const ownUserSchema = userSchema.extend({ email: z.string() }).meta({ id: 'OwnUser' });
+export const ownUserSchema = userSchema
+  .extend({
+    email: z.string(),
+    /** False for an account that signs in only with Google. */
+    hasPassword: z.boolean(),
+  })
+  .meta({ id: 'OwnUser' });
 
 export type UserSummary = z.output<typeof userSummarySchema>;
 export type User = z.output<typeof userSchema>;

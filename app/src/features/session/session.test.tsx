@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
-import { createServer } from 'node:http';
 
 import { addUser, signInForTest } from '@/testing/accounts';
 import { currentPath, openApp } from '@/testing/open-app';
+import { otherServer } from '@/testing/other-server';
 
 import { api, apiGet } from './api-client';
 import { serverOrigin, usableOrigin, useServerAddress } from './server-address';
@@ -11,22 +11,6 @@ import { currentSession, forgetSession, readStoredSession, storeSession } from '
 
 const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const press = (label) => fireEvent.press(screen.getByLabelText(label));
-
-/** Points the app at a small server of the test's own, and gives the requests that it got. */
-async function otherServer(answer) {
-  const requests = [];
-  const server = createServer((request, response) => {
-    requests.push({ url: request.url, authorization: request.headers.authorization });
-    answer(request, response);
-  });
-  await new Promise((listening) => server.listen(0, '127.0.0.1', listening));
-  server.unref();
-  return {
-    origin: `http://127.0.0.1:${server.address().port}`,
-    requests,
-    close: () => server.close(),
-  };
-}
 
 beforeEach(async () => {
   useServerAddress.setState({ origin: process.env.STAND_IN_URL });
@@ -75,6 +59,28 @@ describe('a newcomer', () => {
     await screen.findByText("You're offline");
     expect(screen.getByLabelText('Retry')).toBeTruthy();
     expect(screen.getByLabelText('Email').props.value).toBe('someone@example.com');
+  });
+});
+
+describe('a password', () => {
+  it('is changed from Settings, once the current one is right', async () => {
+    const { email, password } = await signInForTest();
+    await openApp('/settings');
+    fireEvent.press(await screen.findByLabelText('Change password'));
+    fireEvent.changeText(await screen.findByLabelText('Current password'), 'a wrong guess');
+    type('New password', 'a new long password');
+    press('Save');
+    await screen.findByText('That is not your current password.');
+
+    expect(screen.getByLabelText('Current password').props.secureTextEntry).toBe(true);
+    fireEvent.press(screen.getAllByLabelText('Show what you typed')[0]);
+    expect(screen.getByLabelText('Current password').props.secureTextEntry).toBe(false);
+    type('Current password', password);
+    press('Save');
+    await screen.findByText('Your password is changed');
+    expect((await apiGet('/me')).email).toBe(email);
+    const { data } = await api.post('/auth/login', { email, password: 'a new long password' });
+    expect(data.user.email).toBe(email);
   });
 });
 

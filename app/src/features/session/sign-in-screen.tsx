@@ -13,6 +13,7 @@ import { useForm } from 'react-hook-form';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
+import { PasswordField } from '@/components/password-field';
 import { FieldNote, FormField } from '@/components/text-field';
 import { GoogleButton } from '@/features/google/google-button';
 
@@ -73,14 +74,16 @@ export function SignInScreen() {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormField
+      <PasswordField
         control={form.control}
         name="password"
         label="Password"
-        help={isNew ? `At least ${SHORTEST_PASSWORD} characters.` : undefined}
-        secureTextEntry
+        help={
+          isNew
+            ? `At least ${SHORTEST_PASSWORD} characters.`
+            : 'Forgotten it? Ask whoever runs this server to reset it.'
+        }
         autoComplete={isNew ? 'new-password' : 'current-password'}
-        autoCapitalize="none"
         enterKeyHint="go"
         onSubmitEditing={() => submit()}
       />

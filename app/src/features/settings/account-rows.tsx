@@ -1,9 +1,10 @@
-import { DAYS_TO_ERASURE, type ExportLink } from '@svs/api';
+import { DAYS_TO_ERASURE, type ExportLink, type OwnUser } from '@svs/api';
 import { useMutation } from '@tanstack/react-query';
 import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Download from 'lucide-react-native/icons/download';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ComponentProps } from 'react';
@@ -24,7 +25,23 @@ async function downloadData(): Promise<void> {
   showNotice('Your download is starting');
 }
 
+/** The outbox works only for whoever is signed in. */
+async function mayLeaveOutbox(): Promise<boolean> {
+  const { posts, withdrawing } = useOutbox.getState();
+  if (withdrawing.length === 0 && posts.every(({ post }) => post.stage === 'failed')) return true;
+  return askFirst({
+    title: 'Sign out now?',
+    message:
+      withdrawing.length > 0
+        ? 'A post that you cancelled may stay up until you sign in here again.'
+        : 'A post is on its way. Any of it that is not yet sent waits until you sign in here again.',
+    agreeLabel: 'Sign out',
+    destructive: true,
+  });
+}
+
 async function leave(): Promise<void> {
+  if (!(await mayLeaveOutbox())) return;
   await signOut();
   router.dismissTo('/');
 }
@@ -61,16 +78,23 @@ function TaskRow({ task, ...row }: ComponentProps<typeof ListRow> & { task: () =
   );
 }
 
-export const AccountRows = ({ email }: { email: string }) => (
+export const AccountRows = ({ user }: { user: OwnUser }) => (
   <>
     <ListRow icon={Ban} label="Blocked accounts" onPress={() => router.push('/blocked')} />
+    {user.hasPassword && (
+      <ListRow
+        icon={KeyRound}
+        label="Change password"
+        onPress={() => router.push('/change-password')}
+      />
+    )}
     <TaskRow
       icon={Download}
       label="Download your data"
       detail="A zip of your profile, videos and activity"
       task={downloadData}
     />
-    <TaskRow icon={LogOut} label="Sign out" detail={email} task={leave} />
+    <TaskRow icon={LogOut} label="Sign out" detail={user.email} task={leave} />
     <TaskRow destructive icon={Trash} label="Delete account" task={deleteAccount} />
   </>
 );

@@ -70,7 +70,7 @@ export function SettingsScreen() {
             <NotificationToggles />
           </Section>
           <Section title="Account">
-            <AccountRows email={user.email} />
+            <AccountRows user={user} />
           </Section>
         </>
       )}

@@ -121,6 +121,53 @@ describe('tokens', () => {
   });
 });
 
+describe('changing a password', () => {
+  const newPassword = 'a new long password';
+
+  it('ends the old password and every other sign-in, but not this one', async () => {
+    const user = await server.addUser();
+    const { body: otherDevice } = await logIn(user);
+    await user.ok('PUT', '/me/password', { currentPassword: user.password, newPassword });
+    expect((await me(otherDevice.accessToken)).status).toBe(401);
+    expect((await refresh(otherDevice.refreshToken)).status).toBe(401);
+    expect((await refresh(user.refreshToken)).status).toBe(200);
+    expect((await server.users.creator.get('/me')).status).toBe(200);
+    expect((await logIn(user)).status).toBe(401);
+    expect((await logIn({ ...user, password: newPassword })).status).toBe(200);
+  });
+
+  it('changes nothing for a wrong current password or a short new one', async () => {
+    const user = await server.addUser();
+    const { body: otherDevice } = await logIn(user);
+    const wrong = await user.put('/me/password', { currentPassword: 'guess', newPassword });
+    expect(wrong.body.error.code).toBe('wrong_credentials');
+    const short = { currentPassword: user.password, newPassword: 'short' };
+    expect((await user.put('/me/password', short)).status).toBe(400);
+    expect((await me(otherDevice.accessToken)).status).toBe(200);
+    expect((await logIn(user)).status).toBe(200);
+  });
+
+  it('lets one of two changes that race win', async () => {
+    const user = await server.addUser();
+    const passwords = ['the first password', 'the second password'];
+    const replies = await Promise.all(
+      passwords.map((password) =>
+        user.put('/me/password', { currentPassword: user.password, newPassword: password }),
+      ),
+    );
+    expect(replies.map(({ status }) => status).sort()).toEqual([204, 401]);
+    const password = passwords[replies.findIndex(({ status }) => status === 204)];
+    expect((await logIn({ ...user, password })).status).toBe(200);
+  });
+
+  it('is not for an account that signs in only with Google', async () => {
+    const user = await server.addUser({ passwordHash: null });
+    expect((await user.get('/me')).body.hasPassword).toBe(false);
+    const reply = await user.put('/me/password', { currentPassword: 'any', newPassword });
+    expect(reply.status).toBe(409);
+  });
+});
+
 describe('an operator', () => {
   it('grants and revokes the moderator role with no new sign-in', async () => {
     const user = await server.addUser();

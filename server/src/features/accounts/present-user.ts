@@ -40,4 +40,5 @@ export function presentUser(audience: Audience, user: UserRow): User {
 export const presentOwnUser = (audience: Audience, user: UserRow): OwnUser => ({
   ...presentUser(audience, user),
   email: user.email,
+  hasPassword: user.passwordHash !== null,
 });

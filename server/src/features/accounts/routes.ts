@@ -1,4 +1,5 @@
 import {
+  changePasswordSchema,
   chooseHandleSchema,
   logInSchema,
   ownUserSchema,
@@ -6,7 +7,7 @@ import {
   sessionSchema,
   signUpSchema,
 } from '@svs/api';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { isUniqueViolation, theRow } from '../../db/database';
 import type { Api } from '../../http/api';
@@ -16,7 +17,7 @@ import type { Services } from '../../services';
 import { bearerTokenOf, requireUser } from './access';
 import { hashPassword, passwordMatches } from './passwords';
 import { presentOwnUser } from './present-user';
-import { endSession, refreshSession, startSession } from './sessions';
+import { endOtherSessions, endSession, refreshSession, signedOut, startSession } from './sessions';
 import { users } from './tables';
 
 export function accountRoutes(api: Api, services: Services): void {
@@ -98,6 +99,36 @@ export function accountRoutes(api: Api, services: Services): void {
       schema: { summary: 'The signed-in user', response: { 200: ownUserSchema } },
     },
     (request) => presentOwnUser(request, requireUser(request)),
+  );
+
+  api.put(
+    '/me/password',
+    {
+      config: { access: 'user', rateLimit: RATE_LIMITS.heavy },
+      schema: {
+        summary: 'Change the password, and end every other sign-in',
+        body: changePasswordSchema,
+      },
+    },
+    async (request, reply) => {
+      const { id, passwordHash: oldHash } = requireUser(request);
+      const caller = await services.tokens.verify(bearerTokenOf(request) ?? '', ['access']);
+      if (!caller) throw signedOut();
+      if (oldHash === null) {
+        throw new ApiError('conflict', 'This account signs in with Google, and has no password.');
+      }
+      const wrong = new ApiError('wrong_credentials', 'That is not your current password.');
+      if (!(await passwordMatches(request.body.currentPassword, oldHash))) throw wrong;
+      const passwordHash = await hashPassword(request.body.newPassword);
+      await db.transaction(async (tx) => {
+        // An operator's reset that came while the hash was being made must stand.
+        const unchanged = and(eq(users.id, id), eq(users.passwordHash, oldHash));
+        const [changed] = await tx.update(users).set({ passwordHash }).where(unchanged).returning();
+        if (!changed) throw wrong;
+        await endOtherSessions(tx, id, caller.sessionId);
+      });
+      return reply.code(204).send();
+    },
   );
 
   api.put(

@@ -1,5 +1,5 @@
 import type { Session } from '@svs/api';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, ne, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 
 import { daysAgo } from '../../db/columns';
@@ -98,6 +98,9 @@ export async function endSession({ db, tokens }: Services, reply: FastifyReply, 
 /** Every token of the user's stops working at once, on every device. */
 export const endAllSessions = (tx: Db, userId: string) =>
   tx.delete(sessions).where(eq(sessions.userId, userId));
+
+export const endOtherSessions = (tx: Db, userId: string, keptSessionId: string) =>
+  tx.delete(sessions).where(and(eq(sessions.userId, userId), ne(sessions.id, keptSessionId)));
 
 export const endIdleSessions = ({ db }: Services) =>
   db.delete(sessions).where(lt(sessions.refreshedAt, daysAgo(IDLE_SESSION_DAYS)));

@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { changePasswordSchema, SHORTEST_PASSWORD, type PasswordChange } from '@svs/api';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { showNotice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { PasswordField } from '@/components/password-field';
+import { FieldNote } from '@/components/text-field';
+import { AccountGate, api } from '@/features/session';
+import { wentUnanswered } from '@/features/session/form-failure';
+import { asCallFailure } from '@/utils/call-failure';
+import { leaveScreen } from '@/utils/leave-screen';
+
+const TITLE = 'Change password';
+
+const isWrongPassword = (error: unknown) => asCallFailure(error).code === 'wrong_credentials';
+
+function PasswordForm() {
+  const { control, handleSubmit, setError, setFocus } = useForm({
+    resolver: zodResolver(changePasswordSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const change = useMutation({
+    mutationFn: (passwords: PasswordChange) => api.put('/me/password', passwords),
+    onSuccess() {
+      leaveScreen();
+      showNotice('Your password is changed');
+    },
+    onError: (error) =>
+      isWrongPassword(error) &&
+      setError('currentPassword', { message: error.message }, { shouldFocus: true }),
+  });
+  const submit = handleSubmit((passwords) => change.mutate(passwords));
+  return (
+    <Page scrolls title={TITLE}>
+      <PasswordField
+        control={control}
+        name="currentPassword"
+        label="Current password"
+        autoComplete="current-password"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('newPassword')}
+      />
+      <PasswordField
+        control={control}
+        name="newPassword"
+        label="New password"
+        help={`At least ${SHORTEST_PASSWORD} characters. Your other devices will be signed out.`}
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={() => submit()}
+      />
+      <FieldNote error={isWrongPassword(change.error) ? undefined : change.error?.message} />
+      <Button
+        label={wentUnanswered(change.error) ? 'Retry' : 'Save'}
+        busy={change.isPending}
+        onPress={submit}
+      />
+    </Page>
+  );
+}
+
+export const ChangePasswordScreen = () => (
+  <AccountGate title={TITLE} purpose="change your password">
+    <PasswordForm />
+  </AccountGate>
+);
