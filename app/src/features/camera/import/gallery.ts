@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type SaveFormat } from 'expo-image-manipulator';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -7,13 +7,7 @@ import {
 
 import { fileStore, UnusableFileError } from '@/features/media';
 
-import {
-  extensionOf,
-  mayBeTransparent,
-  PHOTO_QUALITY,
-  shrunkToFit,
-  type PickedFile,
-} from './picked-file';
+import { extensionOf, photoEncoding, shrunkToFit, type PickedFile } from './picked-file';
 
 /** Redrawing a photo turns it upright, converts HEIC, and leaves its location behind. */
 async function keepPhoto({ uri, mimeType }: ImagePickerAsset): Promise<string> {
@@ -22,8 +16,8 @@ async function keepPhoto({ uri, mimeType }: ImagePickerAsset): Promise<string> {
     throw new UnusableFileError('is not a photo that can be read.', { cause });
   });
   const shrunk = await context.resize(shrunkToFit(whole)).renderAsync();
-  const format = mayBeTransparent(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
-  const saved = await shrunk.saveAsync({ format, compress: PHOTO_QUALITY });
+  const { format, quality } = photoEncoding(mimeType);
+  const saved = await shrunk.saveAsync({ format: format as SaveFormat, compress: quality });
   // A dozen 50-megapixel photos would fill the memory before the garbage collector ran.
   for (const held of [whole, shrunk, context]) held.release();
   return fileStore.keep(saved.uri, format, { move: true });

@@ -2,13 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import { fileStore, UnusableFileError } from '@/features/media';
 
-import {
-  extensionOf,
-  mayBeTransparent,
-  PHOTO_QUALITY,
-  shrunkToFit,
-  type PickedFile,
-} from './picked-file';
+import { extensionOf, photoEncoding, shrunkToFit, type PickedFile } from './picked-file';
 
 const isHeic = (file: File) => /\.hei[cf]$/i.test(file.name);
 
@@ -26,8 +20,8 @@ async function keepPhoto(file: File): Promise<string> {
   pen.imageSmoothingQuality = 'high';
   pen.drawImage(photo, 0, 0, width, height);
   photo.close();
-  const format = mayBeTransparent(file.type) ? 'png' : 'jpeg';
-  const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: PHOTO_QUALITY });
+  const { format, quality } = photoEncoding(file.type);
+  const blob = await canvas.convertToBlob({ type: `image/${format}`, quality });
   return fileStore.keep(blob, format);
 }
 

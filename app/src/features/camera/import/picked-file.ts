@@ -8,10 +8,10 @@ export interface PickedFile {
 
 /** Twice the frame's height leaves room to crop and push in, at a fraction of a camera's size. */
 export const LONGEST_PHOTO_SIDE_PX = 2560;
-export const PHOTO_QUALITY = 0.92;
 
-/** Such a photo is kept as PNG, and any other as JPEG. */
-export const mayBeTransparent = (mimeType = ''): boolean => /png|gif|webp/.test(mimeType);
+/** How a picked photo is kept: as PNG if it may be transparent. */
+export const photoEncoding = (mimeType = '') =>
+  ({ format: /png|gif|webp/.test(mimeType) ? 'png' : 'jpeg', quality: 0.92 }) as const;
 
 export const extensionOf = (name: string): string => /\.(\w{1,5})$/.exec(name)?.[1] ?? 'mp4';
 

@@ -18,28 +18,18 @@ import { recoverTakes } from './recovery';
 import { takeSlot } from './take-plan';
 import { CAMERA_PATIENCE_MS } from './take-runner';
 import { storedTakeNotes, storeTakeNote } from './unsaved-takes';
-import {
-  openCamera,
-  openDraft,
-  press,
-  recordTake,
-  setAppState,
-  shutterIsReady,
-  startTake,
-  storedClips,
-  takeIsOver,
-} from '../testing/camera-driver';
+import * as driver from '../testing/camera-driver';
 import { clipBytes } from '../testing/clip-bytes';
 import { clip, emit, isIos, spyOn } from '../testing/fresh-phone';
 import { phoneCamera } from '../testing/phone-camera';
 
 describe('takes', () => {
   test('are 720p H.264 with sound on either camera, and a selfie is recorded as previewed', async () => {
-    await openCamera();
+    await driver.openCamera();
     expect(audioDevice.mode.allowsRecording).toBe(true);
-    const back = await recordTake(2_000);
-    await press('Flip camera');
-    const front = await recordTake(1_000);
+    const back = await driver.recordTake(2_000);
+    await driver.press('Flip camera');
+    const front = await driver.recordTake(1_000);
 
     const format = {
       targetResolution: { width: 720, height: 1280 },
@@ -50,7 +40,7 @@ describe('takes', () => {
     };
     expect(back.shot).toMatchObject({ ...format, device: 'back', mirrorMode: 'auto' });
     expect(front.shot).toMatchObject({ ...format, device: 'front', mirrorMode: 'on' });
-    const clips = await storedClips();
+    const clips = await driver.storedClips();
     expect(clips).toMatchObject([{ mirror: false }, { mirror: false }]);
     expect(clips[0].endMs).toBeGreaterThanOrEqual(2_000);
     expect(await fileStore.sizeOf(clips[0].uri)).toBeGreaterThan(0);
@@ -58,23 +48,23 @@ describe('takes', () => {
 
   test('a hold released before the camera has started waits for it, and is kept', async () => {
     phoneCamera.startDelayMs = 300;
-    await openCamera();
+    await driver.openCamera();
     const shutter = screen.getByLabelText('Record');
     fireEvent(shutter, 'longPress', { nativeEvent: { pageY: 700 } });
     await waitFor(() => expect(phoneCamera.recorder).toBeDefined(), { interval: 5 });
     fireEvent(shutter, 'pressOut');
-    await takeIsOver();
-    expect(await storedClips()).toHaveLength(1);
+    await driver.takeIsOver();
+    expect(await driver.storedClips()).toHaveLength(1);
   });
 
   test('stop at exactly 60 s of finished video, whatever the speed', async () => {
     choose({ speed: 2 });
-    await openCamera(await draftOf({ clip, segments: [{ startMs: 0, endMs: 50_000 }] }));
-    await startTake(20_000);
+    await driver.openCamera(await draftOf({ clip, segments: [{ startMs: 0, endMs: 50_000 }] }));
+    await driver.startTake(20_000);
     await screen.findByText(/That's the full 60 seconds/);
-    expect(editLengthMs(openDraft().edit)).toBe(60_000);
-    await takeIsOver();
-    await press('Record');
+    expect(editLengthMs(driver.openDraft().edit)).toBe(60_000);
+    await driver.takeIsOver();
+    await driver.press('Record');
     expect(phoneCamera.recorders).toHaveLength(1);
   });
 
@@ -101,9 +91,9 @@ describe('takes', () => {
     };
     choose({ speed: 2 });
     audioDevice.startDelayMs = 300;
-    await openCamera(await draftOf(edit, { sounds: { song: sound } }));
+    await driver.openCamera(await draftOf(edit, { sounds: { song: sound } }));
 
-    const recorder = await startTake(0);
+    const recorder = await driver.startTake(0);
     const player = audioPlayers.find(({ source }) => String(source).endsWith(uri));
     await waitFor(() => expect(player.currentTime).toBeGreaterThan(33.3));
     expect(player).toMatchObject({ playbackRate: 0.5, options: { keepAudioSessionActive: true } });
@@ -113,18 +103,18 @@ describe('takes', () => {
     };
     // What a crash at this moment would leave.
     const noted = await waitFor(async () => {
-      const [{ songMs }] = await storedTakeNotes(openDraft().ownerId);
+      const [{ songMs }] = await storedTakeNotes(driver.openDraft().ownerId);
       expect(songMs).not.toBeNull();
       return songMs;
     });
-    await press('Stop recording');
-    await takeIsOver();
+    await driver.press('Stop recording');
+    await driver.takeIsOver();
 
     expect(player.playing).toBe(false);
     // As expo-audio does when a call ends or the app returns.
     await act(async () => player.play());
     expect(player.playing).toBe(false);
-    const result = openDraft().edit;
+    const result = driver.openDraft().edit;
     const take = result.segments[1];
     expect(take.muted).toBe(true);
     expect(Math.abs(noted - take.songMs)).toBeLessThan(17);
@@ -136,7 +126,11 @@ describe('takes', () => {
 
 describe('a take is never lost', () => {
   test.each([
-    ['leaving the app', () => setAppState('inactive'), /when you left the app. Your take is saved/],
+    [
+      'leaving the app',
+      () => driver.setAppState('inactive'),
+      /when you left the app. Your take is saved/,
+    ],
     [
       'an error',
       (recorder) => act(() => recorder.fail('Code=-11818')),
@@ -158,84 +152,84 @@ describe('a take is never lost', () => {
       /Recording failed. Your take is saved/,
     ],
   ])('to %s', async (_cause, interrupt, notice) => {
-    await openCamera();
-    await interrupt(await startTake(2_000));
+    await driver.openCamera();
+    await interrupt(await driver.startTake(2_000));
     await screen.findByText(notice);
-    expect((await storedClips())[0].endMs).toBeGreaterThanOrEqual(2_000);
-    await takeIsOver();
+    expect((await driver.storedClips())[0].endMs).toBeGreaterThanOrEqual(2_000);
+    await driver.takeIsOver();
     expect(phoneCamera.recorders).toHaveLength(1);
   });
 
   test('to a call, after which the camera goes on without the microphone until asked', async () => {
-    await openCamera();
-    await startTake();
+    await driver.openCamera();
+    await driver.startTake();
     phoneCamera.faults.add('in-a-call');
     await emit('InterruptionStarted', 'audio-device-in-use-by-another-client');
     await screen.findByText(/A call took the microphone. Your take is saved/);
-    await takeIsOver();
-    expect((await recordTake()).shot.enableAudio).toBe(false);
+    await driver.takeIsOver();
+    expect((await driver.recordTake()).shot.enableAudio).toBe(false);
 
     audioDevice.inCall = true;
     choose({ timerSeconds: 10 });
-    await press('Record');
-    await press('Cancel timer');
+    await driver.press('Record');
+    await driver.press('Cancel timer');
     choose({ timerSeconds: 0 });
 
     audioDevice.inCall = false;
     phoneCamera.faults.clear();
-    await press(/^Microphone in use/);
-    expect((await recordTake()).shot.enableAudio).toBe(true);
-    expect(await storedClips()).toHaveLength(3);
+    await driver.press(/^Microphone in use/);
+    expect((await driver.recordTake()).shot.enableAudio).toBe(true);
+    expect(await driver.storedClips()).toHaveLength(3);
   });
 
   test.each([
-    ['the Close button', () => press('Close camera')],
+    ['the Close button', () => driver.press('Close camera')],
     ['the screen being taken away', () => act(() => router.replace('/drafts'))],
   ])('to %s', async (_how, leave) => {
-    await openCamera();
-    const draft = openDraft();
-    await startTake();
+    await driver.openCamera();
+    const draft = driver.openDraft();
+    await driver.startTake();
     await leave();
-    await waitFor(async () => expect(await storedClips(draft)).toHaveLength(1));
+    await waitFor(async () => expect(await driver.storedClips(draft)).toHaveLength(1));
     await waitFor(() => expect(currentPath()).not.toBe('/camera'));
   });
 
   test('to a draft that could not be stored: Retry stores it once', async () => {
-    await openCamera();
+    await driver.openCamera();
     const { setItem } = AsyncStorage;
-    await startTake();
+    await driver.startTake();
     AsyncStorage.setItem = () => Promise.reject(new Error('database or disk is full'));
-    await press('Stop recording');
+    await driver.press('Stop recording');
     const retry = await screen.findByText('Retry').finally(() => (AsyncStorage.setItem = setItem));
     fireEvent.press(retry);
-    await waitFor(async () => expect(await storedClips()).toHaveLength(1));
+    await waitFor(async () => expect(await driver.storedClips()).toHaveLength(1));
   });
 
   test('to a session that freezes, which is rebuilt', async () => {
-    await openCamera();
+    await driver.openCamera();
     const frozen = phoneCamera.session;
-    (await startTake()).freeze();
+    (await driver.startTake()).freeze();
     // How long the runner waits is tested on fake timers.
     const { setTimeout } = global;
     global.setTimeout = (run, ms, ...rest) =>
       setTimeout(run, ms === CAMERA_PATIENCE_MS ? 0 : ms, ...rest);
-    await press('Stop recording');
+    await driver.press('Stop recording');
     await screen
       .findByText(/The camera froze and was restarted. Your take is saved/)
       .finally(() => (global.setTimeout = setTimeout));
-    await shutterIsReady();
+    await driver.shutterIsReady();
     expect(phoneCamera.session).not.toBe(frozen);
-    expect(await storedClips()).toHaveLength(1);
+    expect(await driver.storedClips()).toHaveLength(1);
   });
 
   test('to a crash, if the system left its file playable', async () => {
-    await openCamera();
-    const { id, ownerId } = openDraft();
-    const recorder = await startTake(12_000);
+    await driver.openCamera();
+    const { id, ownerId } = driver.openDraft();
+    const recorder = await driver.startTake(12_000);
     const [note] = await storedTakeNotes(ownerId);
     const footage = await clipBytes(10_000);
-    await press('Stop recording');
-    await takeIsOver();
+    await driver.press('Stop recording');
+    await driver.takeIsOver();
     screen.unmount();
 
     // What the next launch would find, had the app died during that take.
@@ -245,9 +239,9 @@ describe('a take is never lost', () => {
     recorder.file.write(footage);
     await openApp('/');
     fireEvent.press(await screen.findByText('Continue'));
-    await shutterIsReady();
-    expect(openDraft().id).not.toBe(id);
-    expect(await storedClips()).toMatchObject([{ endMs: 10_000 }]);
+    await driver.shutterIsReady();
+    expect(driver.openDraft().id).not.toBe(id);
+    expect(await driver.storedClips()).toMatchObject([{ endMs: 10_000 }]);
     expect(await storedTakeNotes(nextOwnerId)).toEqual([]);
   });
 
@@ -269,24 +263,24 @@ describe('a take is never lost', () => {
     });
 
     expect(await recoverTakes(draft.ownerId)).toEqual({ draftId: draft.id, saved: 'retake' });
-    const [first, recovered] = await storedClips(draft);
+    const [first, recovered] = await driver.storedClips(draft);
     expect(first).toEqual(draft.edit.segments[0]);
     expect(recovered.endMs).toBeCloseTo(2_000, -3);
   });
 
   test('but one that will not play is not put in the draft', async () => {
-    await openCamera();
-    const recorder = await startTake();
+    await driver.openCamera();
+    const recorder = await driver.startTake();
     await act(() => recorder.fail('ERROR_NO_VALID_DATA', { playable: false }));
     await screen.findByText(/Nothing from that take could be kept/);
-    expect(await storedClips()).toEqual([]);
+    expect(await driver.storedClips()).toEqual([]);
     expect(recorder.file.exists).toBe(false);
   });
 
   test('and none starts on a disk that is already full', async () => {
     spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1_000_000);
-    await openCamera();
-    await press('Record');
+    await driver.openCamera();
+    await driver.press('Record');
     await screen.findByText('This device is out of space. Free some to record.');
     expect(phoneCamera.recorders).toEqual([]);
   });
