@@ -1,11 +1,14 @@
-import { lazy, Suspense, type ComponentType, type ReactNode } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
+import { CallFailure, offlineFailure } from '@/utils/call-failure';
 import { skiaReady } from '@/utils/skia-ready';
 
-import { DarkStage } from './page';
-import { LoadingState } from './screen-states';
+import { DarkStage, Page } from './page';
+import { FailedState, LoadingState } from './screen-states';
 
 type Loader<Props> = () => ComponentType<Props> | Promise<ComponentType<Props>>;
+type Outcome<Props> = { Loaded: ComponentType<Props> } | { error: unknown };
 
 const LOADING_SCREEN = (
   <DarkStage>
@@ -13,18 +16,44 @@ const LOADING_SCREEN = (
   </DarkStage>
 );
 
-/** A component whose code loads when it is first shown. */
-export function whenNeeded<Props extends object>(
-  load: Loader<Props>,
-  fallback: ReactNode = LOADING_SCREEN,
-) {
-  const Loaded = lazy(async () => ({ default: await load() }));
+function UnloadedScreen({ onRetry }: { onRetry: () => void }) {
+  // A page that was open while its server was upgraded asks for code that is gone.
+  const failure = onlineManager.isOnline()
+    ? new CallFailure('unexpected', 'Try again, or reopen the app. Your drafts are saved.')
+    : offlineFailure();
+  return (
+    <DarkStage>
+      <Page>
+        <FailedState error={failure} onRetry={onRetry} />
+      </Page>
+    </DarkStage>
+  );
+}
+
+/**
+ * A component whose code loads when it is first shown. If that fails, a screen offers Retry, and a
+ * part of one, which has a `fallback`, throws. React's `lazy` would remember the failure for good.
+ */
+export function whenNeeded<Props extends object>(load: Loader<Props>, fallback?: ReactNode) {
+  let success: Outcome<Props> | null = null;
+  async function attempt(): Promise<Outcome<Props>> {
+    try {
+      return (success = { Loaded: await load() });
+    } catch (error) {
+      console.error(error);
+      return { error };
+    }
+  }
+
   return function WhenNeeded(props: Props) {
-    return (
-      <Suspense fallback={fallback}>
-        <Loaded {...props} />
-      </Suspense>
-    );
+    const [outcome, setOutcome] = useState(success);
+    useEffect(() => {
+      if (outcome === null) void attempt().then(setOutcome);
+    }, [outcome]);
+    if (outcome === null) return fallback ?? LOADING_SCREEN;
+    if ('Loaded' in outcome) return <outcome.Loaded {...props} />;
+    if (fallback !== undefined) throw outcome.error;
+    return <UnloadedScreen onRetry={() => setOutcome(null)} />;
   };
 }
 

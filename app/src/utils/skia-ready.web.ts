@@ -1,7 +1,17 @@
 // Safari lacks this symbol. If mediabunny made it after Skia had loaded, nothing could be disposed.
 (Symbol as { dispose?: symbol }).dispose ??= Symbol('Symbol.dispose');
 
-export async function skiaReady(): Promise<void> {
-  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
-  await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
+let loading: Promise<void> | null = null;
+
+async function loadCanvasKit(): Promise<void> {
+  const { default: start } = await import('canvaskit-wasm/bin/full/canvaskit');
+  const CanvasKit = await start({ locateFile: (file) => `/${file}` });
+  Object.assign(globalThis, { CanvasKit });
 }
+
+/** What Skia's `LoadSkiaWeb` does, except that a download that failed can be tried again. */
+export const skiaReady = (): Promise<void> =>
+  (loading ??= loadCanvasKit().catch((error: unknown) => {
+    loading = null;
+    throw error;
+  }));

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/icon-button';
+import { showNotice } from '@/components/notice';
 import { LoadingState } from '@/components/screen-states';
 import { withSkia } from '@/components/lazy-parts';
 import { SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
@@ -19,6 +20,7 @@ import { useCameraAccess } from './device/use-camera-access';
 import { useCameraRig } from './device/use-camera-rig';
 import { useGalleryImport } from './import/use-gallery-import';
 import { LivePicture } from './live-picture';
+import { SkiaBoundary } from './looks/skia-boundary';
 import { ShootingControls, type Drawer } from './shooting-controls';
 import { TakeStrip } from './strip/take-strip';
 import { useMarkedAsOpen } from './takes/recovery';
@@ -75,13 +77,19 @@ export function Studio({ draft, firstRetakeId }: { draft: Draft; firstRetakeId: 
         closeOverlays();
       };
       return (
-        <TakeReview
-          draft={draft}
-          segmentId={reviewId}
-          aside={dragging}
-          onRetake={obstacle === 'granted' ? retake : null}
-          onClose={closeOverlays}
-        />
+        <SkiaBoundary
+          onFailure={() => {
+            closeOverlays();
+            showNotice("The player didn't load. Check your connection.");
+          }}>
+          <TakeReview
+            draft={draft}
+            segmentId={reviewId}
+            aside={dragging}
+            onRetake={obstacle === 'granted' ? retake : null}
+            onClose={closeOverlays}
+          />
+        </SkiaBoundary>
       );
     }
     if (obstacle === 'asking') return <LoadingState />;
