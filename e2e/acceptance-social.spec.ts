@@ -6,6 +6,7 @@ import { makeClip, runFfmpeg } from '@svs/render/testing';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { startGoogleStandIn } from '../server/src/testing/google-stand-in';
+import { dragBy } from './support/editor';
 import {
   pageInView,
   playingVideo,
@@ -253,6 +254,21 @@ test.describe('the feed in a browser', () => {
     expect(await page.locator('video').evaluateAll((all) => all.every((each) => each.paused))).toBe(
       true,
     );
+  });
+
+  test('reports a comment that a finger holds', async ({ server, page, creator }) => {
+    const [video] = await feedOf(creator);
+    const author = await newPerson(server.url);
+    await author.call('POST', '/comments', { videoId: video.id, text: 'Buy my pills' });
+    await page.goto(`/watch/${video.id}`);
+    await railButton(page, /^Comments/).tap();
+    const comment = page.getByText('Buy my pills');
+    await comment.tap();
+    const spam = page.getByRole('radio', { name: 'Spam' });
+    await dragBy(comment, {}, { whenHeld: () => spam.waitFor() });
+    await spam.tap();
+    await button(page, 'Submit').tap();
+    await expect(page.getByText("Thanks, we'll review it").last()).toBeVisible();
   });
 
   test('offline, plays what it has, says so, and sends a like on reconnecting', async ({

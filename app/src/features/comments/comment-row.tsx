@@ -31,7 +31,12 @@ export function CommentRow({ comment, own, onAuthor, onAct }: CommentRowProps) {
       <Tappable role="link" aria-label={author} style={styles.target} onPress={onAuthor}>
         <Avatar user={comment.author} size={36} />
       </Tappable>
-      <Pressable tabIndex={-1} style={styles.words} onLongPress={onAct}>
+      <Pressable
+        tabIndex={-1}
+        style={styles.words}
+        onLongPress={onAct}
+        // A browser would take the lifting finger for a tap on the sheet that has just opened.
+        onTouchEnd={(touch) => touch.cancelable && touch.preventDefault()}>
         <View style={styles.byline}>
           <AppText variant="note" tone="muted" numberOfLines={1} style={styles.author}>
             {author}
