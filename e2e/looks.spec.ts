@@ -8,6 +8,7 @@ import sharp from 'sharp';
 import {
   button,
   closeTray,
+  editorIsReady,
   movePlayheadTo,
   openDraftOf,
   pressTool,
@@ -61,6 +62,24 @@ test('filters are shown on the footage, by group, with recents', async ({ page, 
   await pressTool(page, 'Filters');
   await expect(tile(page, 'Mono, recent')).toBeChecked();
   await expect(tile(page, 'Noir, recent')).toHaveCount(0);
+});
+
+test('the editor loads after a failed download, and a plain wheel slides its strips', async ({
+  page,
+  creator,
+}) => {
+  await openDraftOf(page, creator, { segments });
+  await page.route('**/*.wasm', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText("That didn't load")).toBeVisible();
+  await page.unroute('**/*.wasm');
+  await button(page, 'Retry').click();
+  await editorIsReady(page);
+
+  await expect(button(page, 'Add clips')).not.toBeInViewport();
+  await page.getByRole('toolbar').hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(button(page, 'Add clips')).toBeInViewport();
 });
 
 test('a transition keeps its length from look to look', async ({ page, creator }) => {

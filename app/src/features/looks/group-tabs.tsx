@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -22,35 +23,52 @@ export function GroupTabs({ groups, current, onPress }: GroupTabsProps) {
   }, [currentAt]);
 
   return (
-    <ScrollView
-      ref={strip}
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.tabs}>
-      {groups.map((group) => (
-        <Tappable
-          key={group}
-          role="tab"
-          aria-label={group}
-          aria-selected={group === current}
-          style={styles.tab}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setWidths((known) => ({ ...known, [group]: layout.width }))
-          }
-          onPress={() => onPress(group)}>
-          <AppText variant="label" tone={group === current ? 'text' : 'muted'}>
-            {group}
-          </AppText>
-          {group === current && <View style={styles.mark} />}
-        </Tappable>
-      ))}
-    </ScrollView>
+    <View style={styles.strip}>
+      <ScrollView
+        ref={strip}
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}>
+        {groups.map((group) => (
+          <Tappable
+            key={group}
+            role="tab"
+            aria-label={group}
+            aria-selected={group === current}
+            style={styles.tab}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setWidths((known) => ({ ...known, [group]: layout.width }))
+            }
+            onPress={() => onPress(group)}>
+            <AppText variant="label" tone={group === current ? 'text' : 'muted'}>
+              {group}
+            </AppText>
+            {group === current && <View style={styles.mark} />}
+          </Tappable>
+        ))}
+      </ScrollView>
+      <LinearGradient
+        colors={[`${DARK.card}00`, DARK.card]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={styles.fade}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: SPACE.sm },
+  strip: { flex: 1 },
+  tabs: { paddingLeft: SPACE.sm, paddingRight: SPACE.lg },
+  fade: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: 0,
+    width: SPACE.xl,
+    pointerEvents: 'none',
+  },
   tab: {
     minWidth: TOUCH_TARGET_PT,
     height: TOUCH_TARGET_PT,

@@ -2,6 +2,9 @@ import type { Look } from '@svs/edit';
 
 export const RECENT_GROUP = 'Recent';
 
+/** These are in view anyway, and as recent ones would stand beside their own tiles. */
+const LEADING_LOOKS = 3;
+
 /** One tile. The first has no look, and takes the look away. */
 export interface Slot<Entry extends Look> {
   key: string;
@@ -15,7 +18,9 @@ export function slotsOf<Entry extends Look>(
   looks: readonly Entry[],
   recentIds: readonly string[],
 ): Slot<Entry>[] {
-  const recent = recentIds.flatMap((id) => looks.filter((look) => look.id === id));
+  const recent = recentIds.flatMap((id) =>
+    looks.slice(LEADING_LOOKS).filter((look) => look.id === id),
+  );
   const slots = [
     ...recent.map((look) => ({
       key: `recent ${look.id}`,

@@ -7,14 +7,14 @@ import { SPACE } from '@/constants/design-tokens';
 import { Avatar } from '@/features/social/pictures';
 import { atHandle, shortCount } from '@/features/social/wording';
 
-function Total({ count, label }: { count: number; label: string }) {
+function Total({ count, label, one = label }: { count: number; label: string; one?: string }) {
   return (
     <View accessible aria-label={`${label}: ${count}`} style={styles.total}>
       <AppText variant="subheading" tabular maxFontSizeMultiplier={1.2}>
         {shortCount(count)}
       </AppText>
       <AppText variant="note" tone="muted" maxFontSizeMultiplier={1.2}>
-        {label}
+        {count === 1 ? one : label}
       </AppText>
     </View>
   );
@@ -27,9 +27,9 @@ export function ProfileHeader({ user, children }: PropsWithChildren<{ user: User
     <View style={styles.header}>
       <View style={styles.line}>
         <Avatar user={user} size={76} />
-        <Total count={user.followerCount} label="Followers" />
+        <Total count={user.followerCount} label="Followers" one="Follower" />
         <Total count={user.followingCount} label="Following" />
-        <Total count={user.likeCount} label="Likes" />
+        <Total count={user.likeCount} label="Likes" one="Like" />
       </View>
       <View style={styles.words}>
         {named && <AppText variant="strong">{user.displayName}</AppText>}

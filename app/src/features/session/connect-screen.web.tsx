@@ -16,6 +16,10 @@ export function ConnectScreen() {
         Use this server
       </AppText>
       <AppText tone="muted">{serverOrigin()}</AppText>
+      <AppText>
+        If the app is on this phone, it will ask before it connects. The browser needs nothing
+        installed.
+      </AppText>
       <Button label="Open in the app" onPress={() => Linking.openURL(appLink)} />
       <Button label="Continue in the browser" kind="second" onPress={() => router.dismissTo('/')} />
     </Page>

@@ -7,17 +7,22 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { QuestionOutlet } from '@/components/ask-first';
 import { NoticeOutlet } from '@/components/notice';
+import { DARK } from '@/constants/design-tokens';
 import { useServerAddress } from '@/features/session/server-address';
 import { ServerStateProvider } from '@/features/session/server-state';
 import { useColumnSize } from '@/hooks/use-column-size';
-import { usePalette } from '@/hooks/use-palette';
+import { AlwaysDark, usePalette } from '@/hooks/use-palette';
 
+import { slideStripsWithWheel } from './sideways-wheel';
 import { startUp } from './start-up';
 
 void SplashScreen.preventAutoHideAsync();
 
 /** A swipe from the edge would fight with these screens' own sideways gestures. */
 const hasOwnSwipes = (routeName: string) => /^(camera|editor|publish)/.test(routeName);
+
+/** These are dark in any appearance, and so is what lies beside and over them. */
+const showsVideo = (pathname: string) => /^\/($|camera|editor|publish|watch)/.test(pathname);
 
 export function AppFrame() {
   const palette = usePalette();
@@ -34,12 +39,15 @@ export function AppFrame() {
   useEffect(() => {
     if (started && !hasServer && pathname !== '/connect') router.push('/connect');
   }, [started, hasServer, pathname]);
+  useEffect(() => slideStripsWithWheel(), []);
   if (!started) return null;
 
   const dark = palette.scheme === 'dark';
+  const overVideo = showsVideo(pathname);
   const base = dark ? DarkTheme : DefaultTheme;
   return (
-    <GestureHandlerRootView style={[styles.window, { backgroundColor: palette.card }]}>
+    <GestureHandlerRootView
+      style={[styles.window, { backgroundColor: (overVideo ? DARK : palette).card }]}>
       <ServerStateProvider>
         <ThemeProvider value={{ ...base, colors: { ...base.colors, background: palette.ground } }}>
           <StatusBar style={dark ? 'light' : 'dark'} />
@@ -52,7 +60,13 @@ export function AppFrame() {
               })}
             />
             <NoticeOutlet />
-            <QuestionOutlet />
+            {overVideo ? (
+              <AlwaysDark>
+                <QuestionOutlet />
+              </AlwaysDark>
+            ) : (
+              <QuestionOutlet />
+            )}
           </View>
         </ThemeProvider>
       </ServerStateProvider>

@@ -13,7 +13,8 @@ export function UnknownPage() {
       <EmptyState
         icon={Signpost}
         title="There's nothing at this address"
-        action={{ label: 'Go to Home', onPress: () => router.replace('/') }}
+        message="The link may be mistyped or cut short."
+        action={{ label: 'Go to Home', onPress: () => router.dismissTo('/') }}
       />
     </Page>
   );

@@ -90,17 +90,30 @@ function CutButton({
   track: { desk, edit },
   index,
   x,
+  hasRoom,
 }: {
   track: Track;
   index: number;
   x: number;
+  hasRoom: boolean;
 }) {
   const { id } = edit.transitions[index]!;
   const isPlain = id === 'none';
+  const place = [styles.cutTarget, { left: x - TOUCH_TARGET_PT / 2 }];
+  // With no room for a button, a chosen transition still leaves a mark.
+  if (!hasRoom) {
+    return isPlain ? null : (
+      <View testID="transition-mark" style={[place, styles.inert]}>
+        <View style={[styles.cut, styles.chosenCut, styles.smallCut]}>
+          <Blend size={10} color={DARK.onAccent} />
+        </View>
+      </View>
+    );
+  }
   return (
     <Tappable
       aria-label={`Transition after clip ${index + 1}: ${findTransition(id)?.name ?? id}`}
-      style={[styles.cutTarget, { left: x - TOUCH_TARGET_PT / 2 }]}
+      style={place}
       onPress={() => focusCut(desk, index)}>
       <View style={[styles.cut, !isPlain && styles.chosenCut]}>
         {isPlain ? <View style={styles.plainCut} /> : <Blend size={14} color={DARK.onAccent} />}
@@ -123,8 +136,7 @@ export function ClipTrack({
   const spans = segmentSpans(edit);
   const selected = selection?.kind === 'clip' ? segmentIndexOf(edit, selection.id) : -1;
   const widthOf = (index: number) => playedLengthMs(edit.segments[index]!) * scale.ptPerMs;
-  const allowsButton = (index: number) =>
-    index !== selected && widthOf(index) >= NARROWEST_BESIDE_BUTTON_PT;
+  const allowsButton = (index: number) => widthOf(index) >= NARROWEST_BESIDE_BUTTON_PT;
   const drawnIndexes = [...spans.keys()].filter((index) => isDrawn(scale, spans[index]!));
   const [clip, span] = [edit.segments[selected], spans[selected]];
   return (
@@ -144,11 +156,15 @@ export function ClipTrack({
         </View>
       </GestureDetector>
       {drawnIndexes
-        .filter(
-          (index) => index < spans.length - 1 && allowsButton(index) && allowsButton(index + 1),
-        )
+        .filter((index) => index < spans.length - 1 && index !== selected && index + 1 !== selected)
         .map((index) => (
-          <CutButton key={index} track={track} index={index} x={scale.xOf(spans[index]!.endMs)} />
+          <CutButton
+            key={index}
+            track={track}
+            index={index}
+            x={scale.xOf(spans[index]!.endMs)}
+            hasRoom={allowsButton(index) && allowsButton(index + 1)}
+          />
         ))}
       <IconButton
         icon={Plus}
@@ -209,6 +225,8 @@ const styles = StyleSheet.create({
     backgroundColor: DARK.text,
     boxShadow: '0 1px 4px rgba(0,0,0,0.5)',
   },
+  inert: { pointerEvents: 'none' },
+  smallCut: { width: 14, height: 14, borderRadius: 4 },
   chosenCut: { backgroundColor: DARK.accent },
   plainCut: { width: 2, height: 10, borderRadius: 1, backgroundColor: DARK.ground },
   add: { position: 'absolute', top: 0, bottom: 0 },
