@@ -164,6 +164,14 @@ it('keeps takes on the song through a trim, and asks before a reorder breaks tha
   expect(order()).toBe('acb');
 });
 
+it('marks a transition beside a clip that is too narrow for its button', async () => {
+  const [first, second, third] = THREE_CLIPS;
+  const segments = [first, { ...second, endMs: 1300 }, third];
+  await openEditor({ segments, transitions: ['fade', 'none'] });
+  expect(screen.queryAllByLabelText(/^Transition after/)).toHaveLength(0);
+  expect(screen.getAllByTestId('transition-mark')).toHaveLength(1);
+});
+
 it('applies a style as one ordinary step, and goes on to Publish', async () => {
   await openEditor();
   const plain = edit();

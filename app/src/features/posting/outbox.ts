@@ -1,4 +1,4 @@
-import type { PostDetails } from '@svs/api';
+import type { PostDetails, Video, VideoStatus } from '@svs/api';
 import { PostingQueue, type PostProgress } from '@svs/api/posting';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
@@ -64,6 +64,15 @@ export async function openOutbox(ownerId: string | null): Promise<void> {
 
 export const usePostOfDraft = (draftId: string): PostProgress | undefined =>
   useOutbox(({ posts }) => posts.find(({ post }) => post.draftId === draftId));
+
+/** The server goes on calling a video `uploading` after this device has given up on it. */
+export const useOwnStatus = ({ id, status }: Video): VideoStatus =>
+  useOutbox(({ posts }) =>
+    status === 'uploading' &&
+    posts.some(({ post }) => post.videoId === id && post.stage === 'failed')
+      ? 'failed'
+      : status,
+  );
 
 /** Resolves as soon as the post is stored. Posting a draft again takes the place of its failed post. */
 export async function postDraft(

@@ -325,6 +325,14 @@ describe('a post', () => {
     expect(await ownVideos()).toEqual([]);
   });
 
+  it('that the server will not take is marked failed in the grid too', async () => {
+    File.prototype.upload.mockResolvedValue({ status: 403, body: '', headers: {} });
+    await openApp('/profile');
+    await act(async () => postDraft(await draftOf({ clip: await noisyClip() }), DETAILS));
+    await screen.findByLabelText(/, Failed, 0 views$/);
+    expect(await ownVideos()).toMatchObject([{ status: 'uploading' }]);
+  });
+
   it('shows why the server refused it, keeps the draft, and can be cancelled', async () => {
     const picked = new File('file:///mock/cache/notes.txt');
     picked.write('not a video');

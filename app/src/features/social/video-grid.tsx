@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Tappable } from '@/components/tappable';
 import { DARK, RADIUS, SCRIM, SPACE } from '@/constants/design-tokens';
+import { useOwnStatus } from '@/features/posting/outbox';
 import { AlwaysDark, usePalette } from '@/hooks/use-palette';
 import { countOf } from '@/utils/readouts';
 
@@ -50,10 +51,11 @@ interface GridOptions {
 
 function Tile({ video, name, badges }: GridOptions & { video: Video }) {
   const palette = usePalette();
+  const status = useOwnStatus(video);
   const Audience = AUDIENCE_ICONS[video.visibility];
   const described = [
     video.caption || `Video by ${atHandle(video.creator)}`,
-    badges && BADGES[video.status].label,
+    badges && BADGES[status].label,
     countOf(video.viewCount, 'view'),
   ];
   return (
@@ -64,7 +66,7 @@ function Tile({ video, name, badges }: GridOptions & { video: Video }) {
       onPress={() => router.push({ pathname: '/watch/[id]', params: { ...name, id: video.id } })}>
       <View style={[styles.tile, { backgroundColor: palette.raised }]}>
         <ServerPicture url={video.coverUrl} />
-        <View style={styles.top}>{badges && <StatusBadge status={video.status} />}</View>
+        <View style={styles.top}>{badges && <StatusBadge status={status} />}</View>
         {video.coverUrl !== null && (
           <LinearGradient colors={['transparent', SCRIM.heavy]} style={styles.bottom}>
             <Play size={12} color={DARK.text} fill={DARK.text} />
