@@ -1,5 +1,12 @@
+/** Expo's preset would ship each worklet's source as text too, which only a phone's UI thread runs. */
+const WEB_PRESETS = [
+  // Presets run last to first, and worklets must follow React Compiler.
+  { plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]] },
+  ['babel-preset-expo', { worklets: false, reanimated: false }],
+];
+
 module.exports = (api) => ({
-  presets: ['babel-preset-expo'],
+  presets: api.caller((caller) => caller?.platform === 'web') ? WEB_PRESETS : ['babel-preset-expo'],
   // Jest cannot run `import()` without Node's experimental module flag.
   plugins: api.env('test') ? ['@babel/plugin-transform-dynamic-import'] : [],
 });
