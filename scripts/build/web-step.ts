@@ -1,5 +1,4 @@
-import { copyFile, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
@@ -10,7 +9,7 @@ import { EXPO_ENV } from '../run-tool';
 import { filesUnder, type BuildStep } from './build-step';
 
 const OUTPUT = 'server/assets/web';
-const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|otf|svg)$/;
+const COMPRESSIBLE = /\.(js|css|html|wasm|ttf|otf|svg|ico)$/;
 
 /** The server sends these in place of the file, so that no request pays for compression. */
 async function precompress(file: string): Promise<void> {
@@ -29,6 +28,7 @@ export const webStep: BuildStep = {
     'app/assets',
     'app/public/index.html',
     'app/app.config.ts',
+    'app/babel.config.js',
     'app/metro.config.js',
     'packages/edit/src',
     'packages/api/src',
@@ -36,10 +36,6 @@ export const webStep: BuildStep = {
   ],
   output: OUTPUT,
   async run() {
-    const canvasKit = createRequire(import.meta.url).resolve(
-      'canvaskit-wasm/bin/full/canvaskit.wasm',
-    );
-    await copyFile(canvasKit, 'app/public/canvaskit.wasm');
     await execa('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], {
       cwd: 'app',
       env: EXPO_ENV,

@@ -1,3 +1,6 @@
+/** As an asset it has a hash in its name, so a browser keeps it and needs no network to use it. */
+const WASM_URL: string = require('canvaskit-wasm/bin/full/canvaskit.wasm');
+
 // Safari lacks this symbol. If mediabunny made it after Skia had loaded, nothing could be disposed.
 (Symbol as { dispose?: symbol }).dispose ??= Symbol('Symbol.dispose');
 
@@ -5,7 +8,7 @@ let loading: Promise<void> | null = null;
 
 async function loadCanvasKit(): Promise<void> {
   const { default: start } = await import('canvaskit-wasm/bin/full/canvaskit');
-  const CanvasKit = await start({ locateFile: (file) => `/${file}` });
+  const CanvasKit = await start({ locateFile: () => WASM_URL });
   Object.assign(globalThis, { CanvasKit });
 }
 
