@@ -65,6 +65,17 @@ class ElementDeck implements Deck {
     return copier.transferToImageBitmap();
   }
 
+  private imageNow(longestSidePx: number): SkImage {
+    const seconds = this.video.currentTime;
+    if (this.frame?.seconds !== seconds || this.frame.longestSidePx < longestSidePx) {
+      this.forgetFrame();
+      const bitmap = this.copyFrame(longestSidePx);
+      const image = Skia.Image.MakeImageFromNativeBuffer(bitmap);
+      this.frame = { bitmap, image, seconds, longestSidePx };
+    }
+    return this.frame.image;
+  }
+
   private forgetFrame(): void {
     this.frame?.image.dispose();
     this.frame?.bitmap.close();
@@ -102,13 +113,14 @@ class ElementDeck implements Deck {
     // A browser that lacks the picture's codec plays the sound alone, and reports no error.
     if (video.videoWidth === 0) return { state: 'failed', fault: 'undecodable' };
     if (!hasWebGl()) return PLAIN;
-    if (this.frame?.seconds !== video.currentTime || this.frame.longestSidePx < longestSidePx) {
-      this.forgetFrame();
-      const bitmap = this.copyFrame(longestSidePx);
-      const image = Skia.Image.MakeImageFromNativeBuffer(bitmap);
-      this.frame = { bitmap, image, seconds: video.currentTime, longestSidePx };
-    }
-    return { state: 'ready', source: { image: this.frame.image }, exact: true };
+    const imageNow = () => this.imageNow(longestSidePx);
+    // Copied only if it is drawn: most frames of a zoom or a dip show one of its two clips.
+    const source = {
+      get image() {
+        return imageNow();
+      },
+    };
+    return { state: 'ready', source, exact: true };
   }
 
   private readonly mount = (holder: HTMLDivElement | null) => holder?.append(this.video);
