@@ -231,6 +231,19 @@ test.describe('the feed in a browser', () => {
     expect(requested.filter((url) => /canvaskit|skia/i.test(url))).toEqual([]);
   });
 
+  test("asks for a guest's videos while the app downloads, and not again", async ({ page }) => {
+    const requested = [];
+    page.on('request', (request) => requested.push(request.url()));
+    const answered = page.waitForResponse(/\/feed\?/);
+    await page.route(/\/entry-\w+\.js$/, (route) => answered.then(() => route.continue()));
+    await page.goto('/');
+    const { items } = await (await answered).json();
+    expect(await playingVideo(page)).toContain(items[0].id);
+    await swipeUp(page);
+    expect(await playingVideo(page)).toContain(items[1].id);
+    expect(requested.filter((url) => /\/feed\?(?!.*cursor)/.test(url))).toHaveLength(1);
+  });
+
   test('has two videos ready on a pool of players', async ({ server, page }) => {
     await signInAs(page, await newPerson(server.url));
     await page.goto('/discover?q=%23tech');

@@ -7,6 +7,21 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="dark light" />
     <title>%WEB_TITLE%</title>
+    <script>
+      // A guest's first call goes out now, and not once the app has downloaded and started.
+      // The app takes it over in src/features/feed/head-start.
+      if (localStorage.getItem('session-user') === null) {
+        const [opened, id] = /^\/(?:watch\/([\w-]+))?$/.exec(location.pathname) ?? [];
+        if (opened) {
+          window.firstVideos = fetch(id ? `/videos/${id}` : '/feed?tab=for_you&limit=5', {
+            signal: AbortSignal.timeout?.(15000),
+          })
+            .then((reply) => (reply.ok ? reply.json() : Promise.reject()))
+            .then((body) => (id ? { items: [body], nextCursor: null } : body))
+            .catch(() => null);
+        }
+      }
+    </script>
     <style>
       html,
       body,

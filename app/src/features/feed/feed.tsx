@@ -1,4 +1,4 @@
-import type { FeedTab, Page, Video } from '@svs/api';
+import type { FeedTab } from '@svs/api';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -8,22 +8,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/screen-states';
 import { playedVideosQuery } from '@/features/playback/played-videos';
-import { queryClient, useOnline } from '@/features/session';
-import { itemsOf, pagedQuery } from '@/features/social/paged-query';
+import { ensureAccount, queryClient, useOnline } from '@/features/session';
+import { itemsOf } from '@/features/social/paged-query';
 import { feedKey } from '@/features/social/video-lists';
 
+import { feedQuery } from './feed-query';
 import { ListEnding, loadMore } from './list-ending';
 import { VideoPager } from './video-pager';
 import { watchesReported } from './watch-reports';
 
-/** Short pages let the feed answer what the viewer does within a few swipes. */
-const PAGE_SIZE = 5;
+/** An empty feed that is in view fills by itself, such as while a new server's first videos render. */
+const EMPTY_RECHECK_MS = 5_000;
 
 export const refreshFeed = (tab: FeedTab) =>
   watchesReported().then(() => queryClient.resetQueries({ queryKey: feedKey(tab) }));
 
 function NothingMore({ tab, empty }: { tab: FeedTab; empty: boolean }) {
   const discover = { label: 'Discover videos', onPress: () => router.navigate('/discover') };
+  const make = { label: 'Make a video', onPress: () => ensureAccount() && router.push('/camera') };
   if (empty && tab === 'following') {
     return (
       <EmptyState icon={Users} title="Follow creators to see their videos here" action={discover} />
@@ -34,7 +36,7 @@ function NothingMore({ tab, empty }: { tab: FeedTab; empty: boolean }) {
       icon={CircleCheck}
       title="You're all caught up"
       message="There are no new videos right now. Post your own, or come back later."
-      action={empty ? discover : { label: 'Refresh', onPress: () => void refreshFeed(tab) }}
+      action={empty ? make : { label: 'Refresh', onPress: () => void refreshFeed(tab) }}
     />
   );
 }
@@ -44,10 +46,9 @@ export function Feed({ tab }: { tab: FeedTab }) {
   const online = useOnline();
   const focused = useIsFocused();
   const query = useInfiniteQuery({
-    ...pagedQuery<Page<Video>>(feedKey(tab), '/feed', { tab, limit: PAGE_SIZE }),
-    // Asking again would change the videos under the viewer's thumb, so only an empty feed does.
-    staleTime: ({ state }) => (state.data?.pages[0]?.items.length ? 'static' : 0),
-    gcTime: 0,
+    ...feedQuery(tab),
+    refetchInterval: ({ state }) =>
+      focused && state.data?.pages[0]?.items.length === 0 && EMPTY_RECHECK_MS,
   });
   const loaded = itemsOf(query.data);
   const played = itemsOf(useQuery(playedVideosQuery).data);

@@ -5,6 +5,8 @@ export interface SurfaceReading {
   positionMs: number;
   /** How far into the video the downloaded part reaches. */
   bufferedMs: number;
+  /** When the download began, as `Date.now()` gave it, if that was before `load`. */
+  loadingSince?: number;
 }
 
 /** One looping player, which is kept and given one video after another. */

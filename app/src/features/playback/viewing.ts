@@ -84,17 +84,16 @@ export class Viewing {
 
   private check(): void {
     if (this.phase !== 'loading' && !(this.phase === 'preloaded' && this.playing)) return;
-    const { state, positionMs, bufferedMs } = this.surface.read();
+    const { state, positionMs, bufferedMs, loadingSince = this.startedAt } = this.surface.read();
     if (state !== this.state) this.options.onState((this.state = state));
     if (state === 'failed') return;
-    if (this.phase === 'loading') this.followDownload(bufferedMs);
+    if (this.phase === 'loading') this.followDownload(bufferedMs, Date.now() - loadingSince);
     if (this.playing && state === 'ready') this.followPosition(positionMs);
   }
 
-  private followDownload(bufferedMs: number): void {
+  private followDownload(bufferedMs: number, tookMs: number): void {
     const { durationMs, timedAs, onPreloaded } = this.options;
     const enough = bufferedMs >= Math.min(PRELOAD_MS, durationMs - END_SLACK_MS);
-    const tookMs = Date.now() - this.startedAt;
     if (timedAs && !this.timed && (enough || (this.playing && tookMs >= LONGEST_TIMING_MS))) {
       this.timed = true;
       bandwidth.noteDownload(timedAs, bufferedMs, tookMs);

@@ -1,0 +1,16 @@
+import type { FeedTab, Page, Video } from '@svs/api';
+import { infiniteQueryOptions } from '@tanstack/react-query';
+
+import { pagedQuery } from '@/features/social/paged-query';
+import { feedKey } from '@/features/social/video-lists';
+
+/** Short pages let the feed answer what the viewer does within a few swipes. `index.html` repeats it. */
+const PAGE_SIZE = 5;
+
+export const feedQuery = (tab: FeedTab) =>
+  infiniteQueryOptions({
+    ...pagedQuery<Page<Video>>(feedKey(tab), '/feed', { tab, limit: PAGE_SIZE }),
+    // Asking again would change the videos under the viewer's thumb, so only an empty feed does.
+    staleTime: ({ state }) => (state.data?.pages[0]?.items.length ? 'static' : 0),
+    gcTime: 0,
+  });
