@@ -4,9 +4,13 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants } from 'node:zlib';
 
+import { eq } from 'drizzle-orm';
 import { execa } from 'execa';
+import sharp from 'sharp';
 
+import { users } from '../src/features/accounts/tables';
 import { backUp } from '../src/features/backups/backup';
+import { addSound } from '../src/features/library/add-sound';
 import { createClient, newPost } from '../src/testing/client';
 import { createScratch } from '../src/testing/scratch';
 import { openDataFolder, STORED_CREATOR } from '../src/testing/stored-data';
@@ -27,7 +31,22 @@ const fan = await signUp(server.url, 'fan');
 await fan.ok('PUT', '/me/handle', { handle: 'fan', interests: ['music'] });
 await fan.ok('POST', '/follow', { userId: session.user.id });
 await fan.ok('POST', `/videos/${live.id}/like`);
-await fan.ok('POST', '/comments', { videoId: live.id, text: 'वाह!' });
+await fan.ok('POST', `/videos/${live.id}/share`);
+await fan.ok('POST', '/watch-events', { videoId: live.id, watchedMs: 3000, completed: true });
+await fan.ok('POST', '/reports', { targetType: 'video', targetId: live.id, reason: 'spam' });
+const comment = await fan.ok('POST', '/comments', { videoId: live.id, text: 'वाह!' });
+await creator.ok('POST', `/comments/${comment.id}/like`);
+await creator.ok('POST', '/block', { userId: (await signUp(server.url, 'blocked')).user.id });
+await server.services.db
+  .update(users)
+  .set({ role: 'moderator' })
+  .where(eq(users.id, session.user.id));
+
+const picture = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } });
+const imageBase64 = (await picture.png().toBuffer()).toString('base64');
+await creator.ok('PUT', '/me/avatar', { imageBase64 });
+await execa('ffmpeg', ['-f', 'lavfi', '-i', 'sine=duration=1', scratch.path('horn.wav')]);
+await addSound(server.services, scratch.path('horn.wav'), { kind: 'effect', title: 'भोंपू' });
 
 const upload = await creator.ok('POST', '/uploads', { size: 'half done'.length });
 await creator.ok('PUT', `/uploads/${upload.id}/chunk?offset=0`, Buffer.from('half '));

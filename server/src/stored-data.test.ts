@@ -34,8 +34,17 @@ describe.each(readdirSync(FIXTURES))('what release %s stored', (fixture) => {
     const { items } = await guest.ok('GET', `/search?q=${encodeURIComponent('#नमस्ते')}`);
     expect(items).toMatchObject([{ id: held.live, caption: 'चाय #नमस्ते', soundId: 'mela-lights' }]);
     expect(String((await guest.get(items[0].renditions.p720)).body)).toBe('whole');
-    expect((await guest.ok('GET', `/videos/${held.live}/comments`)).items[0].text).toBe('वाह!');
-    expect((await creator.ok('GET', '/notifications')).items).toHaveLength(3);
+    expect(items[0]).toMatchObject({ viewCount: 1, shareCount: 1 });
+    const listed = async (path) => (await creator.ok('GET', path)).items;
+    expect(await listed(`/videos/${held.live}/comments`)).toMatchObject([
+      { text: 'वाह!', likeCount: 1 },
+    ]);
+    expect(await listed('/notifications')).toHaveLength(3);
+    expect(await listed('/me/blocks')).toHaveLength(1);
+    expect(await listed('/moderation/queue')).toHaveLength(1);
+    const sound = (await listed('/sounds')).find(({ title }) => title === 'भोंपू');
+    for (const file of [user.avatarUrl, sound.url])
+      expect((await guest.get(file)).status).toBe(200);
 
     await creator.ok('PUT', `/uploads/${held.upload}/chunk?offset=5`, Buffer.from('done'));
     const { renditions } = await creator.settled(held.unfinished);

@@ -3,7 +3,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { fileStore } from '@/features/media';
+import { storedTakeNotes } from '@/features/camera/takes/unsaved-takes';
 import { loadPosts } from '@/features/posting/stored-posts';
+import { secretStore } from '@/features/session/secret-store';
+import { serverOrigin } from '@/features/session/server-address';
+import { readStoredSession } from '@/features/session/session-store';
 import { signInForTest } from '@/testing/accounts';
 import { draftOf } from '@/testing/drafts';
 import { keepClip } from '@/testing/footage';
@@ -118,4 +122,18 @@ it('opens whole a draft and a queued post that format 1 stored', async () => {
   await loadDrafts(account.id);
   expect(findDraft(draft.id)).toMatchObject(draft);
   expect(await loadPosts(post.ownerId)).toMatchObject([post]);
+});
+
+it('opens the note of an interrupted take, and a sign-in, that format 1 stored', async () => {
+  const { takeNote, tokens, user } = STORED;
+  const note = { ...takeNote, ownerId: user.id };
+  await AsyncStorage.setItem(`unsaved-take:${user.id}:${note.plan.takeId}`, JSON.stringify(note));
+  expect(await storedTakeNotes(user.id)).toMatchObject([note]);
+
+  await secretStore.setItem(
+    'session-tokens',
+    JSON.stringify({ ...tokens, origin: serverOrigin() }),
+  );
+  await AsyncStorage.setItem('session-user', JSON.stringify(user));
+  expect(await readStoredSession()).toMatchObject({ ...tokens, user });
 });
