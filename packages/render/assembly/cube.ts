@@ -11,9 +11,12 @@ const ROWS_END = 4;
 const ROW_OF_PAIR = 16;
 const CORNERS = ROW_OF_PAIR + 65536 * 4;
 const ROWS = CORNERS + LARGEST_SIDE * LARGEST_SIDE * LARGEST_SIDE * 16 + 64;
-/** 256 lumas, then U and V for 128 brightnesses. The spare bytes spread rows over the cache. */
+/**
+ * 128 entries of two lumas, U and V, so that a 2×2 group mostly reads one line of the cache.
+ * The spare bytes spread rows over the cache.
+ */
 const ROW_BYTES = 576;
-const ROW_CHROMA = 256;
+const ENTRY_CHROMA: i16 = 2;
 /** For eight 2×2 groups: where to find each of their four lumas, and their colours. */
 const PLACES_BYTES = 160;
 const places = memory.data((LONGEST_ROW / 16) * PLACES_BYTES, 16);
@@ -81,11 +84,11 @@ function addRow(table: usize, pair: u32): void {
     const lighter = lookUp(table + CORNERS, side, place);
     const from = f32x4.splat(f32x4.extract_lane(darker, 0));
     const to = f32x4.splat(f32x4.extract_lane(lighter, 0));
-    v128.store32_lane(row + luma, packed(between(from, to, f32x4(0, 0.25, 0.5, 0.75))), 0);
+    const lumas = i32x4.extract_lane(packed(between(from, to, f32x4(0, 0.25, 0.5, 0.75))), 0);
     const first = i32x4.extract_lane(packed(between(darker, lighter, f32x4.splat(0.2))), 0);
     const second = i32x4.extract_lane(packed(between(darker, lighter, f32x4.splat(0.7))), 0);
-    store<u16>(row + luma, first >> 8, ROW_CHROMA);
-    store<u16>(row + luma, second >> 8, ROW_CHROMA + 2);
+    store<u32>(row + luma * 2, (lumas & 0xffff) | ((first >> 8) << 16));
+    store<u32>(row + luma * 2, (lumas >>> 16) | ((second >> 8) << 16), 4);
     darker = lighter;
   }
 }
@@ -109,6 +112,10 @@ function findRows(table: usize, us: usize, vs: usize, group: i32, groups: i32): 
     v128.store(rowsOfGroups + group * 4, second, 16);
   }
   return group;
+}
+
+function placesOfLumas(lumas: v128): v128 {
+  return i16x8.add(lumas, i16x8.shl(i16x8.shr_u(lumas, 1), 1));
 }
 
 function notePlaces(at: usize, first: v128, second: v128, offsets: v128): void {
@@ -143,15 +150,15 @@ function recolourRows(upper: usize, us: usize, vs: usize, groups: i32): void {
     const second = v128.load(rowsOfGroups + group * 4, 16);
     const above = v128.load(upper + group * 2);
     const below = v128.load(lower + group * 2);
-    notePlaces(at, first, second, evenBytes(above));
-    notePlaces(at + 32, first, second, oddBytes(above));
-    notePlaces(at + 64, first, second, evenBytes(below));
-    notePlaces(at + 96, first, second, oddBytes(below));
+    notePlaces(at, first, second, placesOfLumas(evenBytes(above)));
+    notePlaces(at + 32, first, second, placesOfLumas(oddBytes(above)));
+    notePlaces(at + 64, first, second, placesOfLumas(evenBytes(below)));
+    notePlaces(at + 96, first, second, placesOfLumas(oddBytes(below)));
     const sums = i16x8.add(
       i16x8.extadd_pairwise_i8x16_u(above),
       i16x8.extadd_pairwise_i8x16_u(below),
     );
-    const chromas = i16x8.add(i16x8.shl(i16x8.shr_u(sums, 3), 1), i16x8.splat(ROW_CHROMA as i16));
+    const chromas = i16x8.add(i16x8.shl(i16x8.shr_u(sums, 3), 2), i16x8.splat(ENTRY_CHROMA));
     notePlaces(at + 128, first, second, chromas);
   }
   for (let group = 0, at = places; group < groups; group += 8, at += PLACES_BYTES) {
