@@ -10,7 +10,7 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { MIGRATIONS_FOLDER } from '../../assets';
 import { queryRows, type Db } from '../../db/database';
 import { OperatorError } from '../../operator/operator-error';
-import { tableShapes, type TableShape } from './table-shapes';
+import { indexesAndForeignKeys, tableShapes, type TableShape } from './table-shapes';
 
 const ROWS_AT_ONCE = 1000;
 
@@ -110,12 +110,16 @@ export async function loadTables(db: Db, folder: string, contents: DumpContents)
       await tx.execute(sql`drop table ${sql.identifier(name)} cascade`);
     }
     await apply(steps.slice(0, contents.migrations));
-    for (const table of await ownTables(tx)) {
+    const tables = await ownTables(tx);
+    // Building an index or checking a key once at the end is faster than doing so for each row.
+    const setAside = await indexesAndForeignKeys(tx, tables);
+    await apply([setAside.map(({ drop }) => drop)]);
+    for (const table of tables) {
       const file = fileOf(folder, table);
       if ((await loadTable(tx, table, file)) !== contents.rows[table.name]) {
         throw new OperatorError(`The backup is damaged: rows are missing from ${file}.`);
       }
     }
-    await apply(steps.slice(contents.migrations));
+    await apply([setAside.map(({ create }) => create), ...steps.slice(contents.migrations)]);
   });
 }

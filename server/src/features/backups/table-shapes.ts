@@ -43,3 +43,20 @@ export async function tableShapes(db: Db): Promise<TableShape[]> {
   tables.forEach(place);
   return ordered;
 }
+
+/** The statements that drop, and create again, each foreign key and plain index of these tables. */
+export function indexesAndForeignKeys(db: Db, tables: TableShape[]) {
+  const names = tables.map(({ name }) => name);
+  const theirs = sql`select oid from pg_class
+    where relnamespace = 'public'::regnamespace and relname in ${names}`;
+  return queryRows<{ drop: string; create: string }>(
+    db,
+    sql`select format('drop index %s', indexrelid::regclass) as drop,
+      pg_get_indexdef(indexrelid) as create
+    from pg_index where not indisunique and indrelid in (${theirs})
+    union all
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname),
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid))
+    from pg_constraint where contype = 'f' and conrelid in (${theirs})`,
+  );
+}
