@@ -45,8 +45,26 @@ const UNSEEN_BY_LOOK_UP = sql`not exists (${SEEN} and video_id = ${videos.id} of
 /** Reads the viewer's week once, which suits a scan that may pass over thousands. */
 const UNSEEN_BY_SET = sql`${videos.id} not in (${SEEN})`;
 
-/** Runs once for each row of `tastes`. */
-function categoryScan(name: string, scan: { source: SQL; order: SQL; unseen: SQL }) {
+const COUNT = given('count', 'int');
+const BEST_OF_ALL = sql`order by found.score desc, found.id desc limit ${COUNT}`;
+
+interface Scan {
+  source: SQL;
+  order: SQL;
+  unseen: SQL;
+  /** Without it, the scan gives all that it found in each category. */
+  keep?: SQL;
+}
+
+/** Finds `count` videos for each row of `tastes`. */
+function categoryScan(name: string, { source, order, unseen, keep }: Scan) {
+  const found = sql`json_to_recordset(${given('tastes')}::json) as taste(
+    category text, affinity float8, lowest float8, highest float8, oldest timestamptz, "toBeat" float8
+  ), lateral (
+    select id, quality, score from (${source}) ${videos}
+    where ${NOT_GIVEN} and ${unseen} and ${listedFor(GIVEN_VIEWER)}
+    order by ${order} limit ${COUNT}
+  ) found ${keep}`;
   const statement = prepared(name, (db) =>
     db
       .select({
@@ -55,16 +73,8 @@ function categoryScan(name: string, scan: { source: SQL; order: SQL; unseen: SQL
         quality: sql<number>`found.quality`,
         score: sql<number>`found.score`,
       })
-      .from(
-        sql`json_to_recordset(${given('tastes')}::json) as taste(
-        category text, affinity float8,
-        lowest float8, highest float8, oldest timestamptz, "toBeat" float8
-      ), lateral (
-        select id, quality, score from (${scan.source}) ${videos}
-        where ${NOT_GIVEN} and ${scan.unseen} and ${listedFor(GIVEN_VIEWER)}
-        order by ${scan.order} limit ${given('count', 'int')}
-      ) found`.inlineParams(),
-      ),
+      // Constants in the text let PostgreSQL keep one plan.
+      .from(found.inlineParams()),
   );
   return (db: Db, asked: Asked, tastes: object[]): Promise<Candidate[]> =>
     statement(db).execute({ ...asked, ...forViewer(asked.viewer), tastes: JSON.stringify(tastes) });
@@ -80,6 +90,7 @@ export const scanNewest = categoryScan('newest', {
   source: IN_CATEGORY,
   order: sql`created_at desc`,
   unseen: UNSEEN_BY_LOOK_UP,
+  keep: BEST_OF_ALL,
 });
 
 export const scanChallengers = categoryScan('challengers', {
@@ -88,4 +99,5 @@ export const scanChallengers = categoryScan('challengers', {
     and created_at >= taste.oldest and ${SCORE} >= taste."toBeat" order by score desc offset 0`,
   order: sql`score desc`,
   unseen: UNSEEN_BY_LOOK_UP,
+  keep: BEST_OF_ALL,
 });
