@@ -69,10 +69,10 @@ test('the editor loads after a failed download, and a plain wheel slides its str
   creator,
 }) => {
   await openDraftOf(page, creator, { segments });
-  await page.route('**/*.wasm', (route) => route.abort());
+  await page.route('**/canvaskit-*.js', (route) => route.abort());
   await page.reload();
   await expect(page.getByText("That didn't load")).toBeVisible();
-  await page.unroute('**/*.wasm');
+  await page.unroute('**/canvaskit-*.js');
   await button(page, 'Retry').click();
   await editorIsReady(page);
 
