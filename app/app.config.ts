@@ -77,7 +77,7 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    // Skia's video decoder needs Android 8.
+    // Below this, Skia is built without its video decoder.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

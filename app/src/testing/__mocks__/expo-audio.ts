@@ -41,6 +41,7 @@ class FakeAudioPlayer extends EventEmitter {
   playbackRate = 1;
   shouldCorrectPitch = false;
   isLoaded: boolean;
+  private hasEnded = false;
   private seconds = 0;
   private movesFrom = 0;
 
@@ -82,6 +83,18 @@ class FakeAudioPlayer extends EventEmitter {
 
   async seekTo(seconds: number) {
     this.mark(seconds);
+    if (!this.hasEnded) return;
+    this.hasEnded = false;
+    this.isLoaded = true;
+    this.report({});
+  }
+
+  /** The file has played out. Android's `isLoaded` is then false, though not in its reports. */
+  reachEnd() {
+    this.pause();
+    this.hasEnded = Platform.OS === 'android';
+    this.isLoaded = !this.hasEnded;
+    this.report({ didJustFinish: true, isLoaded: true });
   }
 
   setPlaybackRate(rate: number) {
@@ -93,6 +106,7 @@ class FakeAudioPlayer extends EventEmitter {
     this.emit('playbackStatusUpdate', {
       isLoaded: this.isLoaded,
       playing: this.playing,
+      playbackState: this.hasEnded ? 'ended' : 'ready',
       ...status,
     });
   }

@@ -7,6 +7,8 @@ export const videoPlayers: FakeVideoPlayer[] = [];
 export const unplayableUrls = new Set<string>();
 
 const LOAD_MS = 20;
+/** How long Android's main thread takes to get to a change, as when it is busy drawing. */
+const MAIN_THREAD_MS = 40;
 const urlOf = (source) => (typeof source === 'string' ? source : (source?.uri ?? null));
 
 /** Keeps time as expo-video's native players do, with their known habits. It decodes nothing. */
@@ -19,11 +21,13 @@ export class FakeVideoPlayer {
   duration = 60;
   loop = false;
   muted = false;
-  volume = 1;
   timeUpdateEventInterval = 0;
   bufferedPosition = 0;
   /** How often it has begun to play. On iOS each time resets the audio session to playback. */
   starts = 0;
+  #volume = 1;
+  #appliedVolume = 1;
+  #queuedVolumes: number[] = [];
   #rate = 1;
   #seconds = 0;
   #since = 0;
@@ -35,7 +39,28 @@ export class FakeVideoPlayer {
     if (source !== null) void this.replaceAsync(source);
   }
 
+  get volume() {
+    return this.#volume;
+  }
+
+  set volume(volume: number) {
+    if (volume === this.#volume) return;
+    this.#volume = volume;
+    this.emit('volumeChange', { volume });
+    if (Platform.OS === 'android' && this.#queuedVolumes.push(volume) === 1)
+      setTimeout(() => this.#runMainThread(), MAIN_THREAD_MS);
+  }
+
+  /** ExoPlayer reports each volume that it is given, and expo-video sets that one again. */
+  #runMainThread() {
+    for (const volume of this.#queuedVolumes.splice(0)) {
+      if (volume !== this.#appliedVolume && !this.released) this.volume = volume;
+      this.#appliedVolume = volume;
+    }
+  }
+
   get currentTime() {
+    this.#runMainThread();
     const isRunning = this.playing && this.status === 'readyToPlay';
     const seconds =
       this.#seconds + (isRunning ? ((performance.now() - this.#since) / 1000) * this.#rate : 0);

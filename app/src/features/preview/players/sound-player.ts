@@ -14,6 +14,7 @@ export function openSoundPlayer(uri: string): SoundPlayer {
   let fault: FileFault | null = null;
   let gain = 0;
   let isSeeking = false;
+  let hasEnded = false;
   let isWanted = false;
   let isClosed = false;
 
@@ -24,8 +25,9 @@ export function openSoundPlayer(uri: string): SoundPlayer {
       player = createAudioPlayer(url, { keepAudioSessionActive: true });
       player.shouldCorrectPitch = true;
       player.volume = gain;
-      player.addListener('playbackStatusUpdate', ({ error, playing }) => {
+      player.addListener('playbackStatusUpdate', ({ error, playing, playbackState }) => {
         if (error) fault = 'undecodable';
+        hasEnded = playbackState === 'ended';
         // expo-audio resumes by itself a player that a call or the Home button stopped.
         if (playing && !isWanted) player?.pause();
       });
@@ -35,7 +37,8 @@ export function openSoundPlayer(uri: string): SoundPlayer {
 
   return {
     fault: () => fault,
-    isReady: () => !isSeeking && player?.isLoaded === true,
+    // Android calls a player that has reached its end unloaded, until it is moved back.
+    isReady: () => !isSeeking && (hasEnded || player?.isLoaded === true),
     positionMs: () => (player?.currentTime ?? 0) * 1000,
     seek(fileMs) {
       const done = () => (isSeeking = false);

@@ -1,4 +1,5 @@
 import type { VideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 
 import type { FileFault, Transport } from './follower';
 
@@ -46,6 +47,7 @@ export class VideoTransport implements Transport {
   }
 
   play(speed: number): void {
+    this.waitForLastChange();
     // On iOS setting the rate also starts the player, so it is set nowhere else.
     this.player.playbackRate = speed;
     this.player.play();
@@ -56,7 +58,16 @@ export class VideoTransport implements Transport {
   }
 
   setGain(gain: number): void {
+    this.waitForLastChange();
     this.player.volume = gain;
+  }
+
+  /**
+   * Android queues a new volume or rate for its main thread, and queues it again if another was set
+   * meanwhile, so two in the queue take turns for ever. Reading the position waits for that thread.
+   */
+  private waitForLastChange(): void {
+    if (Platform.OS === 'android') this.positionMs();
   }
 
   end(): void {

@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 const TRIAL_KEY = 'preview:decoder-trial';
 /** The app may have died for another reason, or been mended since, so the ban ends. */
 const BAN_MS = 7 * 24 * 60 * 60 * 1000;
+/** Skia builds for API 26, but gets each frame from `Image.getHardwareBuffer`, which came later. */
+const OLDEST_ANDROID_API = 28;
 
 /**
  * Whether Skia's video decoder works on this phone. On some it aborts the app or gives no frames.
@@ -17,6 +20,7 @@ export class DecoderHealth {
 
   /** Resolves to whether a decoder may be opened. If so, `endTrial` must follow. */
   async beginTrial(): Promise<boolean> {
+    if (Platform.OS === 'android' && Platform.Version < OLDEST_ANDROID_API) return false;
     this.admission ??= this.readMark();
     await this.admission;
     if (this.verdict === 'fails') return false;
