@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 
 import type { Settings } from './settings';
 
@@ -10,7 +10,11 @@ function describeError(error: unknown): object {
   return { name, message, code, stack };
 }
 
-export const createLog = (level: Settings['LOG_LEVEL'], destination?: DestinationStream): Logger =>
+/** Unbuffered, since pino's flush at exit retries for ever once the log's reader has gone. */
+export const createLog = (
+  level: Settings['LOG_LEVEL'],
+  stream: DestinationStream = destination({ sync: true }),
+): Logger =>
   pino(
     {
       level,
@@ -18,5 +22,5 @@ export const createLog = (level: Settings['LOG_LEVEL'], destination?: Destinatio
       formatters: { level: (label) => ({ level: label }) },
       serializers: { err: describeError },
     },
-    destination,
+    stream,
   );
