@@ -78,6 +78,8 @@ test('music from a chosen beat and an effect at the playhead are in the posted v
   await slider(page, 'Music volume').press('ArrowLeft');
   await slider(page, 'Original volume').press('ArrowLeft');
   await edit(page).toMatchObject({ soundOffsetMs, musicVol: 0.55, origVol: 0.95 });
+  await dragBy(slider(page, 'Original volume'), { x: -60 });
+  await expect.poll(async () => (await storedEdit(page)).origVol).toBeLessThan(0.9);
   await closeTray(page);
 
   await movePlayheadTo(page, 2500);

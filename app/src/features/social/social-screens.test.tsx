@@ -107,6 +107,13 @@ describe('the feed', () => {
     await waitFor(async () => expect((await onServer(0)).viewCount).toBe(1));
   });
 
+  it('fills by itself once an empty feed has a video', async () => {
+    const { creator } = await openFollowing(0);
+    const video = await addVideo(creator, { caption: 'The first one' });
+    await screen.findByText('The first one', {}, { timeout: 30_000 });
+    await expectPlaying(video.id);
+  });
+
   it('shows a like at once, and rolls it back when the server refuses', async () => {
     const { creator, videos, onServer } = await openFollowing(2);
     await gesture('double-tap');
