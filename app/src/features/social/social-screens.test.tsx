@@ -197,10 +197,9 @@ describe('the feed', () => {
 
 it('comments are written, limited, deleted, and reported with a long press', async () => {
   const { creator, videos, onServer } = await openFollowing(1);
-  const theirs = await callAs(creator, 'POST', '/comments', {
-    videoId: videos[0].id,
-    text: 'Buy now',
-  });
+  // Both presets share one server and its queue, and may be here at once.
+  const text = `Buy now from ${creator.handle}`;
+  const theirs = await callAs(creator, 'POST', '/comments', { videoId: videos[0].id, text });
   await press('Comments, 0');
   const box = await screen.findByLabelText('Add a comment');
   fireEvent.changeText(box, 'न'.repeat(151));
@@ -220,7 +219,7 @@ it('comments are written, limited, deleted, and reported with a long press', asy
   await waitFor(() => expect(screen.queryByText('<b>सुंदर</b>')).toBeNull());
   expect((await onServer(0)).commentCount).toBe(1);
 
-  fireEvent(screen.getByText('Buy now'), 'longPress');
+  fireEvent(screen.getByText(text), 'longPress');
   await press('Submit');
   await screen.findByText('Choose a reason.');
   await press('Spam');
@@ -231,7 +230,7 @@ it('comments are written, limited, deleted, and reported with a long press', asy
   const moderator = await addUser({ role: 'moderator' });
   await act(() => signInForTest(moderator));
   await go('/review');
-  fireEvent.press(await screen.findByText('Buy now'));
+  fireEvent.press(await screen.findByText(text));
   await press('Remove');
   await press('Spam');
   await press('Remove comment');
