@@ -207,6 +207,12 @@ it('comments are written, limited, deleted, and reported with a long press', asy
   expect(screen.getByLabelText('Send')).toBeDisabled();
 
   fireEvent.changeText(box, '<b>सुंदर</b>');
+  // Offline, the feed shows only what it has noted as loaded.
+  await waitFor(() =>
+    expect(queryClient.getQueryData(['videos', 'played'])?.pages[0].items).toMatchObject([
+      { id: videos[0].id },
+    ]),
+  );
   await setOffline(true);
   await press('Send');
   await screen.findAllByText("You're offline");
