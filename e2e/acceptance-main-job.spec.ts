@@ -12,6 +12,7 @@ import {
   storedEdit,
   tray,
 } from './support/editor';
+import { expectSound } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { PASSWORD } from './support/people';
 import { downloadNewest, expectLiveTile, goOnToPublish, pressPost } from './support/posting';
@@ -125,13 +126,12 @@ test('check 3: three takes with a fade, a filter and a sound go live and play', 
 
   await page.close();
   const guest = await browser.newPage({ viewport: { width: 390, height: 844 } });
-  await guest.goto(server.url);
+  // A browser allows sound only after a touch, so no video may start before the one on Home.
+  await guest.goto(`${server.url}/discover`);
   await guest.getByRole('tab', { name: 'Home' }).click();
   const inView = guest.getByTestId('page-in-view');
   await expect(inView.getByText('Three takes')).toBeVisible();
   await expect(inView.getByText(/Mela Lights/)).toBeVisible();
-  const playsWithSound = (video) =>
-    video.currentTime > 0.5 && !video.muted && video.webkitAudioDecodedByteCount > 0;
-  await expect.poll(() => inView.locator('video').evaluate(playsWithSound)).toBe(true);
+  await expectSound(guest);
   await guest.close();
 });

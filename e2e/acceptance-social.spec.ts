@@ -8,6 +8,8 @@ import { strFromU8, unzipSync } from 'fflate';
 import { startGoogleStandIn } from '../server/src/testing/google-stand-in';
 import { dragBy } from './support/editor';
 import {
+  expectSound,
+  openUntouched,
   pageInView,
   playingVideo,
   railButton,
@@ -242,6 +244,31 @@ test.describe('the feed in a browser', () => {
     await swipeUp(page);
     expect(await playingVideo(page)).toContain(items[1].id);
     expect(requested.filter((url) => /\/feed\?(?!.*cursor)/.test(url))).toHaveLength(1);
+  });
+
+  test('starts muted on an untouched page, until the sound button or a tap', async ({ page }) => {
+    const soundButton = button(page, 'Turn the sound on');
+    for (const control of [soundButton, railButton(page, 'Pause')]) {
+      await openUntouched(page, '/');
+      await playingVideo(page);
+      await expect(pageInView(page).locator('video')).toHaveJSProperty('muted', true);
+      await control.tap();
+      await expectSound(page);
+      await expect(soundButton).toBeHidden();
+      await swipeUp(page);
+      await expectSound(page);
+      await page.goto('about:blank');
+    }
+  });
+
+  test('starts with sound on a page that was touched while it loaded', async ({ page }) => {
+    const script = new Promise((resolve) => void page.route(/\/entry-\w+\.js$/, resolve));
+    await page.goto('/', { waitUntil: 'commit' });
+    const held = await script;
+    await page.locator('body').tap();
+    await held.continue();
+    await expectSound(page);
+    await expect(button(page, 'Turn the sound on')).toBeHidden();
   });
 
   test('has two videos ready on a pool of players', async ({ server, page }) => {

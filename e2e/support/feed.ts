@@ -25,6 +25,27 @@ export async function playingVideo(page): Promise<string> {
   return video.evaluate((each) => each.currentSrc);
 }
 
+/** Waits for the video in view to be heard: under way, not muted, and with sound decoded. */
+export async function expectSound(page) {
+  const isHeard = (video) =>
+    !video.paused &&
+    video.currentTime > 0.5 &&
+    !video.muted &&
+    video.webkitAudioDecodedByteCount > 0;
+  await expect.poll(() => pageInView(page).locator('video').evaluate(isHeard)).toBe(true);
+}
+
+/**
+ * Opens an address and waits for a video to start there. Chromium takes every locator and
+ * `evaluate` for a touch, which would allow sound, so the page itself tells of the start.
+ */
+export async function openUntouched(page, address: string) {
+  await page.addInitScript(`addEventListener('playing', () => console.log('playing'), true)`);
+  const started = page.waitForEvent('console', (message) => message.text() === 'playing');
+  await page.goto(address);
+  await started;
+}
+
 /** Drags up through the middle of the screen, and waits for the next page to come to rest. */
 export async function swipeUp(page) {
   const before = await pageInView(page).elementHandle();
