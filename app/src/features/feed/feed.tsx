@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/screen-states';
@@ -14,7 +14,7 @@ import { feedKey } from '@/features/social/video-lists';
 
 import { feedQuery } from './feed-query';
 import { ListEnding, loadMore } from './list-ending';
-import { VideoPager } from './video-pager';
+import { VideoPager, type Attention } from './video-pager';
 import { watchesReported } from './watch-reports';
 
 /** An empty feed that is in view fills by itself, such as while a new server's first videos render. */
@@ -60,7 +60,16 @@ export function Feed({ tab }: { tab: FeedTab }) {
     if (focused) lookAgain();
   }, [focused]);
 
-  const fromCache = !query.data && (!online || query.isError);
+  // The video in view when the link went stays, loaded or not, and so does a comment typed on it.
+  const [stayingId, setStayingId] = useState<string>();
+  // A list that arrives while a sheet is open on a cached video waits for that to close.
+  const [holdsCache, setHoldsCache] = useState(false);
+  const fromCache = holdsCache || (!query.data && (!online || query.isError));
+  const noteAttention = ({ videoId, hasSheetOpen }: Attention) => {
+    if (online) setStayingId(videoId);
+    setHoldsCache(fromCache && hasSheetOpen);
+  };
+
   const cached = fromCache
     ? played.filter(
         (video) =>
@@ -68,12 +77,13 @@ export function Feed({ tab }: { tab: FeedTab }) {
           video.visibility !== 'private' &&
           (tab === 'for_you' || video.followingCreator),
       )
-    : loaded.filter(({ id }) => played.some((video) => video.id === id));
+    : loaded.filter(({ id }) => id === stayingId || played.some((video) => video.id === id));
   return (
     <VideoPager
-      key={query.data ? 'loaded' : 'cached'}
+      key={query.data && !fromCache ? 'loaded' : 'cached'}
       videos={online && !fromCache ? loaded : cached}
       insets={{ top, bottom: 0 }}
+      onAttention={noteAttention}
       onRunningLow={() => void watchesReported().then(() => loadMore(query))}
       onPullPastStart={() => online && void refreshFeed(tab)}
       ending={

@@ -24,6 +24,12 @@ const LOW_STOCK = 3;
 /** A video fills a screen that is near its shape, and is shown whole on any other. */
 const MOST_CROPPED = 0.2;
 
+/** What the viewer is busy with, which a change of list must not take from them. */
+export interface Attention {
+  videoId: string | undefined;
+  hasSheetOpen: boolean;
+}
+
 interface VideoPagerProps {
   videos: Video[];
   startId?: string;
@@ -32,6 +38,7 @@ interface VideoPagerProps {
   /** The page after the last video. */
   ending: ReactNode;
   insets: { top: number; bottom: number };
+  onAttention?: (attention: Attention) => void;
   onRunningLow?: () => void;
   onPullPastStart?: () => void;
 }
@@ -76,6 +83,10 @@ export function VideoPager({
   useEffect(() => {
     if (online && left <= LOW_STOCK) askForMore();
   }, [online, left]);
+
+  const hasSheetOpen = videos.some(({ id }) => id === sheet?.videoId);
+  const tellAttention = useEffectEvent((attention: Attention) => events.onAttention?.(attention));
+  useEffect(() => tellAttention({ videoId: place.id, hasSheetOpen }), [place.id, hasSheetOpen]);
 
   const isPreloaded = (page: number) => preloaded.includes(videos[page]?.id ?? '');
   // One download at a time, nearest first. Behind another screen the spare decoders are let go.
@@ -126,7 +137,7 @@ export function VideoPager({
       <Pager
         index={index}
         lastIndex={videos.length}
-        listening={focused && !videos.some(({ id }) => id === sheet?.videoId)}
+        listening={focused && !hasSheetOpen}
         onIndex={goTo}
         onPullPastStart={events.onPullPastStart}
         renderPage={renderPage}

@@ -5,6 +5,8 @@ import { Platform, View } from 'react-native';
 export const videoPlayers: FakeVideoPlayer[] = [];
 /** URLs that no player can open. */
 export const unplayableUrls = new Set<string>();
+/** While it is stalled, a video that is opened never arrives. */
+export const videoLink = { isStalled: false };
 
 const LOAD_MS = 20;
 /** How long Android's main thread takes to get to a change, as when it is busy drawing. */
@@ -106,7 +108,7 @@ export class FakeVideoPlayer {
     const url = (this.url = urlOf(source));
     this.bufferedPosition = 0;
     this.#setStatus(url === null ? 'idle' : 'loading');
-    if (url === null) return;
+    if (url === null || videoLink.isStalled) return;
     await new Promise((resolve) => setTimeout(resolve, LOAD_MS));
     if (this.released || this.url !== url) return;
     this.currentTime = 0;
