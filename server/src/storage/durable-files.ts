@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import { severalAtOnce } from './several-at-once';
+
 export const UNFINISHED_SUFFIX = '.unfinished';
 
 /** Flushes a file, or the names in a folder, to the disk. */
@@ -12,11 +14,8 @@ export async function syncPath(target: string): Promise<void> {
 
 export async function syncFolderTree(folder: string): Promise<void> {
   const names = await readdir(folder, { recursive: true });
-  const paths = [folder, ...names.map((name) => path.join(folder, name))].values();
-  const syncSome = async () => {
-    for (const target of paths) await syncPath(target);
-  };
-  await Promise.all(Array.from({ length: 4 }, syncSome));
+  const paths = [folder, ...names.map((name) => path.join(folder, name))];
+  await severalAtOnce(paths, 4, syncPath);
 }
 
 /** After this resolves the file survives a power cut. Until then, no part of it is at `file`. */

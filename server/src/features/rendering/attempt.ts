@@ -8,6 +8,7 @@ import { isDiskFull } from '../../db/database';
 import { storageFull } from '../../http/api-error';
 import { repeat } from '../../jobs/repeat';
 import type { Services } from '../../services';
+import { severalAtOnce } from '../../storage/several-at-once';
 import { fetchSounds } from '../library/find-sounds';
 import { createPictureScore } from '../scoring/picture-score';
 import { joinPieces } from '../uploads/join-pieces';
@@ -20,6 +21,7 @@ import { workFolderOf } from './work-folders';
 /** Far more often than the lease needs, since each renewal also reports progress. */
 const RENEWAL_MS = 500;
 const LONGEST_ATTEMPT_MS = 30 * 60_000;
+const SOURCES_AT_ONCE = 4;
 const TOO_SLOW = 'This video takes too long to process. Try fewer or smaller clips.';
 const SOUND_REMOVED = 'A sound in this video is no longer in the library. Choose another.';
 
@@ -33,13 +35,14 @@ interface Attempt {
 }
 
 async function fetchSources(services: Services, edit: Edit, { folder, signal }: Attempt) {
-  const files: Record<string, string> = {};
-  for (const [index, uri] of urisOf(edit).entries()) {
-    files[uri] = path.join(folder, `source-${index}`);
-    await joinPieces(services, uploadIdOf(uri) ?? '', files[uri], signal);
-  }
+  const sources = urisOf(edit).map(
+    (uri, index) => [uri, path.join(folder, `source-${index}`)] as const,
+  );
+  await severalAtOnce(sources, SOURCES_AT_ONCE, ([uri, file]) =>
+    joinPieces(services, uploadIdOf(uri) ?? '', file, signal),
+  );
   const sounds = await fetchSounds(services, soundIdsOf(edit), folder, signal);
-  return sounds && { files, sounds };
+  return sounds && { files: Object.fromEntries(sources), sounds };
 }
 
 async function renderAndPublish(services: Services, studio: Studio, attempt: Attempt) {
@@ -61,15 +64,17 @@ async function renderAndPublish(services: Services, studio: Studio, attempt: Att
   );
   if (refusal) return { kind: 'refused', reason: refusal } as const;
 
-  const mediaKey = attemptFolderKey(lease.videoId, lease.attemptId);
-  for (const file of MEDIA_FILES) {
-    await services.storage.putFile(mediaFileKey(mediaKey, file), path.join(outDir, file));
-  }
-  const pictureScore = await picture.result().catch((err) => {
-    signal.throwIfAborted();
-    services.log.error({ err, video: lease.videoId }, 'scoring failed');
+  // The last frames are scored while the files are stored.
+  const scoring = picture.result().catch((err) => {
+    if (!signal.aborted) services.log.error({ err, video: lease.videoId }, 'scoring failed');
     return null;
   });
+  const mediaKey = attemptFolderKey(lease.videoId, lease.attemptId);
+  await severalAtOnce(MEDIA_FILES, MEDIA_FILES.length, (file) =>
+    services.storage.putFile(mediaFileKey(mediaKey, file), path.join(outDir, file)),
+  );
+  const pictureScore = await scoring;
+  if (pictureScore === null) signal.throwIfAborted();
   return (await publish(services, lease, edit, pictureScore)) ?? ({ kind: 'stopped' } as const);
 }
 

@@ -1,10 +1,15 @@
 import { createWriteStream } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 
 import { eq } from 'drizzle-orm';
 
 import type { Services } from '../../services';
+import { severalAtOnce } from '../../storage/several-at-once';
 import { uploadPieces } from './tables';
+
+/** A slow link leaves hundreds of small pieces, and each costs a round trip to the store. */
+const PIECES_AT_ONCE = 8;
 
 /** Writes a finished upload to one local file. */
 export async function joinPieces(
@@ -19,15 +24,12 @@ export async function joinPieces(
     .where(eq(uploadPieces.uploadId, uploadId))
     .orderBy(uploadPieces.offset);
 
-  async function* bytesInOrder() {
-    for (const { key, length } of pieces) {
-      let read = 0;
-      for await (const bytes of await storage.read(key)) {
-        read += (bytes as Buffer).length;
-        yield bytes;
-      }
-      if (read !== length) throw new Error(`"${key}" holds ${read} bytes, not ${length}.`);
-    }
-  }
-  await pipeline(bytesInOrder, createWriteStream(file), { signal });
+  await writeFile(file, '');
+  await severalAtOnce(pieces, PIECES_AT_ONCE, async ({ key, offset, length }) => {
+    const stored = await storage.read(key);
+    const place = createWriteStream(file, { flags: 'r+', start: offset });
+    await pipeline(stored, place, { signal });
+    const written = place.bytesWritten;
+    if (written !== length) throw new Error(`"${key}" holds ${written} bytes, not ${length}.`);
+  });
 }
