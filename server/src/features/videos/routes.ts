@@ -15,6 +15,7 @@ import { notFound } from '../../http/api-error';
 import { RATE_LIMITS } from '../../http/rate-limits';
 import { sendStored } from '../../http/send-stored';
 import type { Services } from '../../services';
+import { rememberSizes } from '../../storage/remember-sizes';
 import { requireUser } from '../accounts/access';
 import { changeVideo, lockOwnVideo } from './change-video';
 import { deleteVideo } from './delete-video';
@@ -26,6 +27,7 @@ import { findVisibleVideo, publishedTo } from './visibility';
 
 export function videoRoutes(api: Api, services: Services): void {
   const { db } = services;
+  const media = rememberSizes(services.storage);
   const response = { 200: videoSchema };
 
   api.post(
@@ -117,7 +119,7 @@ export function videoRoutes(api: Api, services: Services): void {
       const file = MEDIA_FILES.find((name) => name === params.file);
       if (!mediaKey || !file) throw notFound('file');
       const key = mediaFileKey(mediaKey, file);
-      return sendStored(reply, services.storage, { key, type: MEDIA_TYPES[file] });
+      return sendStored(reply, media, { key, type: MEDIA_TYPES[file] });
     },
   });
 }
