@@ -4,6 +4,7 @@ import '@tensorflow/tfjs-backend-wasm';
 import { load } from 'nsfwjs/core';
 import { MobileNetV2Model } from 'nsfwjs/models/mobilenet_v2';
 
+import { foldNormalization } from './fold-normalization';
 import { hasNoShapes, isBlurred, withCleanBackdrop } from './frame-traits';
 import type { FrameScorer } from './picture-score';
 import { REVIEW_SCORE } from './verdict';
@@ -19,6 +20,7 @@ export async function loadNudityModel(): Promise<FrameScorer> {
   tf.enableProdMode();
   if (!(await tf.setBackend('wasm'))) throw new Error('TensorFlow has no WebAssembly backend.');
   const model = await load('MobileNetV2', { modelDefinitions: [MobileNetV2Model] });
+  model.model = foldNormalization(model.model as tf.LayersModel);
 
   async function classify(rgb: Uint8Array): Promise<number> {
     const image = tf.tensor3d(rgb, [SAMPLE_SIZE, SAMPLE_SIZE, 3], 'int32');

@@ -2,10 +2,14 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import * as tf from '@tensorflow/tfjs';
+import { load } from 'nsfwjs/core';
+import { MobileNetV2Model } from 'nsfwjs/models/mobilenet_v2';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { seededRandom } from '../../testing/scratch';
+import { foldNormalization } from './fold-normalization';
 import { hasNoShapes, isBlurred, withCleanBackdrop } from './frame-traits';
 import { loadNudityModel } from './nudity-model';
 import { createPictureScore } from './picture-score';
@@ -107,6 +111,14 @@ describe('the real model', async () => {
       expect(await scoreFrame(await frameOf(colour, letters, { grain: 16 }))).toBeLessThan(0.5);
     },
   );
+
+  it('gives the same answers with its normalization folded away', async () => {
+    const nsfw = await load('MobileNetV2', { modelDefinitions: [MobileNetV2Model] });
+    const frame = tf.tensor3d(await frameOf('#e0ac69', circles, { grain: 16 }), [224, 224, 3]);
+    const published = [...nsfw.infer(frame).dataSync()];
+    nsfw.model = foldNormalization(nsfw.model);
+    expect([...nsfw.infer(frame).dataSync()]).toEqual(published.map((p) => expect.closeTo(p, 4)));
+  });
 
   it('sees a scene as it is, even in poor light', async () => {
     const scene = await frameOf('#000', circles);
