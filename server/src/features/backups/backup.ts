@@ -76,7 +76,7 @@ export async function backUp(services: Services, folder: string): Promise<string
   const manifest = await whileKeepingFiles(services, async () => ({
     format: 1,
     createdAt: new Date().toISOString(),
-    ...(await dumpTables(db, parts.tables)),
+    ...(await dumpTables(services.database, parts.tables)),
     files: await copyFiles(storage, parts.media),
   }));
   await syncFolderTree(parts.tables);

@@ -1,7 +1,10 @@
-import { readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 
+import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 
+import { queryRows } from '../../db/database';
 import { removeDiscardedFiles } from '../../storage/discard';
 import { newPost } from '../../testing/client';
 import { createScratch } from '../../testing/scratch';
@@ -50,6 +53,17 @@ it('a backup keeps the files of a video that is deleted while it runs', async ()
   expect(await source.storedUnder(video.id)).toBe(0);
 });
 
+it('writes go on during a dump, which holds none of them', async () => {
+  const tables = scratch.path('busy');
+  const before = await source.db.$count(users);
+  const dumping = dumpTables(source.services.database, tables);
+  while (!existsSync(tables) || readdirSync(tables).length === 0) await setImmediate();
+  await source.db.insert(users).values({ email: 'latecomer@example.com' });
+  expect(existsSync(`${tables}/users.jsonl`)).toBe(false);
+  expect((await dumping).rows.users).toBe(before);
+  expect(await queryRows(source.db, sql`select from pg_cursors where is_holdable`)).toEqual([]);
+});
+
 it('nothing is overwritten', async () => {
   await expect(backUp(source.services, folder)).rejects.toThrow('is not empty');
   await expect(restore(target.services, folder)).rejects.toThrow('has accounts already');
@@ -68,7 +82,7 @@ it('a damaged or unfinished backup is refused whole', async () => {
 
 it('a restore gives back every row exactly', async () => {
   await restore(target.services, folder);
-  const { rows } = await dumpTables(target.db, scratch.path('again'));
+  const { rows } = await dumpTables(target.services.database, scratch.path('again'));
   for (const table of Object.keys(rows).filter((name) => name !== 'backup_holds')) {
     const linesIn = (tables) => readFileSync(`${tables}/${table}.jsonl`, 'utf8').split('\n').sort();
     expect(linesIn(scratch.path('again'))).toEqual(linesIn(`${folder}/tables`));

@@ -20,7 +20,7 @@ async function copyEmbeddedRows(dataFolder: string, target: Db) {
   const source = await openEmbeddedDatabase(databaseFolderIn(dataFolder));
   const dump = await mkdtemp(path.join(dataFolder, 'moving-'));
   try {
-    const contents = await dumpTables(source.db, dump);
+    const contents = await dumpTables(source, dump);
     await loadTables(target, dump, contents);
     return contents;
   } finally {

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
@@ -8,11 +9,12 @@ import { sql, type SQL } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 
 import { MIGRATIONS_FOLDER } from '../../assets';
-import { queryRows, type Db } from '../../db/database';
+import { queryRows, type Database, type Db } from '../../db/database';
 import { OperatorError } from '../../operator/operator-error';
 import { indexesAndForeignKeys, tableShapes, type TableShape } from './table-shapes';
 
 const ROWS_AT_ONCE = 1000;
+const ONE_MOMENT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 
 /** What a dump holds: the schema that it has, as a number of migrations, and its rows by table. */
 export interface DumpContents {
@@ -41,32 +43,53 @@ const listColumns = (table: TableShape, each: (name: SQL, type: SQL) => SQL) =>
  * Writes every table as of one moment, a JSON line to a row. Values are in PostgreSQL's text form,
  * which is exact for every type and the same in the embedded database and in a server.
  */
-export async function dumpTables(db: Db, folder: string): Promise<DumpContents> {
+export async function dumpTables(
+  { db, embedded }: Database,
+  folder: string,
+): Promise<DumpContents> {
   await mkdir(folder, { recursive: true });
   const rows: Record<string, number> = {};
+  const dumpId = randomBytes(4).toString('hex');
+  const cursorOf = (table: TableShape) => sql.identifier(`${dumpId} ${table.name}`);
 
-  async function* linesOf(tx: Db, table: TableShape) {
-    const asText = listColumns(table, (name) => sql`${name}::text`);
-    await tx.execute(
-      sql`declare dump cursor for select ${asText} from ${sql.identifier(table.name)}`,
-    );
+  async function declareCursors(tx: Db): Promise<TableShape[]> {
+    const tables = await ownTables(tx);
+    for (const table of tables) {
+      await tx.execute(sql`
+        declare ${cursorOf(table)} no scroll cursor with hold for
+        select ${listColumns(table, (name) => sql`${name}::text`)} from ${sql.identifier(table.name)}`);
+    }
+    return tables;
+  }
+
+  async function* linesOf(from: Db, table: TableShape) {
+    const next = sql`fetch ${sql.raw(`${ROWS_AT_ONCE}`)} from ${cursorOf(table)}`;
     for (let count = 0; ;) {
-      const batch = await queryRows(tx, sql.raw(`fetch ${ROWS_AT_ONCE} from dump`));
+      const batch = await queryRows(from, next);
       rows[table.name] = count += batch.length;
       if (batch.length === 0) break;
       yield batch.map((row) => `${JSON.stringify(row)}\n`).join('');
     }
-    await tx.execute(sql`close dump`);
   }
 
-  await db.transaction(
-    async (tx) => {
-      for (const table of await ownTables(tx)) {
-        await pipeline(linesOf(tx, table), createWriteStream(fileOf(folder, table)));
+  async function writeTables(from: Db, tables: TableShape[]): Promise<void> {
+    try {
+      for (const table of tables) {
+        await pipeline(linesOf(from, table), createWriteStream(fileOf(folder, table)));
       }
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+    } finally {
+      // Only a transaction that has failed refuses this, and its cursors end with it.
+      await Promise.allSettled(tables.map((table) => from.execute(sql`close ${cursorOf(table)}`)));
+    }
+  }
+
+  if (embedded) {
+    // A transaction keeps the one connection from every request. Held cursors outlive it: the commit
+    // sets their rows aside, and requests then get their turns between the batches.
+    await writeTables(db, await db.transaction(declareCursors, ONE_MOMENT));
+  } else {
+    await db.transaction(async (tx) => writeTables(tx, await declareCursors(tx)), ONE_MOMENT);
+  }
   return { migrations: migrations().length, rows };
 }
 
