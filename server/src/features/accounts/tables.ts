@@ -39,6 +39,7 @@ export const users = pgTable(
   (table) => [
     index('users_handle_prefix').on(table.handle.op('text_pattern_ops')),
     index('users_handle_endings').using('gin', HANDLE_ENDINGS).with(FEW_PENDING_ENTRIES),
+    index('users_most_followed').on(table.followerCount.desc().nullsFirst(), table.id),
     index('users_hidden')
       .on(table.id)
       .where(sql`status <> 'active' or removed_at is not null`),

@@ -24,20 +24,19 @@ export async function findPeople(db: Db, viewer: Viewer, typed: string): Promise
   if (!/^[a-z0-9_. ]+$/.test(part)) return [];
   // A space stands for whichever of "_" and "." the handle has, or for neither.
   const start = `${part.replaceAll('_', '\\_').replace(/ +/g, '%')}%`;
-  const matches =
-    part.length < SHORTEST_INFIX
-      ? like(users.handle, start)
-      : and(like(users.handle, `%${start}`), startsSomeOf(HANDLE_ENDINGS, part.trim().split(/ +/)));
+  const isShort = part.length < SHORTEST_INFIX;
+  const matches = isShort
+    ? like(users.handle, start)
+    : and(like(users.handle, `%${start}`), startsSomeOf(HANDLE_ENDINGS, part.trim().split(/ +/)));
+  // No handle is as short as that. Its many matches rank alike, so an index gives them in order.
+  const closestFirst = isShort
+    ? []
+    : [desc(eq(users.handle, part)), desc(like(users.handle, start))];
   return db
     .select()
     .from(users)
     .where(and(matches, personVisibleTo(viewer, users.id)))
-    .orderBy(
-      desc(eq(users.handle, part)),
-      desc(like(users.handle, start)),
-      desc(users.followerCount),
-      users.id,
-    )
+    .orderBy(...closestFirst, desc(users.followerCount), users.id)
     .limit(MOST_PEOPLE);
 }
 

@@ -52,6 +52,7 @@ it.each([
   ['er_cam.f', ['river_cam.fans']],
   ['@ cam', ['river_cam.fans', 'riverxcam', 'river_cam']],
   ['am', []],
+  ['ri', ['river_cam.fans', 'riverxcam', 'river_cam']],
 ])('%j finds the people %j', async (q, handles) => {
   expect((await search({ q })).users.map((user) => user.handle)).toEqual(handles);
 });

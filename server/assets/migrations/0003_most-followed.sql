@@ -1,0 +1,1 @@
+CREATE INDEX "users_most_followed" ON "users" USING btree ("follower_count" DESC NULLS FIRST,"id");
