@@ -1,8 +1,8 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn, spawnSync, type SpawnOptions } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chmodSync, chownSync, existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { S3 } from '@aws-sdk/client-s3';
@@ -27,13 +27,18 @@ export const WEED = process.env.WEED ?? findIn(PATH, 'weed');
 async function freePorts(count: number): Promise<number[]> {
   const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
   await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
+  const ports = servers.map((server) => (server.address() as AddressInfo).port);
   await Promise.all(servers.map((server) => once(server.close(), 'close')));
   return ports;
 }
 
 /** Starts a program, and waits until `check` succeeds. */
-async function startService(scratch: Scratch, [file, ...args], { stopSignal, ...options }, check) {
+async function startService(
+  scratch: Scratch,
+  [file, ...args]: [string, ...string[]],
+  { stopSignal, ...options }: SpawnOptions & { stopSignal: NodeJS.Signals },
+  check: () => Promise<void>,
+) {
   const child = spawn(file, args, { ...options, stdio: ['ignore', 'ignore', 'pipe'] });
   let output = '';
   child.stderr.on('data', (text) => (output = (output + text).slice(-4000)));
@@ -50,18 +55,19 @@ async function startService(scratch: Scratch, [file, ...args], { stopSignal, ...
 
 /** PostgreSQL refuses to run as root. */
 function ordinaryUser(): { uid?: number; gid?: number } {
-  if (process.getuid() !== 0) return {};
-  const id = (flag) => Number(spawnSync('id', [flag, 'nobody']).stdout);
+  if (process.getuid?.() !== 0) return {};
+  const id = (flag: string) => Number(spawnSync('id', [flag, 'nobody']).stdout);
   return { uid: id('-u'), gid: id('-g') };
 }
 
 /** A PostgreSQL server on loopback. Gives its address. */
 export async function startPostgres(scratch: Scratch): Promise<string> {
+  if (!INITDB) throw new Error("Install PostgreSQL's server programs.");
   const cwd = scratch.path('postgres');
   const user = ordinaryUser();
   mkdirSync(cwd);
   chmodSync(scratch.path(), 0o755);
-  if (user.uid) chownSync(cwd, user.uid, user.gid);
+  if (user.uid && user.gid) chownSync(cwd, user.uid, user.gid);
   const initial = [
     '-D',
     'data',
@@ -81,7 +87,7 @@ export async function startPostgres(scratch: Scratch): Promise<string> {
   const postgres = path.join(path.dirname(INITDB), 'postgres');
   await startService(
     scratch,
-    [postgres, '-D', 'data', '-h', '127.0.0.1', '-p', port, '-k', ''],
+    [postgres, '-D', 'data', '-h', '127.0.0.1', '-p', `${port}`, '-k', ''],
     { cwd, ...user, stopSignal: 'SIGINT' },
     async () => {
       const client = new pg.Client(url);
@@ -94,6 +100,7 @@ export async function startPostgres(scratch: Scratch): Promise<string> {
 
 /** SeaweedFS on loopback, with one bucket. Gives the settings that lead to it. */
 export async function startSeaweed(scratch: Scratch) {
+  if (!WEED) throw new Error("Put SeaweedFS's `weed` on the PATH, or its path in WEED.");
   const cwd = scratch.path('seaweed');
   mkdirSync(cwd);
   const [accessKey, secretKey] = [randomUUID(), randomUUID()];
@@ -118,7 +125,8 @@ export async function startSeaweed(scratch: Scratch) {
   await startService(
     scratch,
     [
-      ...[WEED, 'server', '-dir=.', '-ip=127.0.0.1', '-ip.bind=127.0.0.1', ...portFlags],
+      WEED,
+      ...['server', '-dir=.', '-ip=127.0.0.1', '-ip.bind=127.0.0.1', ...portFlags],
       ...['-s3', '-s3.config=s3.json', '-master.volumeSizeLimitMB=64', '-volume.max=100'],
       ...['-master.telemetry=false', '-filer.localSocket=filer.sock', '-s3.localSocket=s3.sock'],
       // Recent releases open one more port unless told not to.
