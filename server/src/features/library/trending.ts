@@ -31,7 +31,7 @@ export async function recordSoundUse(tx: Db, userId: string, soundIds: string[])
 /** By sound id. Each creator counts once, so nobody can make a sound trend by posting it often. */
 export async function trendScores(db: Db): Promise<Map<string, number>> {
   const { soundId, usedAt } = recentSoundUses;
-  // `extract` would give an exact numeric, which takes several times as long.
+  // `extract` would give an exact numeric, which nearly doubles the time of this query.
   const age = sql`date_part('epoch', now() - ${usedAt})`;
   const rows = await db
     .select({ soundId, score: sql<number>`sum(power(0.5::float8, ${age} / ${HALF_LIFE_SECONDS}))` })
