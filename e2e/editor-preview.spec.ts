@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { copyFile, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -76,6 +76,41 @@ test('scrubs to the exact frame, and plays through cuts with no blank', async ({
     // A blank reads as clip 0.
     expect([1, 2, 3]).toContain(clip);
     expect(frame).toBeLessThan(120);
+  }
+});
+
+test('keeps the clip before the playhead open, for a scrub backwards', async ({
+  page,
+  creator,
+}) => {
+  // Six files, which is more than there are players.
+  const clips = [];
+  for (let index = 0; index < 6; index++) {
+    const uri = path.join(folder, `copy-${index}.mp4`);
+    await copyFile(segments[index % 2].uri, uri);
+    clips.push({ uri, startMs: 0, endMs: 500 });
+  }
+  await openDraftOf(page, creator, { segments: clips });
+  await page.evaluate(() => {
+    // The thumbnails' player is not one that the preview watches.
+    const watch = HTMLVideoElement.prototype.requestVideoFrameCallback;
+    window.players = new Set();
+    HTMLVideoElement.prototype.requestVideoFrameCallback = function (onFrame) {
+      window.players.add(this);
+      return watch.call(this, onFrame);
+    };
+  });
+  const framesStoodAt = () =>
+    page.evaluate(() =>
+      [...window.players]
+        .filter((each) => each.readyState >= 2)
+        .map((each) => Math.floor(each.currentTime * 30)),
+    );
+  await movePlayheadTo(page, 2500);
+  for (const clip of [1, 2, 1]) {
+    await expect.poll(framesStoodAt).toContain(14);
+    await slider(page, 'Playhead').press('ArrowLeft');
+    await expect.poll(() => lastPicture(page)).toMatchObject({ clip, frame: 0 });
   }
 });
 

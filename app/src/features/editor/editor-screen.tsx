@@ -7,6 +7,12 @@ import { DraftGate } from '@/features/drafts';
 
 import { Workbench } from './workbench';
 
+/**
+ * A swipe back would fight the timeline for every drag to the right. A new object here would have
+ * the whole navigator render again at each change to the draft.
+ */
+const SCREEN_OPTIONS = { gestureEnabled: false };
+
 export function EditorScreen() {
   const { draftId } = useLocalSearchParams<{ draftId: string }>();
   const openCamera = () => router.dismissTo({ pathname: '/camera', params: { draft: draftId } });
@@ -14,8 +20,7 @@ export function EditorScreen() {
     <DraftGate draftId={draftId}>
       {(draft) => (
         <DarkStage>
-          {/* A swipe back would fight the timeline for every drag to the right. */}
-          <Stack.Screen options={{ gestureEnabled: false }} />
+          <Stack.Screen options={SCREEN_OPTIONS} />
           {draft.edit.segments.length > 0 ? (
             <Workbench key={draft.id} draft={draft} />
           ) : (

@@ -95,7 +95,8 @@ export function EffectPanel({ editing, index, onIndexChange }: EffectPanelProps)
       looks={EFFECTS}
       chosenId={effect?.id ?? null}
       draft={draft}
-      sceneOf={(id) => withEffect(still, id)}
+      scene={still}
+      withLook={withEffect}
       onChoose={choose}
       spread={spread}>
       <EditSlider

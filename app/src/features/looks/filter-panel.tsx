@@ -46,7 +46,8 @@ export function FilterPanel({ editing, segmentId }: { editing: Editing; segmentI
       looks={FILTERS}
       chosenId={filterId}
       draft={draft}
-      sceneOf={(id) => withFilter(still, id)}
+      scene={still}
+      withLook={withFilter}
       onChoose={choose}
       spread={segments.length > 1 ? spread : undefined}>
       <EditSlider

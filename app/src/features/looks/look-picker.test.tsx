@@ -8,7 +8,7 @@ import { hideNotice } from '@/components/notice';
 import { api } from '@/features/session';
 
 import { EffectPanel, FilterPanel, TransitionPanel } from '.';
-import { acrossCut } from './tile-scenes';
+import { acrossCut, withTransition } from './tile-scenes';
 
 // The browser tests look at the tiles' pictures.
 jest.mock('@/features/preview', () => ({ EditStill: () => null }));
@@ -106,7 +106,7 @@ it('adds no effect past the limit', () => {
 it('draws every transition tile from the same two frames', () => {
   const edit = editSchema.parse({ segments: [clip('a'), clip('b', 150)] });
   const frames = TRANSITIONS.slice(1).map(({ id }) => {
-    const scene = acrossCut(edit, 0, id);
+    const scene = withTransition(acrossCut(edit, 0), id);
     const plan = framePlan(
       scene.edit,
       { sources: {}, songBeatsMs: [] },

@@ -1,5 +1,12 @@
 import { within, type Look } from '@svs/edit';
-import { useRef, useState, type PropsWithChildren } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -12,7 +19,7 @@ import { GroupTabs } from './group-tabs';
 import { LookTile, TILE_PITCH_PT } from './look-tile';
 import { recentLookIds, rememberLook, type LookKind } from './recent-looks';
 import { slotsOf } from './shelves';
-import type { TileScene } from './tile-scenes';
+import type { TileScene, WithLook } from './tile-scenes';
 import { useOfferedLooks } from './use-offered-looks';
 
 /** Tiles this far beyond either edge are drawn ahead of being scrolled to. */
@@ -23,7 +30,8 @@ interface LookPickerProps<Entry extends Look> extends PropsWithChildren {
   looks: readonly Entry[];
   chosenId: string | null;
   draft: PreviewDraft;
-  sceneOf: (id: string | null) => TileScene;
+  scene: TileScene;
+  withLook: WithLook;
   onChoose: (look: Entry | null) => void;
   /** Spreads the choice further, such as to every clip. */
   spread?: { label: string; disabled: boolean; onPress: () => void };
@@ -31,7 +39,7 @@ interface LookPickerProps<Entry extends Look> extends PropsWithChildren {
 
 /** One strip of every look, on the creator's footage, with its groups above and `children` below. */
 export function LookPicker<Entry extends Look>(props: LookPickerProps<Entry>) {
-  const { kind, looks, chosenId, draft, sceneOf, onChoose, spread, children } = props;
+  const { kind, looks, chosenId, draft, scene, withLook, onChoose, spread, children } = props;
   const strip = useRef<ScrollView>(null);
   const tilesAcross = Math.ceil(useColumnSize().width / TILE_PITCH_PT);
   // As they were on opening, so that tiles never move under a finger.
@@ -54,10 +62,19 @@ export function LookPicker<Entry extends Look>(props: LookPickerProps<Entry>) {
     setPressedGroup(index > lastFirst ? group : null);
     scrollTo(index);
   };
-  const choose = (look: Entry | null) => {
-    if (look) rememberLook(kind, look.id, recentIds);
-    onChoose(look);
+
+  // A choice changes the draft. What the tiles are given must outlast that, or all would render again.
+  const plainText = JSON.stringify(withLook(scene, null));
+  const plain = useMemo(() => JSON.parse(plainText) as TileScene, [plainText]);
+  const chooseNow = (id: string | null) => {
+    if (id !== null) rememberLook(kind, id, recentIds);
+    onChoose(looks.find((look) => look.id === id) ?? null);
   };
+  const chooser = useRef(chooseNow);
+  useLayoutEffect(() => {
+    chooser.current = chooseNow;
+  });
+  const choose = useCallback((id: string | null) => chooser.current(id), []);
 
   return (
     <View style={styles.panel}>
@@ -99,14 +116,17 @@ export function LookPicker<Entry extends Look>(props: LookPickerProps<Entry>) {
           return (
             <LookTile
               key={key}
+              id={id}
               name={look?.name ?? label}
               label={label}
               chosen={id === chosenId}
               followsBeat={look !== null && 'followsBeat' in look}
-              draft={draft}
+              sources={draft.sources}
+              sounds={draft.sounds}
+              scene={plain}
+              withLook={withLook}
               isNear={isNear}
-              sceneOf={() => sceneOf(id)}
-              onPress={() => choose(look)}
+              onChoose={choose}
             />
           );
         })}

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import Music from 'lucide-react-native/icons/music';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -8,7 +8,7 @@ import { Tappable } from '@/components/tappable';
 import { DARK, RADIUS, SCRIM, SPACE } from '@/constants/design-tokens';
 import { EditStill, type PreviewDraft } from '@/features/preview';
 
-import type { TileScene } from './tile-scenes';
+import type { TileScene, WithLook } from './tile-scenes';
 
 const STILL_PT = 72;
 const RING_PT = 2;
@@ -16,21 +16,24 @@ export const TILE_PITCH_PT = STILL_PT + 4 * RING_PT;
 const TALLEST_TILE_PT = 136;
 const NAME_SHADE = ['transparent', 'rgba(0,0,0,0.8)'] as const;
 
-interface LookTileProps {
+interface LookTileProps extends Omit<PreviewDraft, 'edit'> {
+  id: string | null;
   name: string;
   /** Read out by screen readers. */
   label: string;
   chosen: boolean;
   followsBeat: boolean;
-  draft: PreviewDraft;
+  scene: TileScene;
+  withLook: WithLook;
   /** Its picture is drawn once it first comes near the screen, and then kept. */
   isNear: boolean;
-  sceneOf: () => TileScene;
-  onPress: () => void;
+  onChoose: (id: string | null) => void;
 }
 
-export function LookTile(props: LookTileProps) {
-  const { name, label, chosen, followsBeat, draft, isNear, sceneOf, onPress } = props;
+export const LookTile = memo(function LookTile(props: LookTileProps) {
+  const { id, name, label, chosen, followsBeat, sources, sounds, isNear, onChoose } = props;
+  const { scene, withLook } = props;
+  const { edit, timeMs } = withLook(scene, id);
   const [wasNear, setWasNear] = useState(isNear);
   if (isNear && !wasNear) setWasNear(true);
   return (
@@ -40,10 +43,15 @@ export function LookTile(props: LookTileProps) {
       aria-checked={chosen}
       accessibilityHint={followsBeat ? 'Follows the beat' : undefined}
       style={[styles.ring, chosen && styles.chosen]}
-      onPress={onPress}>
+      onPress={() => onChoose(id)}>
       <View style={styles.picture}>
         {wasNear && (
-          <EditStill draft={draft} {...sceneOf()} width={STILL_PT} style={styles.still} />
+          <EditStill
+            draft={{ edit, sources, sounds }}
+            timeMs={timeMs}
+            width={STILL_PT}
+            style={styles.still}
+          />
         )}
         {followsBeat && (
           <View style={styles.badge}>
@@ -58,7 +66,7 @@ export function LookTile(props: LookTileProps) {
       </View>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ring: {

@@ -17,6 +17,8 @@ export interface TileScene {
   timeMs: number;
 }
 
+export type WithLook = (scene: TileScene, id: string | null) => TileScene;
+
 /** Late enough for a push-in to have moved, and soon enough to be on the first beat. */
 const EFFECT_FRAME = 2;
 const TRANSITION_MS = 1000;
@@ -55,19 +57,21 @@ export const withEffect = ({ edit, timeMs }: TileScene, id: string | null): Tile
   timeMs,
 });
 
-/** The two clips of a cut, part of the way through a transition. Every id shares the same frames. */
-export function acrossCut({ segments }: Edit, cut: number, id: string | null): TileScene {
-  const joinedBy = (transitionId: string): Edit => ({
-    ...blankEdit(),
-    segments: segments.slice(cut, cut + 2),
-    transitions: [{ id: transitionId, durationMs: TRANSITION_MS }],
-  });
-  const faded = joinedBy('fade');
+const joinedBy = (edit: Edit, id: string): Edit => ({
+  ...edit,
+  transitions: [{ id, durationMs: TRANSITION_MS }],
+});
+
+export const withTransition = ({ edit, timeMs }: TileScene, id: string | null): TileScene => ({
+  edit: joinedBy(edit, id ?? 'none'),
+  timeMs,
+});
+
+/** The two clips of a cut, part of the way through a transition. */
+export function acrossCut({ segments }: Edit, cut: number): TileScene {
+  const faded = joinedBy({ ...blankEdit(), segments: segments.slice(cut, cut + 2) }, 'fade');
   const spans = segmentSpans(faded);
   const cutFrame = spans[0]!.endFrame;
   const reach = cutFrame - (transitionSpans(faded, spans)[0]?.firstFrame ?? cutFrame);
-  return {
-    edit: joinedBy(id ?? 'none'),
-    timeMs: frameTimeMs(cutFrame - Math.ceil(reach * BEFORE_CUT)),
-  };
+  return { edit: faded, timeMs: frameTimeMs(cutFrame - Math.ceil(reach * BEFORE_CUT)) };
 }

@@ -16,7 +16,7 @@ import type { Editing } from '@/features/editor/editing';
 import { tenthsOfSeconds } from '@/utils/readouts';
 
 import { LookPicker } from './look-picker';
-import { acrossCut } from './tile-scenes';
+import { acrossCut, withTransition } from './tile-scenes';
 
 const PLAIN_CUT = 'none';
 const LOOKS = TRANSITIONS.filter(({ id }) => id !== PLAIN_CUT);
@@ -66,7 +66,8 @@ export function TransitionPanel({ editing, cut }: { editing: Editing; cut: numbe
       looks={LOOKS}
       chosenId={isPlain ? null : transition.id}
       draft={draft}
-      sceneOf={(id) => acrossCut(draft.edit, cut, id)}
+      scene={acrossCut(draft.edit, cut)}
+      withLook={withTransition}
       onChoose={choose}
       spread={transitions.length > 1 ? spread : undefined}>
       <EditSlider

@@ -1,9 +1,10 @@
-import { applyStyle, EDIT_STYLES, segmentSpans, wearsStyle, type EditStyle } from '@svs/edit';
+import { applyStyle, EDIT_STYLES, segmentSpans, wearsStyle } from '@svs/edit';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/design-tokens';
 import { LookTile } from '@/features/looks/look-tile';
+import type { WithLook } from '@/features/looks/tile-scenes';
 
 import { clipIndexAtPlayhead } from '../desk';
 import type { Editing } from '../editing';
@@ -11,15 +12,22 @@ import { PanelNote } from './panel-parts';
 
 const STRIP_PT = 136;
 
+const styleOf = (id: string | null) => EDIT_STYLES.find((style) => style.id === id) ?? null;
+
+const withStyle: WithLook = ({ edit, timeMs }, id) => ({
+  edit: applyStyle(edit, styleOf(id)),
+  timeMs,
+});
+
 export function StylesPanel({ editing }: { editing: Editing }) {
   const { draft, player } = editing;
   // The tiles stay as they opened, at the middle of a clip, which is clear of its transitions.
   const [opened] = useState(() => {
     const { startMs, endMs } = segmentSpans(draft.edit)[clipIndexAtPlayhead(editing)]!;
-    return { draft, timeMs: (startMs + endMs) / 2 };
+    return { edit: draft.edit, timeMs: (startMs + endMs) / 2 };
   });
-  const choose = (style: EditStyle | null) => {
-    editing.apply((edit) => applyStyle(edit, style));
+  const choose = (id: string | null) => {
+    editing.apply((edit) => applyStyle(edit, styleOf(id)));
     player.seek(0);
     player.play();
   };
@@ -35,14 +43,17 @@ export function StylesPanel({ editing }: { editing: Editing }) {
         {[null, ...EDIT_STYLES].map((style) => (
           <LookTile
             key={style?.id ?? 'none'}
+            id={style?.id ?? null}
             name={style?.name ?? 'None'}
             label={style?.name ?? 'None'}
             chosen={wearsStyle(draft.edit, style)}
             followsBeat={false}
             isNear
-            draft={opened.draft}
-            sceneOf={() => ({ edit: applyStyle(opened.draft.edit, style), timeMs: opened.timeMs })}
-            onPress={() => choose(style)}
+            sources={draft.sources}
+            sounds={draft.sounds}
+            scene={opened}
+            withLook={withStyle}
+            onChoose={choose}
           />
         ))}
       </ScrollView>

@@ -8,6 +8,9 @@ interface Slot {
   lastWishedAt: number;
 }
 
+/** The two clips of a transition and the one after. */
+const MOST_WAITED_FOR = 3;
+
 /** Shares a few decks among the clips that are wished for, reloading as seldom as it can. */
 export class DeckRack {
   private readonly slots: Slot[];
@@ -21,13 +24,25 @@ export class DeckRack {
     return this.slots.find((slot) => slot.key === key)?.deck;
   }
 
-  /** Wishes come most pressing first, and those past the number of decks wait their turn. */
-  grant(wishes: Iterable<ClipWish>, options: { now: number; muted: boolean }): void {
+  /**
+   * Wishes come most pressing first, and those past the number of decks wait their turn. `spares`
+   * get the decks that are left over, and are never waited for.
+   */
+  grant(
+    wishes: Iterable<ClipWish>,
+    options: { now: number; muted: boolean },
+    spares: ClipWish[] = [],
+  ): void {
     const granted = new Map<string, ClipWish>();
-    for (const wish of wishes) {
-      if (wish.facts?.kind !== 'photo' && !granted.has(wish.key)) granted.set(wish.key, wish);
-      if (granted.size === this.slots.length) break;
-    }
+    const take = (list: Iterable<ClipWish>, most: number) => {
+      for (const wish of list) {
+        if (granted.size >= most) return;
+        if (wish.facts?.kind !== 'photo' && !granted.has(wish.key)) granted.set(wish.key, wish);
+      }
+    };
+    take(wishes, Math.min(MOST_WAITED_FOR, this.slots.length));
+    const waitedFor = new Set<string | null>(granted.keys());
+    take(spares, this.slots.length);
 
     const free = new Set(this.slots);
     const seat = (suits: (slot: Slot, wish: ClipWish) => boolean) => {
@@ -48,7 +63,7 @@ export class DeckRack {
     seat((slot, wish) => slot.uri === wish.uri);
     seat(() => true);
     for (const slot of free) slot.deck.stop();
-    this.busy = this.slots.filter((slot) => !free.has(slot));
+    this.busy = this.slots.filter((slot) => !free.has(slot) && waitedFor.has(slot.key));
   }
 
   isOnCue(): boolean {

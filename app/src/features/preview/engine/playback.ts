@@ -3,7 +3,7 @@ import { frameTimeMs, nearestFrame, planSources } from '@svs/edit';
 import type { PreviewScreen } from '../drawing/screen';
 import { openClipDecks } from '../players/clip-decks';
 import type { Deck, DeckSignals } from '../players/deck';
-import { standingWishes, upcomingWishes } from './clip-wishes';
+import { standingWishes, upcomingWishes, type ClipWish } from './clip-wishes';
 import { DeckRack } from './deck-rack';
 import { FrameDrawer, frozenSources, type DrawnFrame, type FrameOrder } from './frame-drawer';
 import { playingFrame, type Playhead } from './playhead';
@@ -17,6 +17,8 @@ export interface Moment {
   screen: PreviewScreen;
   now: number;
   muted: boolean;
+  /** Neither playing nor about to. */
+  paused: boolean;
 }
 
 /** Footage that has been missing for this long is waited for, with the sound stopped too. */
@@ -73,7 +75,8 @@ export class Playback {
     }
 
     // Only now, so that what comes next never delays the frame that is being looked for.
-    this.rack.grant(inOrder(wishesFor(wanted), upcomingWishes(scene, playhead)), moment);
+    const behind = moment.paused ? wishesBehind(wanted) : [];
+    this.rack.grant(inOrder(wishesFor(wanted), upcomingWishes(scene, playhead)), moment, behind);
     this.drawer.lookAhead(wanted, upcomingWishes(scene, playhead));
     this.sounds.follow(scene, playhead, moment);
     return this.rack.isOnCue() && this.sounds.isOnCue() ? 'ready' : 'showing';
@@ -132,3 +135,10 @@ export class Playback {
 
 const wishesFor = ({ scene, frame, lap }: FrameOrder) =>
   standingWishes(scene, planSources(scene.edit, scene.context, frame), lap);
+
+/** The clip that a scrub backwards comes to next, at the last frame before the ones on show begin. */
+function wishesBehind(order: FrameOrder): ClipWish[] {
+  const onShow = order.scene.appearances.find(({ untilMs }) => untilMs > frameTimeMs(order.frame));
+  const frame = nearestFrame(onShow?.fromMs ?? 0) - 1;
+  return frame < 0 ? [] : wishesFor({ ...order, frame });
+}

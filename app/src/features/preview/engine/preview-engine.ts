@@ -180,7 +180,7 @@ export class PreviewEngine {
 
     const moving = this.phase === 'starting' || this.phase === 'running';
     const playhead = { timeMs: this.positionMs, lap: this.clock.lap, run, moving };
-    const moment = { scene, playhead, screen, now, muted };
+    const moment = { scene, playhead, screen, now, muted, paused: this.phase === 'paused' };
     if (moving) this.keepUp(playback, moment);
     else this.settle(playback, moment);
     this.report(playback);

@@ -12,8 +12,8 @@ import {
 import { ElementTransport } from './element-transport';
 import { Follower, type Cue } from './follower';
 
-/** One more than a transition needs, so that the clip after it can open meanwhile. */
-const DECK_COUNT = 3;
+/** Two for a transition, one for the clip after it, and one for the clip before. */
+const DECK_COUNT = 4;
 /** Long enough that a scrub under way never draws a frame twice. */
 const SECOND_LOOK_MS = 150;
 
