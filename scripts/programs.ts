@@ -1,8 +1,7 @@
+import { execFileSync } from 'node:child_process';
 import { accessSync, constants } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline/promises';
-
-import { execa } from 'execa';
 
 export interface Program {
   name: string;
@@ -88,5 +87,5 @@ export async function ensureProgram(program: Program): Promise<void> {
   }
   console.error(`Installing ${program.name}…`);
   for (const [command = '', ...args] of commands)
-    await execa(command, args, { stdio: ['inherit', 2, 2] });
+    execFileSync(command, args, { stdio: ['inherit', 2, 2] });
 }

@@ -1,16 +1,24 @@
-import { execa } from 'execa';
+import type { Options } from 'execa';
 
 /** Expo asks its own servers for nothing, and reports nothing to them. */
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+async function runInstalled(command: string, args: string[], options: Options) {
+  // Loaded late, since a start with nothing to build runs no tool.
+  const { execa } = await import('execa');
+  return execa(command, args, { env: EXPO_ENV, preferLocal: true, ...options });
+}
+
 /** Runs an installed tool with its output in view, and ends this process too if it fails. */
 export async function runTool(command: string, args: string[], cwd = '.'): Promise<void> {
-  const { failed, exitCode } = await execa(command, args, {
+  const { failed, exitCode } = await runInstalled(command, args, {
     cwd,
-    env: EXPO_ENV,
-    preferLocal: true,
     stdio: 'inherit',
     reject: false,
   });
   if (failed) process.exit(exitCode ?? 1);
 }
+
+/** Leaves standard output to the command that the build is for. */
+export const runBuildTool = (command: string, args: string[], cwd = '.') =>
+  runInstalled(command, args, { cwd, stdio: ['ignore', 2, 2] });

@@ -1,8 +1,9 @@
 // Runs a task of ./tasks. Plain JavaScript, since on a fresh clone nothing is installed yet.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { pathToFileURL } from 'node:url';
 
 if (process.versions.node.localeCompare('20.19', 'en', { numeric: true }) < 0) {
   console.error(`Node 20.19 or later is needed, and this is ${process.versions.node}.`);
@@ -27,7 +28,31 @@ if (!justInstalled && !(existsSync(STAMP) && readFileSync(STAMP, 'utf8') === loc
 }
 writeFileSync(STAMP, lock);
 
+/** These go on to run the product, whose start tsx would slow by a second. */
+const COMPILED_TASKS = ['start', 'render'];
+
+async function compiled(task) {
+  const outfile = path.resolve(`.cache/build/${task}.mjs`);
+  const changedMs = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
+  const sources = readdirSync('scripts', { recursive: true }).map((name) => `scripts/${name}`);
+  if (changedMs(outfile) <= Math.max(...sources.map(changedMs))) {
+    const { build } = await import('esbuild');
+    const bundling = { bundle: true, packages: 'external', format: 'esm', platform: 'node' };
+    const { outputFiles } = await build({
+      entryPoints: [`scripts/tasks/${task}.ts`],
+      write: false,
+      ...bundling,
+    });
+    mkdirSync(path.dirname(outfile), { recursive: true });
+    writeFileSync(outfile, outputFiles[0].contents);
+  }
+  return pathToFileURL(outfile).href;
+}
+
 const [task] = process.argv.splice(2, 1);
-const { register } = await import('tsx/esm/api');
-register();
-await import(`./tasks/${task}.ts`);
+if (COMPILED_TASKS.includes(task)) {
+  await import(await compiled(task));
+} else {
+  (await import('tsx/esm/api')).register();
+  await import(`./tasks/${task}.ts`);
+}

@@ -1,5 +1,4 @@
-import { execa } from 'execa';
-
+import { runBuildTool } from '../run-tool';
 import type { BuildStep } from './build-step';
 
 const SCRIPT = 'packages/render/scripts/build-kernels.ts';
@@ -8,5 +7,5 @@ export const kernelsStep: BuildStep = {
   title: 'the picture kernels',
   inputs: ['packages/render/assembly', SCRIPT],
   output: 'packages/render/assets/kernels.wasm',
-  run: () => execa('tsx', [SCRIPT], { preferLocal: true, stdio: ['ignore', 2, 2] }),
+  run: () => runBuildTool('tsx', [SCRIPT]),
 };

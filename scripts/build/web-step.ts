@@ -3,9 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
-import { execa } from 'execa';
-
-import { EXPO_ENV } from '../run-tool';
+import { runBuildTool } from '../run-tool';
 import { filesUnder, type BuildStep } from './build-step';
 
 const OUTPUT = 'server/assets/web';
@@ -36,12 +34,7 @@ export const webStep: BuildStep = {
   ],
   output: OUTPUT,
   async run() {
-    await execa('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], {
-      cwd: 'app',
-      env: EXPO_ENV,
-      preferLocal: true,
-      stdio: ['ignore', 2, 2],
-    });
+    await runBuildTool('expo', ['export', '--platform', 'web', '--output-dir', 'dist/web'], 'app');
     await Promise.all(
       filesUnder('app/dist/web')
         .filter((file) => COMPRESSIBLE.test(file))
