@@ -1,7 +1,13 @@
 import { JsiSkApi } from '@shopify/react-native-skia/lib/commonjs/skia/web/index.js';
-import startCanvasKit from 'canvaskit-wasm/bin/full/canvaskit.js';
+import type StartCanvasKit from 'canvaskit-wasm/bin/full/canvaskit.js';
+import { createRequire } from 'node:module';
 
 import type { SkiaApi } from './picture/skia-api';
+
+// Importing it would have Node scan all of it for exports first.
+const startCanvasKit: typeof StartCanvasKit = createRequire(import.meta.url)(
+  'canvaskit-wasm/bin/full/canvaskit.js',
+);
 
 let loading: Promise<SkiaApi> | undefined;
 

@@ -1,15 +1,15 @@
 // A colour cube on YUV frames. Footage uses few of the 65,536 pairs of U and V, so each pair gets
 // a row of results for every brightness when it is first met, and pixels are then looked up.
 
-import { evenBytes, oddBytes, storeFirst, widened } from './lanes';
+import { evenBytes, interleaved, oddBytes, pinned, storeFirst, widened } from './lanes';
 import { LONGEST_ROW } from './sample';
 import { packed, yuvOfPixel } from './yuv';
 
 const LARGEST_SIDE = 33;
-/** A table holds its cube's side, where its rows end, each pair's row or 0, the cube, the rows. */
-const ROWS_END = 4;
-const ROW_OF_PAIR = 16;
-const CORNERS = ROW_OF_PAIR + 65536 * 4;
+/** A table holds its cube's side, how many rows are filled, where those are, the cube, the rows. */
+const FILLED_COUNT = 4;
+const FILLED = 16;
+const CORNERS = FILLED + 65536 * 4;
 const ROWS = CORNERS + LARGEST_SIDE * LARGEST_SIDE * LARGEST_SIDE * 16 + 64;
 /**
  * 128 entries of two lumas, U and V, so that a 2×2 group mostly reads one line of the cache.
@@ -17,21 +17,33 @@ const ROWS = CORNERS + LARGEST_SIDE * LARGEST_SIDE * LARGEST_SIDE * 16 + 64;
  */
 const ROW_BYTES = 576;
 const ENTRY_CHROMA: i16 = 2;
+/** One more than there are, which spreads neighbours in U over the cache too. */
+const ROWS_OF_U = 257;
+const CACHE_LINE = 64;
 /** For eight 2×2 groups: where to find each of their four lumas, and their colours. */
 const PLACES_BYTES = 160;
+const COLOUR_PLACES = 128;
 const places = memory.data((LONGEST_ROW / 16) * PLACES_BYTES, 16);
-const rowsOfGroups = memory.data(LONGEST_ROW * 2, 16);
 
 export function cubeTableBytes(): i32 {
-  return ROWS + 65536 * ROW_BYTES;
+  return ROWS + 256 * ROWS_OF_U * ROW_BYTES;
 }
 
-/** Starts a table afresh from RGBA slices of red by green, side by side in order of blue. */
+function firstRow(table: usize): usize {
+  return (table + ROWS) & -CACHE_LINE;
+}
+
+/**
+ * Starts a table afresh from RGBA slices of red by green, side by side in order of blue. Its memory
+ * must be all zeros, or have been a table.
+ */
 export function loadCube(table: usize, rgba: usize, side: i32): void {
   if (side > LARGEST_SIDE) unreachable();
   store<i32>(table, side);
-  store<usize>(table, (table + ROWS) & ~63, ROWS_END);
-  memory.fill(table + ROW_OF_PAIR, 0, 65536 * 4);
+  for (let filled = load<i32>(table, FILLED_COUNT) - 1; filled >= 0; filled--) {
+    memory.fill(load<usize>(table + filled * 4, FILLED), 0, ROW_BYTES);
+  }
+  store<i32>(table, 0, FILLED_COUNT);
   for (let corner = 0; corner < side * side * side; corner++) {
     v128.store(table + CORNERS + corner * 16, yuvOfPixel(rgba + corner * 4));
   }
@@ -48,7 +60,7 @@ function alongRed(corner: usize, part: v128): v128 {
 /** The cube's Y, U and V at a place whose first three lanes are red, green and blue. */
 function lookUp(corners: usize, side: i32, place: v128): v128 {
   const held = f32x4.pmin(f32x4.pmax(place, f32x4.splat(0)), f32x4.splat((side as f32) - 1.0001));
-  const whole = i32x4.trunc_sat_f32x4_s(held);
+  const whole = i32x4.relaxed_trunc_f32x4_s(held);
   const parts = f32x4.sub(held, f32x4.convert_i32x4_s(whole));
   const blueStep = side * 16;
   const greenStep = side * blueStep;
@@ -67,13 +79,17 @@ function lookUp(corners: usize, side: i32, place: v128): v128 {
   );
 }
 
-function addRow(table: usize, pair: u32): void {
+/** No colour has a U and V of zero, so that marks a row which is still to be filled. */
+function fillRowAround(table: usize, entry: usize): void {
+  const number = ((entry - firstRow(table)) as i32) / ROW_BYTES;
+  const row = firstRow(table) + number * ROW_BYTES;
+  if (load<u16>(row, ENTRY_CHROMA)) return;
+  const filled = load<i32>(table, FILLED_COUNT);
+  store<usize>(table + filled * 4, row, FILLED);
+  store<i32>(table, filled + 1, FILLED_COUNT);
   const side = load<i32>(table);
-  const row = load<usize>(table, ROWS_END);
-  store<usize>(table, row + ROW_BYTES, ROWS_END);
-  store<usize>(table + pair * 4, row, ROW_OF_PAIR);
-  const u = (((pair >> 8) as f32) - 128) / 224;
-  const v = (((pair & 255) as f32) - 128) / 224;
+  const u = (((number / ROWS_OF_U) as f32) - 128) / 224;
+  const v = (((number % ROWS_OF_U) as f32) - 128) / 224;
   const colour = f32x4(1.5748 * v, -0.1873 * u - 0.4681 * v, 1.8556 * u, 0);
   const last = f32x4.splat((side - 1) as f32);
   const step = f32x4.mul(f32x4.splat(4.0 / 219), last);
@@ -93,29 +109,8 @@ function addRow(table: usize, pair: u32): void {
   }
 }
 
-function rowsOfPairs(table: usize, pairs: v128): v128 {
-  const slots = i32x4.add(i32x4.shl(pairs, 2), i32x4.splat((table + ROW_OF_PAIR) as i32));
-  let rows = v128.load32_zero(i32x4.extract_lane(slots, 0));
-  rows = v128.load32_lane(i32x4.extract_lane(slots, 1), rows, 1);
-  rows = v128.load32_lane(i32x4.extract_lane(slots, 2), rows, 2);
-  return v128.load32_lane(i32x4.extract_lane(slots, 3), rows, 3);
-}
-
-/** Notes the rows of 2×2 groups, eight at a time, and returns the first eight that lack one. */
-function findRows(table: usize, us: usize, vs: usize, group: i32, groups: i32): i32 {
-  for (; group < groups; group += 8) {
-    const pairs = v128.or(i16x8.shl(widened(us + group), 8), widened(vs + group));
-    const first = rowsOfPairs(table, i32x4.extend_low_i16x8_u(pairs));
-    const second = rowsOfPairs(table, i32x4.extend_high_i16x8_u(pairs));
-    if (!i32x4.all_true(i32x4.min_u(first, second))) break;
-    v128.store(rowsOfGroups + group * 4, first);
-    v128.store(rowsOfGroups + group * 4, second, 16);
-  }
-  return group;
-}
-
-function placesOfLumas(lumas: v128): v128 {
-  return i16x8.add(lumas, i16x8.shl(i16x8.shr_u(lumas, 1), 1));
+function placesOf(group: i32): usize {
+  return places + (group >> 3) * PLACES_BYTES;
 }
 
 function notePlaces(at: usize, first: v128, second: v128, offsets: v128): void {
@@ -136,64 +131,84 @@ function gathered(at: usize): v128 {
 }
 
 function gatheredLumas(at: usize): v128 {
-  return v128.or(evenBytes(gathered(at)), i16x8.shl(gathered(at + 32), 8));
+  return interleaved(evenBytes(gathered(at)), gathered(at + 32));
+}
+
+function noteLumaPlaces(at: usize, first: v128, second: v128, lumas: v128): void {
+  const entries = v128.and(lumas, i8x16.splat(-2));
+  const mask = i16x8.splat(255);
+  notePlaces(at, first, second, i16x8.add(v128.and(lumas, mask), v128.and(entries, mask)));
+  notePlaces(at + 32, first, second, i16x8.add(oddBytes(lumas), oddBytes(entries)));
+}
+
+function rowsOf(pairs: v128, rows: v128): v128 {
+  const lines = ROW_BYTES / CACHE_LINE;
+  const steps = i32x4.splat((lines << 16) | (lines * ROWS_OF_U));
+  return i32x4.add(rows, i32x4.shl(i32x4.dot_i16x8_s(pairs, steps), 6));
 }
 
 /**
  * All of a pair of rows' places are worked out before any is read. That leaves a loop of
  * independent loads, whose cache misses overlap.
  */
-function recolourRows(upper: usize, us: usize, vs: usize, groups: i32): void {
+function findPlaces(table: usize, upper: usize, us: usize, vs: usize, groups: i32): void {
+  const rows = pinned(i32x4.splat(firstRow(table) as i32));
   const lower = upper + groups * 2;
-  for (let group = 0, at = places; group < groups; group += 8, at += PLACES_BYTES) {
-    const first = v128.load(rowsOfGroups + group * 4);
-    const second = v128.load(rowsOfGroups + group * 4, 16);
+  let group = 0;
+  let at = places;
+  do {
+    const u = widened(us + group);
+    const v = widened(vs + group);
+    const first = rowsOf(v128.shuffle<i16>(u, v, 0, 8, 1, 9, 2, 10, 3, 11), rows);
+    const second = rowsOf(v128.shuffle<i16>(u, v, 4, 12, 5, 13, 6, 14, 7, 15), rows);
     const above = v128.load(upper + group * 2);
     const below = v128.load(lower + group * 2);
-    notePlaces(at, first, second, placesOfLumas(evenBytes(above)));
-    notePlaces(at + 32, first, second, placesOfLumas(oddBytes(above)));
-    notePlaces(at + 64, first, second, placesOfLumas(evenBytes(below)));
-    notePlaces(at + 96, first, second, placesOfLumas(oddBytes(below)));
+    noteLumaPlaces(at, first, second, above);
+    noteLumaPlaces(at + 64, first, second, below);
     const sums = i16x8.add(
       i16x8.extadd_pairwise_i8x16_u(above),
       i16x8.extadd_pairwise_i8x16_u(below),
     );
-    const chromas = i16x8.add(i16x8.shl(i16x8.shr_u(sums, 3), 2), i16x8.splat(ENTRY_CHROMA));
-    notePlaces(at + 128, first, second, chromas);
-  }
-  for (let group = 0, at = places; group < groups; group += 8, at += PLACES_BYTES) {
-    const colours = gathered(at + 128);
-    const u = i8x16.narrow_i16x8_u(evenBytes(colours), colours);
-    const v = i8x16.narrow_i16x8_u(oddBytes(colours), colours);
+    const colours = i16x8.add(i16x8.shl(i16x8.shr_u(sums, 3), 2), i16x8.splat(ENTRY_CHROMA));
+    notePlaces(at + COLOUR_PLACES, first, second, colours);
+    at += PLACES_BYTES;
+  } while ((group += 8) < groups);
+}
+
+/** Stops at the first eight groups that lack a row, and returns where that is. */
+function readPlaces(upper: usize, us: usize, vs: usize, group: i32, groups: i32): i32 {
+  const lower = upper + groups * 2;
+  for (let at = placesOf(group); group < groups; group += 8, at += PLACES_BYTES) {
+    const colours = gathered(at + COLOUR_PLACES);
+    if (!i16x8.all_true(colours)) break;
+    const uv = i8x16.narrow_i16x8_u(evenBytes(colours), oddBytes(colours));
     const left = groups - group;
     if (left >= 8) {
       v128.store(upper + group * 2, gatheredLumas(at));
       v128.store(lower + group * 2, gatheredLumas(at + 64));
-      v128.store64_lane(us + group, u, 0);
-      v128.store64_lane(vs + group, v, 0);
+      v128.store64_lane(us + group, uv, 0);
+      v128.store64_lane(vs + group, uv, 1);
     } else {
       storeFirst(upper + group * 2, gatheredLumas(at), left * 2);
       storeFirst(lower + group * 2, gatheredLumas(at + 64), left * 2);
-      storeFirst(us + group, u, left);
-      storeFirst(vs + group, v, left);
+      storeFirst(us + group, uv, left);
+      storeFirst(vs + group, v128.shuffle<i64>(uv, uv, 1, 1), left);
     }
   }
+  return group;
 }
 
 /** Recolours a frame of any even size, in place. */
 export function applyCube(frame: usize, width: i32, height: i32, table: usize): void {
   const groups = width >> 1;
   for (let row = 0; row < height; row += 2) {
+    const upper = frame + row * width;
     const us = frame + width * height + (row >> 1) * groups;
     const vs = us + (height >> 1) * groups;
-    for (let group = 0; ;) {
-      group = findRows(table, us, vs, group, groups);
-      if (group >= groups) break;
-      for (let at = group; at < group + 8; at++) {
-        const pair = ((load<u8>(us + at) as u32) << 8) | load<u8>(vs + at);
-        if (!load<usize>(table + pair * 4, ROW_OF_PAIR)) addRow(table, pair);
-      }
+    findPlaces(table, upper, us, vs, groups);
+    for (let group = 0; (group = readPlaces(upper, us, vs, group, groups)) < groups;) {
+      const wanted = placesOf(group) + COLOUR_PLACES;
+      for (let lane = 0; lane < 8; lane++) fillRowAround(table, load<usize>(wanted + lane * 4));
     }
-    recolourRows(frame + row * width, us, vs, groups);
   }
 }

@@ -1,3 +1,14 @@
+const pin = memory.data(16, 16);
+
+/**
+ * Works a value out here and now. V8 would otherwise move its arithmetic into the loop that uses it,
+ * and repeat it at every turn. It spares only what every turn of a `do` loop needs.
+ */
+export function pinned(lanes: v128): v128 {
+  v128.store(pin, lanes);
+  return v128.load(pin);
+}
+
 /** Bytes 0, 2, 4... as 16-bit lanes. With `oddBytes`, it lines luma up with chroma. */
 export function evenBytes(bytes: v128): v128 {
   return i16x8.shr_u(i16x8.shl(bytes, 8), 8);
@@ -5,6 +16,11 @@ export function evenBytes(bytes: v128): v128 {
 
 export function oddBytes(bytes: v128): v128 {
   return i16x8.shr_u(bytes, 8);
+}
+
+/** Undoes `evenBytes` and `oddBytes`. */
+export function interleaved(even: v128, odd: v128): v128 {
+  return v128.or(even, i16x8.shl(odd, 8));
 }
 
 export function widened(at: usize): v128 {
@@ -18,7 +34,7 @@ export function storeNarrowed(at: usize, lanes: v128): void {
 
 /** Multiplies by a fraction of 32768, and rounds. */
 export function times(lanes: v128, fraction: v128): v128 {
-  return i16x8.q15mulr_sat_s(lanes, fraction);
+  return i16x8.relaxed_q15mulr_s(lanes, fraction);
 }
 
 export function towards(from: v128, to: v128, fraction: v128): v128 {
@@ -27,9 +43,9 @@ export function towards(from: v128, to: v128, fraction: v128): v128 {
 
 /** Moves each of 16 bytes towards its twin, by one fraction for even bytes and one for odd. */
 export function bytesTowards(from: v128, to: v128, even: v128, odd: v128): v128 {
-  return v128.or(
+  return interleaved(
     towards(evenBytes(from), evenBytes(to), even),
-    i16x8.shl(towards(oddBytes(from), oddBytes(to), odd), 8),
+    towards(oddBytes(from), oddBytes(to), odd),
   );
 }
 

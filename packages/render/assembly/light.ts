@@ -1,7 +1,7 @@
 // Operations on red, green and blue, done on BT.709 frames whose width is a multiple of 16.
 // Levels are fixed point, with 4096 for white. Each adds its change to the pixel that was there.
 
-import { evenBytes, oddBytes, storeNarrowed, times, widened } from './lanes';
+import { oddBytes, pinned, storeNarrowed, times, widened } from './lanes';
 
 function by(lanes: v128, fraction: i16): v128 {
   return times(lanes, i16x8.splat(fraction));
@@ -31,8 +31,9 @@ function held(level: v128): v128 {
   return i16x8.min_s(i16x8.max_s(level, i16x8.splat(0)), i16x8.splat(4095));
 }
 
-function half(bytes: v128, odd: i32): v128 {
-  return odd ? oddBytes(bytes) : evenBytes(bytes);
+/** The odd bytes, or with a `shift` of 8 the even ones. */
+function half(bytes: v128, shift: i32): v128 {
+  return oddBytes(i16x8.shl(bytes, shift));
 }
 
 function addToLuma(luma: v128, change: v128): v128 {
@@ -70,12 +71,14 @@ export function screen(
   floor: f32,
   gain: f32,
 ): void {
-  const floors = i16x8.splat((floor * 4096) as i16);
-  const ceiling = i16x8.splat((min<f32>(1 - floor, 1 / gain) * 4094) as i16);
-  const gains = i16x8.splat((gain * 4096) as i16);
+  const floors = pinned(i16x8.splat((floor * 4096) as i16));
+  const ceiling = pinned(i16x8.splat((min<f32>(1 - floor, 1 / gain) * 4094) as i16));
+  const gains = pinned(i16x8.splat((gain * 4096) as i16));
   const quarter = (width * height) >> 2;
   for (let row = 0, chroma = width * height; row < height; row += 2) {
-    for (let upper = row * width, end = upper + width; upper < end; upper += 16, chroma += 8) {
+    let upper = row * width;
+    const end = upper + width;
+    do {
       const u = centred(base + chroma);
       const v = centred(base + chroma + quarter);
       const lightU = centred(light + chroma);
@@ -89,14 +92,16 @@ export function screen(
       let reds = i16x8.splat(0);
       let blues = reds;
       let lumas = reds;
-      for (let at = upper; at <= upper + width; at += width) {
+      let at = upper;
+      do {
         const baseBytes = v128.load(base + at);
         const lightBytes = v128.load(light + at);
         let bytes = i16x8.splat(0);
-        for (let odd = 0; odd < 2; odd++) {
-          const luma = half(baseBytes, odd);
+        let shift = 8;
+        do {
+          const luma = half(baseBytes, shift);
           const y = brightness(luma);
-          const lit = brightness(half(lightBytes, odd));
+          const lit = brightness(half(lightBytes, shift));
           const red = screened(i16x8.add(y, baseRed), i16x8.add(lit, lightRed), ceiling, gains);
           const green = screened(
             i16x8.add(y, baseGreen),
@@ -110,11 +115,12 @@ export function screen(
           reds = i16x8.add(reds, red);
           blues = i16x8.add(blues, blue);
           lumas = i16x8.add(lumas, change);
-        }
+        } while ((shift -= 8) === 0);
         v128.store(to + at, bytes);
-      }
+      } while ((at += width) <= upper + width);
       addToChroma(to + chroma, base + chroma, quarter, reds, blues, lumas);
-    }
+      chroma += 8;
+    } while ((upper += 16) < end);
   }
 }
 
@@ -129,7 +135,9 @@ export function takeChannels(
 ): void {
   const quarter = (width * height) >> 2;
   for (let row = 0, chroma = width * height; row < height; row += 2) {
-    for (let upper = row * width, end = upper + width; upper < end; upper += 16, chroma += 8) {
+    let upper = row * width;
+    const end = upper + width;
+    do {
       const oldRed = redOffset(centred(green + chroma + quarter));
       const oldBlue = blueOffset(centred(green + chroma));
       const newRed = redOffset(centred(redFrom + chroma + quarter));
@@ -137,16 +145,18 @@ export function takeChannels(
       let reds = i16x8.splat(0);
       let blues = reds;
       let lumas = reds;
-      for (let at = upper; at <= upper + width; at += width) {
+      let at = upper;
+      do {
         const greenBytes = v128.load(green + at);
         const redBytes = v128.load(redFrom + at);
         const blueBytes = v128.load(blueFrom + at);
         let bytes = i16x8.splat(0);
-        for (let odd = 0; odd < 2; odd++) {
-          const luma = half(greenBytes, odd);
+        let shift = 8;
+        do {
+          const luma = half(greenBytes, shift);
           const y = brightness(luma);
-          const redLevel = held(i16x8.add(brightness(half(redBytes, odd)), newRed));
-          const blueLevel = held(i16x8.add(brightness(half(blueBytes, odd)), newBlue));
+          const redLevel = held(i16x8.add(brightness(half(redBytes, shift)), newRed));
+          const blueLevel = held(i16x8.add(brightness(half(blueBytes, shift)), newBlue));
           const red = i16x8.sub(redLevel, held(i16x8.add(y, oldRed)));
           const blue = i16x8.sub(blueLevel, held(i16x8.add(y, oldBlue)));
           const change = i16x8.add(by(red, 6966), by(blue, 2366));
@@ -154,10 +164,11 @@ export function takeChannels(
           reds = i16x8.add(reds, red);
           blues = i16x8.add(blues, blue);
           lumas = i16x8.add(lumas, change);
-        }
+        } while ((shift -= 8) === 0);
         v128.store(to + at, bytes);
-      }
+      } while ((at += width) <= upper + width);
       addToChroma(to + chroma, green + chroma, quarter, reds, blues, lumas);
-    }
+      chroma += 8;
+    } while ((upper += 16) < end);
   }
 }

@@ -3,6 +3,7 @@ import {
   evenBytes,
   fractionOf,
   oddBytes,
+  pinned,
   storeNarrowed,
   times,
   towards,
@@ -10,7 +11,7 @@ import {
 } from './lanes';
 
 export function mixEvenly(to: usize, under: usize, over: usize, bytes: i32, cover: f32): void {
-  const part = fractionOf(cover);
+  const part = pinned(fractionOf(cover));
   for (let at = 0; at < bytes; at += 16) {
     v128.store(to + at, bytesTowards(v128.load(under + at), v128.load(over + at), part, part));
   }
@@ -36,8 +37,8 @@ export function mixByMask(
   pivot: f32,
   slope: f32,
 ): void {
-  const pivots = i16x8.splat(nearest(min<f32>(510, max<f32>(-255, pivot)) * 64) as i16);
-  const slopes = fractionOf(slope * 2);
+  const pivots = pinned(i16x8.splat(nearest(min<f32>(510, max<f32>(-255, pivot)) * 64) as i16));
+  const slopes = pinned(fractionOf(slope * 2));
   const quarter = (width * height) >> 2;
   for (let row = 0, chroma = width * height; row < height; row += 2) {
     for (let upper = row * width, end = upper + width; upper < end; upper += 16, chroma += 8) {

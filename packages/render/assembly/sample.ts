@@ -1,6 +1,6 @@
 // Bilinear sampling of one plane. Places are 16.16 fixed point, in pixels from the plane's corner.
 
-import { evenBytes, oddBytes, storeNarrowed, towards } from './lanes';
+import { interleaved, oddBytes, pinned, storeNarrowed, towards } from './lanes';
 
 export const LONGEST_ROW = 1024;
 /** Where each pixel of a row is read from. */
@@ -47,13 +47,12 @@ function fractions(first: v128, second: v128): v128 {
 }
 
 /** Picks byte `offset` and the one after it into each lane. */
-function pairPicks(offsets: v128): v128 {
-  const both = v128.or(offsets, i16x8.shl(offsets, 8));
-  return i16x8.add(both, i16x8.splat(256));
+function pairPicks(offsets: v128, nextByte: v128): v128 {
+  return i16x8.add(interleaved(offsets, offsets), nextByte);
 }
 
 function betweenPairs(pairs: v128, fraction: v128): v128 {
-  return towards(i16x8.shl(evenBytes(pairs), 7), i16x8.shl(oddBytes(pairs), 7), fraction);
+  return towards(i16x8.shr_u(i16x8.shl(pairs, 8), 1), i16x8.shl(oddBytes(pairs), 7), fraction);
 }
 
 function rounded(levels: v128): v128 {
@@ -81,14 +80,17 @@ function commonStart(first: v128, second: v128): i32 {
 
 function picksFrom(start: i32, first: v128, second: v128): v128 {
   const starts = i32x4.splat(start);
-  return pairPicks(i16x8.narrow_i32x4_s(i32x4.sub(first, starts), i32x4.sub(second, starts)));
+  return pairPicks(
+    i16x8.narrow_i32x4_s(i32x4.sub(first, starts), i32x4.sub(second, starts)),
+    i16x8.splat(256),
+  );
 }
 
 /** Turns places along one axis into whole pixels, as 16-bit lanes, followed by their fractions. */
 function splitPlaces(places: usize, count: i32, size: i32, last: i32): void {
-  const sizes = i32x4.splat(size << 16);
-  const lasts = i32x4.splat(last);
-  const half = i32x4.splat(0x8000);
+  const sizes = pinned(i32x4.splat(size << 16));
+  const lasts = pinned(i32x4.splat(last));
+  const half = pinned(i32x4.splat(0x8000));
   for (let at = places, end = places + count * 4; at < end; at += 32) {
     const first = inside(v128.load(at), sizes, half, lasts);
     const second = inside(v128.load(at, 16), sizes, half, lasts);
@@ -108,7 +110,9 @@ export function fixPlaces(count: i32): void {
 export function samplePlaces(line: usize, count: i32, away: i32): void {
   const plane = source + away;
   const stride = width;
-  const strides = i16x8.splat(stride as i16);
+  const strides = pinned(i16x8.splat(stride as i16));
+  const lastColumn = pinned(i16x8.splat(14));
+  const nextByte = pinned(i16x8.splat(256));
   for (let at = 0; at < count; at += 8) {
     const xs = v128.load(placesX + at * 4);
     const ys = v128.load(placesY + at * 4);
@@ -117,7 +121,7 @@ export function samplePlaces(line: usize, count: i32, away: i32): void {
     const columns = i16x8.sub(xs, i16x8.splat(left as i16));
     const rows = i16x8.sub(ys, i16x8.splat(top as i16));
     // Mostly all eight lie within 15 columns and two rows, which three loads hold.
-    const excess = v128.or(i16x8.sub_sat_u(columns, i16x8.splat(14)), i16x8.shr_u(rows, 1));
+    const excess = v128.or(i16x8.sub_sat_u(columns, lastColumn), i16x8.shr_u(rows, 1));
     let upper: v128;
     let lower: v128;
     if (v128.any_true(excess)) {
@@ -130,11 +134,15 @@ export function samplePlaces(line: usize, count: i32, away: i32): void {
       lower = gatherPairs(plane + stride, first, second);
     } else {
       const corner = plane + top * stride + left;
-      const picks = pairPicks(columns);
-      const middle = i8x16.swizzle(v128.load(corner + stride), picks);
+      const picks = pairPicks(columns, nextByte);
+      const middle = i8x16.relaxed_swizzle(v128.load(corner + stride), picks);
       const further = i16x8.neg(rows);
-      upper = v128.bitselect(middle, i8x16.swizzle(v128.load(corner), picks), further);
-      lower = v128.bitselect(i8x16.swizzle(v128.load(corner + stride * 2), picks), middle, further);
+      upper = v128.bitselect(middle, i8x16.relaxed_swizzle(v128.load(corner), picks), further);
+      lower = v128.bitselect(
+        i8x16.relaxed_swizzle(v128.load(corner + stride * 2), picks),
+        middle,
+        further,
+      );
     }
     const across = v128.load(placesX + at * 4, 16);
     const down = v128.load(placesY + at * 4, 16);
@@ -173,7 +181,7 @@ function resampledRow(number: i32, count: i32): usize {
     const pairs =
       start === SCATTERED
         ? gatherPairs(row, v128.load16x4_u(entry, 32), v128.load16x4_u(entry, 40))
-        : i8x16.swizzle(v128.load(row + start), v128.load(entry));
+        : i8x16.relaxed_swizzle(v128.load(row + start), v128.load(entry));
     v128.store(kept + at * 2, betweenPairs(pairs, v128.load(entry, 16)));
   }
   return kept;
@@ -186,7 +194,7 @@ export function sampleLevelRow(line: usize, count: i32, placeY: i32): void {
   const y = i32x4.extract_lane(inside(i32x4.splat(placeY), size, i32x4.splat(0x8000), last), 0);
   const upper = resampledRow(y >> 16, count);
   const lower = (y & 0xffff) === 0 ? upper : resampledRow((y >> 16) + 1, count);
-  const down = i16x8.splat(((y & 0xffff) >> 1) as i16);
+  const down = pinned(i16x8.splat(((y & 0xffff) >> 1) as i16));
   for (let at = 0; at < count; at += 16) {
     const left = towards(v128.load(upper + at * 2), v128.load(lower + at * 2), down);
     const right = towards(v128.load(upper + at * 2, 16), v128.load(lower + at * 2, 16), down);

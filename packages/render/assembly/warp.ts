@@ -1,6 +1,6 @@
 // Fills convex areas and grids from the plane that `readFrom` names.
 
-import { bytesTowards, evenBytes, oddBytes, storeFirst, times } from './lanes';
+import { evenBytes, interleaved, oddBytes, pinned, storeFirst, times, towards } from './lanes';
 import {
   fixColumns,
   fixPlaces,
@@ -54,7 +54,7 @@ function fixed(value: f64): i32 {
 
 function writePlaces(places: usize, count: i32, first: f64, step: f64): void {
   const steps = i32x4.splat(fixed(step));
-  const stride = i32x4.shl(steps, 2);
+  const stride = pinned(i32x4.shl(steps, 2));
   let next = i32x4.add(i32x4.splat(fixed(first)), i32x4.mul(steps, i32x4(0, 1, 2, 3)));
   for (let at = 0; at < count + 8; at += 4) {
     v128.store(places + at * 4, next);
@@ -70,15 +70,19 @@ function copySpan(to: usize, from: usize, count: i32): void {
 
 /** Paints one level through `count` alphas, which must be followed by zeros up to a whole 16. */
 export function tintSpan(to: usize, alphas: usize, count: i32, tint: i32, opacity: f32): void {
-  const tints = i8x16.splat(tint as i8);
+  const tints = pinned(i16x8.splat(tint as i16));
   // An alpha of 255, shifted, is a little short of 32768; the opacity makes that up.
-  const strength = i16x8.splat(min<f32>(32767, opacity * 32896) as i16);
+  const strength = pinned(i16x8.splat(min<f32>(32767, opacity * 32896) as i16));
   for (let at = 0; at < count; at += 16) {
     const alpha = v128.load(alphas + at);
     if (!v128.any_true(alpha)) continue;
-    const even = times(i16x8.shl(evenBytes(alpha), 7), strength);
+    const bytes = v128.load(to + at);
+    const even = times(i16x8.shr_u(i16x8.shl(alpha, 8), 1), strength);
     const odd = times(i16x8.shl(oddBytes(alpha), 7), strength);
-    v128.store(to + at, bytesTowards(v128.load(to + at), tints, even, odd));
+    v128.store(
+      to + at,
+      interleaved(towards(evenBytes(bytes), tints, even), towards(oddBytes(bytes), tints, odd)),
+    );
   }
 }
 
@@ -154,12 +158,12 @@ function writeGridPlaces(
   down: f32,
   scale: f32,
 ): void {
-  const downs = f32x4.splat(down);
-  const scales = f32x4.splat(scale);
+  const downs = pinned(f32x4.splat(down));
+  const scales = pinned(f32x4.splat(scale));
   // Added to a place, this leaves 256ths of a pixel in the low bits: far quicker than converting.
-  const rounder = f32x4.splat(49152);
-  const step = f32x4.splat(4 / (cell as f32));
-  const firstAcross = f32x4.div(f32x4(0.5, 1.5, 2.5, 3.5), f32x4.splat(cell as f32));
+  const rounder = pinned(f32x4.splat(49152));
+  const step = pinned(f32x4.splat(4 / (cell as f32)));
+  const firstAcross = pinned(f32x4.div(f32x4(0.5, 1.5, 2.5, 3.5), f32x4.splat(cell as f32)));
   for (let column = 0; column < cells; column++, upper += 8, lower += 8, places += cell * 4) {
     const topLeft = f32x4.mul(v128.load32_splat(upper), scales);
     const topRight = f32x4.mul(v128.load32_splat(upper, 8), scales);
@@ -170,11 +174,13 @@ function writeGridPlaces(
     const bottomSlope = f32x4.sub(bottomRight, bottomLeft);
     const twist = f32x4.sub(f32x4.sub(topRight, topLeft), bottomSlope);
     let across = firstAcross;
-    for (let at = 0; at < cell; at += 4, across = f32x4.add(across, step)) {
+    let at = 0;
+    do {
       const pastDiagonal = f32x4.pmax(f32x4.sub(across, downs), f32x4.splat(0));
       const along = f32x4.add(f32x4.mul(bottomSlope, across), f32x4.mul(twist, pastDiagonal));
       v128.store(places + at * 4, i32x4.shl(i32x4.sub(f32x4.add(start, along), rounder), 8));
-    }
+      across = f32x4.add(across, step);
+    } while ((at += 4) < cell);
   }
 }
 

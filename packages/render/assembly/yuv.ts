@@ -14,7 +14,7 @@ export function yuvOfPixel(rgba: usize): v128 {
 
 /** Rounds four lanes into the first four bytes. */
 export function packed(lanes: v128): v128 {
-  const whole = i32x4.trunc_sat_f32x4_s(f32x4.add(lanes, f32x4.splat(0.5)));
+  const whole = i32x4.relaxed_trunc_f32x4_s(f32x4.add(lanes, f32x4.splat(0.5)));
   const halves = i16x8.narrow_i32x4_s(whole, whole);
   return i8x16.narrow_i16x8_u(halves, halves);
 }

@@ -9,6 +9,7 @@ const TABLES_KEPT = 3;
 export class CubeTables {
   /** Least recently used first. */
   private readonly tables = new Map<Bitmap, { at: number; usedInFrame: number }>();
+  private readonly spare: number[] = [];
   private frame = 0;
 
   constructor(private readonly memory: KernelMemory) {}
@@ -29,9 +30,9 @@ export class CubeTables {
     for (const [oldCube, { at, usedInFrame }] of tables) {
       if (tables.size < TABLES_KEPT || usedInFrame >= this.frame - 1) break;
       tables.delete(oldCube);
-      memory.giveBack(at);
+      this.spare.push(at);
     }
-    const table = memory.take(memory.kernels.cubeTableBytes());
+    const table = this.spare.pop() ?? memory.reserve(memory.kernels.cubeTableBytes());
     memory.borrow(cube.bytes, (rgba) => memory.kernels.loadCube(table, rgba, cube.height));
     return table;
   }
