@@ -35,17 +35,17 @@ async function renderInto(scratchDir: string, job: RenderJob, over: AbortControl
   let footage: Footage | undefined;
   let compositor: Compositor | undefined;
   try {
+    const coverFrame = Math.max(0, Math.min(nearestFrame(coverMs), editFrameCount(edit) - 1));
+    const encoder = startEncoder(scratchDir, coverFrame, signal);
     const sources = await openSources(edit, job.files, signal);
     const song = edit.soundUri === null && edit.soundId !== null ? sounds[edit.soundId] : undefined;
     const context = planContextOf(sources, song?.beatsMs);
-    const coverFrame = Math.max(0, Math.min(nearestFrame(coverMs), editFrameCount(edit) - 1));
-    const encoder = startEncoder(scratchDir, coverFrame, signal);
     const mixing = mixSound(soundPlan(edit, context, sounds), sources, sounds, {
       scratchDir,
       signal,
     });
     const draw = async () => {
-      footage = await openFootage(edit, context, sources, signal);
+      footage = openFootage(edit, context, sources, signal);
       // Last, so that Skia loads while the other cores are busy starting ffmpeg.
       compositor = await openCompositor(edit);
       await drawFrames(job, context, { footage, compositor, encoder });

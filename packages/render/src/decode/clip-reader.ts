@@ -18,7 +18,7 @@ export interface PassReader {
 }
 
 export interface ReaderTools {
-  converter: ColourConverter;
+  openConverter(): Promise<ColourConverter>;
   signal: AbortSignal;
 }
 
@@ -27,11 +27,11 @@ export async function openClipReader(
   source: Source,
   picture: PictureTrack,
   pass: Pass,
-  { converter, signal }: ReaderTools,
+  { openConverter, signal }: ReaderTools,
 ): Promise<PassReader> {
   const { width, height } = pass.window;
-  const standard = isStandardColour(picture.colour);
-  const socket = await openFrameSocket(frameBytes(pass.window) * (standard ? 1 : 2));
+  const converter = isStandardColour(picture.colour) ? undefined : await openConverter();
+  const socket = await openFrameSocket(frameBytes(pass.window) * (converter ? 2 : 1));
   const args = decoderArgs(source, picture, pass);
   let decoder: Child;
   try {
@@ -61,7 +61,7 @@ export async function openClipReader(
         const data = await socket.next();
         if (data) {
           frame = { width, height, data };
-          if (!standard) {
+          if (converter) {
             converted ??= new Uint8Array(frameBytes(frame));
             converter.convert(frame, picture.colour, converted);
             frame.data = converted;

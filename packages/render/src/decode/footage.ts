@@ -1,6 +1,6 @@
 import type { Edit, PlanContext } from '@svs/edit';
 
-import { openColourConverter } from '../colour/colour-converter';
+import { openColourConverter, type ColourConverter } from '../colour/colour-converter';
 import type { YuvFrame } from '../kernels';
 import type { Sources } from '../probe/open-sources';
 import { openClipReader, type PassReader } from './clip-reader';
@@ -17,14 +17,16 @@ export interface Footage {
 }
 
 /** The decoded footage of an edit. A decoder runs only around the frames that need it. */
-export async function openFootage(
+export function openFootage(
   edit: Edit,
   context: PlanContext,
   sources: Sources,
   signal: AbortSignal,
-): Promise<Footage> {
+): Footage {
   const { passes, picks } = decodeSchedule(edit, context);
-  const converter = await openColourConverter();
+  let converter: Promise<ColourConverter> | undefined;
+  // Only on demand, since setting its memory aside starts a full garbage collection.
+  const openConverter = () => (converter ??= openColourConverter());
   const readers = new Map<Pass, Promise<PassReader>>();
   let opened = 0;
 
@@ -32,7 +34,7 @@ export async function openFootage(
     const source = sources.get(pass.uri)!;
     if (source.photo) return openPhotoReader(source, source.photo, pass.window);
 
-    return openClipReader(source, source.picture!, pass, { converter, signal });
+    return openClipReader(source, source.picture!, pass, { openConverter, signal });
   }
 
   function openThoseDue(frame: number): void {

@@ -33,6 +33,7 @@ export function renditionGraph(input: string, extra = ''): string {
 
 /** Encodes those streams, and the stream `sound` once for all three, into the current folder. */
 export function renditionOutputArgs(sound: string, cores = availableParallelism()): string[] {
+  const threads = Math.min(MOST_THREADS, cores);
   const files = RENDITIONS.map(
     ({ name }, stream) => `[select=\\'v:${stream},a\\':movflags=+faststart]${name}.mp4`,
   );
@@ -40,9 +41,10 @@ export function renditionOutputArgs(sound: string, cores = availableParallelism(
     ...RENDITIONS.flatMap((rendition, stream) => [
       ...['-map', `[${rendition.name}]`],
       ...bitRateArgs(rendition, stream),
+      // The largest is half of the work. More threads for the rest would only get in its way.
+      ...[`-threads:v:${stream}`, String(stream === 0 ? threads : Math.ceil(threads / 2))],
     ]),
     ...['-c:v', 'libx264', ...X264_ARGS],
-    ...['-threads', String(Math.min(MOST_THREADS, cores))],
     ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
     ...['-map', sound, '-c:a', 'aac', '-aac_coder', 'fast', '-b:a', `${SOUND_KBPS}k`],
     ...['-flags', '+global_header', '-f', 'tee', files.join('|')],

@@ -10,10 +10,17 @@ export const RENDITIONS = [
 export const SOUND_KBPS = 128;
 export const COVER_FILE = 'cover.jpg';
 
-/** superfast with its look-ahead restored. One B-frame looks as good as three, and costs less. */
+const X264_TUNING = [
+  // A short look-ahead, which superfast lacks. One B-frame looks as good as three, and costs less.
+  'mbtree=1:rc-lookahead=5:bframes=1:b-adapt=0',
+  'weightp=0:scenecut=0:partitions=i8x8',
+  // Keeping faint detail costs no time, and gains 0.2 to 0.5 dB at these bit rates.
+  'deadzone-inter=13:dct-decimate=0',
+];
+
 export const X264_ARGS = [
   ...['-preset', 'superfast', '-g', String(2 * FRAMES_PER_SECOND)],
-  ...['-x264-params', 'mbtree=1:rc-lookahead=10:bframes=1:b-adapt=0:weightp=0:scenecut=0'],
+  ...['-x264-params', X264_TUNING.join(':')],
 ];
 
 /** The rate control of one rendition, as the output's video stream number `stream`. */

@@ -10,6 +10,9 @@ import { endWithThisProcess } from './orphan-guard';
 const MEMORY_CHECK_MS = 250;
 const KEPT_LOG_CHARACTERS = 4_000;
 
+/** Debian's ffmpeg loads OpenBLAS where that is installed, whose idle threads spin at every start. */
+export const FFMPEG_ENV = { OPENBLAS_NUM_THREADS: '1' };
+
 type Stdio = Exclude<StdioOptions, string>[number];
 
 export interface ChildOptions {
@@ -46,6 +49,7 @@ export function startChild(
   const quiet = ['-v', 'error', ...(program === 'ffmpeg' ? ['-nostdin', '-y'] : [])];
   const child = spawn(program, [...quiet, ...args], {
     cwd,
+    env: { ...process.env, ...FFMPEG_ENV },
     stdio: [stdin, stdout, 'pipe', extraInput],
   });
 

@@ -1,7 +1,6 @@
 import { urisOf, type Edit, type PlanContext } from '@svs/edit';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
@@ -67,9 +66,7 @@ export async function openSources(
   const opened: Source[] = await Readable.from(urisOf(edit))
     .map(
       (uri: string) => openSource({ uri, path: paths[uri] ?? '', name: nameOf(edit, uri) }, signal),
-      {
-        concurrency: Math.min(MOST_PROBES_AT_ONCE, availableParallelism()),
-      },
+      { concurrency: MOST_PROBES_AT_ONCE },
     )
     .toArray();
   const sources = new Map(opened.map((source) => [source.uri, source]));
