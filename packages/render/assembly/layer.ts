@@ -1,6 +1,6 @@
-// Text and stickers: converted once into planes of premultiplied colour and of alpha.
+// Text, stickers and photos: converted once into planes of premultiplied colour and of alpha.
 
-import { bytesTowards, evenBytes, firstBytes, oddBytes } from './lanes';
+import { bytesTowards, evenBytes, firstBytes, oddBytes, pinned } from './lanes';
 import { packed, yuvOfPixel } from './yuv';
 
 /** Writes premultiplied RGBA as a frame of colours, and a frame of alphas that lacks a V plane. */
@@ -10,22 +10,23 @@ export function splitLayer(
   rgba: usize,
   width: i32,
   height: i32,
+  opacity: f32,
 ): void {
+  const opacities = pinned(f32x4.splat(opacity));
   const quarter = (width * height) >> 2;
   for (let row = 0, chroma = width * height; row < height; row += 2) {
     for (let upper = row * width, end = upper + width; upper < end; upper += 2, chroma++) {
       let sum = f32x4.splat(0);
       for (let corner = 0; corner < 4; corner++) {
         const at = upper + (corner & 1) + (corner >> 1) * width;
-        const alpha = load<u8>(rgba + at * 4, 3);
-        let luma: u8 = 0;
-        if (alpha) {
-          const pixel = yuvOfPixel(rgba + at * 4);
+        let levels = i8x16.splat(0);
+        if (load<u8>(rgba + at * 4, 3)) {
+          const pixel = f32x4.mul(yuvOfPixel(rgba + at * 4), opacities);
           sum = f32x4.add(sum, pixel);
-          luma = (f32x4.extract_lane(pixel, 0) + 0.5) as u8;
+          levels = packed(pixel);
         }
-        store<u8>(colours + at, luma);
-        store<u8>(alphas + at, alpha);
+        v128.store8_lane(colours + at, levels, 0);
+        v128.store8_lane(alphas + at, levels, 3);
       }
       const average = packed(f32x4.mul(sum, f32x4.splat(0.25)));
       v128.store8_lane(colours + chroma, average, 1);

@@ -1,5 +1,5 @@
 import { KernelMemory } from '../kernels/kernel-memory';
-import type { YuvFrame } from '../kernels/planes';
+import { frameBytes, type YuvFrame } from '../kernels/planes';
 import type { SourceColour } from './source-colour';
 import { toStandardColour } from './to-standard';
 
@@ -16,6 +16,8 @@ const CHROMA_NODES = Array.from({ length: NODES }, (_, node) => {
 export interface ColourConverter {
   /** Writes a 10-bit frame in a source's colours into `target`, as 8-bit BT.709. */
   convert(frame: YuvFrame, colour: SourceColour, target: Uint8Array): void;
+  /** Opaque sRGB pixels as a frame. */
+  frameOf(rgba: Uint8Array, width: number, height: number): YuvFrame;
 }
 
 function placeAmongChromaNodes(level: number): number {
@@ -62,6 +64,16 @@ export async function openColourConverter(): Promise<ColourConverter> {
           target.set(memory.view(to, target.length));
         }),
       );
+    },
+    frameOf(rgba, width, height) {
+      const data = new Uint8Array(frameBytes({ width, height }));
+      memory.borrow(rgba, (from) =>
+        memory.borrow(2 * data.length, (to) => {
+          memory.kernels.splitLayer(to, to + data.length, from, width, height, 1);
+          data.set(memory.view(to, data.length));
+        }),
+      );
+      return { width, height, data };
     },
   };
 }

@@ -32,9 +32,9 @@ export function openFootage(
 
   function open(pass: Pass): Promise<PassReader> {
     const source = sources.get(pass.uri)!;
-    if (source.photo) return openPhotoReader(source, source.photo, pass.window);
-
-    return openClipReader(source, source.picture!, pass, { openConverter, signal });
+    const tools = { openConverter, signal };
+    if (source.photo) return openPhotoReader(source, source.photo, pass.window, tools);
+    return openClipReader(source, source.picture!, pass, tools);
   }
 
   function openThoseDue(frame: number): void {

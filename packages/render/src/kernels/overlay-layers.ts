@@ -48,14 +48,15 @@ export class OverlayLayers {
   }
 
   private convert(layer: OverlayLayer): ConvertedLayer | null {
-    const bitmap = this.bitmaps.bitmap(layer);
+    // Fading costs the kernel nothing, and would double Skia's work.
+    const bitmap = this.bitmaps.bitmap({ ...layer, opacity: 1 });
     if (!bitmap) return null;
     const { memory } = this;
     const { x, y, width, height } = bitmap;
     const colours = { at: memory.take(frameBytes(bitmap)), width, height };
     const alphas = { at: memory.take(frameBytes(bitmap)), width, height };
     memory.borrow(bitmap.rgba, (rgba) =>
-      memory.kernels.splitLayer(colours.at, alphas.at, rgba, width, height),
+      memory.kernels.splitLayer(colours.at, alphas.at, rgba, width, height, layer.opacity),
     );
     return { x, y, colours, alphas };
   }

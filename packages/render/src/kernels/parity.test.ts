@@ -139,6 +139,7 @@ describe('stacked looks are the same in Skia and in the kernels', () => {
     const overlays = [
       { kind: 'text', text: 'नमस्ते, friends', y: 0.75, entrance: 'pop', startMs: 500 },
       { kind: 'text', text: 'Off the edge', x: 0.98, y: 0.01, rotation: 20 },
+      { kind: 'text', text: 'Fading in', y: 0.4, entrance: 'fade', startMs: 450 },
     ];
     const edit = sampleEdit({ effects: ['vignette'], overlays });
     await overlayPainter.prepare(edit.overlays);
