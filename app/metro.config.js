@@ -19,6 +19,14 @@ const UNUSED_ON_THE_WEB = [
   /\/react-native-gesture-handler\/lib\/module\/components\/(?!GestureHandlerRootView)/,
   // `FadeIn`, `SlideOutLeft` and the like.
   /\/react-native-reanimated\/lib\/module\/layoutReanimation\/defaultAnimations\/index\./,
+  /\/react-native-reanimated\/lib\/module\/component\/PerformanceMonitor\./,
+  // The router imports the whole of React Native, and so these.
+  /\/react-native-web\/dist\/exports\/(Button|CheckBox|ImageBackground|PanResponder|Picker|ProgressBar|SectionList|Touchable[A-Z]\w+)\//,
+  /\/react-native-web\/dist\/vendor\/react-native\/Animated\/components\/AnimatedSectionList\./,
+  // Drawings from XML text, placeholders from a hash, and encryption.
+  /\/react-native-svg\/lib\/module\/xml\./,
+  /\/expo-image\/src\/utils\/(blurhash\/decode|thumbhash\/thumbhash)\./,
+  /\/expo-crypto\/build\/aes\//,
 ];
 
 /** Reanimated compares versions only in development, and brings all of semver to do so. */
