@@ -1,4 +1,4 @@
-import type { Profile } from '@svs/api';
+import type { Profile, Video } from '@svs/api';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
@@ -16,6 +16,7 @@ import { Page } from '@/components/page';
 import { EmptyState, FailedState, LoadingState } from '@/components/screen-states';
 import { ReportSheet } from '@/features/moderation/report-sheet';
 import { AccountGate, useOwnUser } from '@/features/session';
+import type { PagedQuery } from '@/features/social/paged-query';
 import { VideoGrid } from '@/features/social/video-grid';
 import { gridQuery } from '@/features/social/video-lists';
 import { atHandle } from '@/features/social/wording';
@@ -25,9 +26,7 @@ import { OwnProfile } from './own-profile-screen';
 import { ProfileHeader } from './profile-header';
 import { profileQuery, useBlocking, useFollowing } from './ties';
 
-function OtherProfile({ profile }: { profile: Profile }) {
-  const name = { ownerId: profile.id };
-  const videos = useInfiniteQuery(gridQuery(name));
+function OtherProfile({ profile, videos }: { profile: Profile; videos: PagedQuery<Video> }) {
   const { shown, toggle } = useFollowing(profile);
   const block = useBlocking(profile.id);
   const [sheet, setSheet] = useState<'menu' | 'report' | null>(null);
@@ -50,7 +49,7 @@ function OtherProfile({ profile }: { profile: Profile }) {
       title={profile.displayName}
       actions={<IconButton icon={Ellipsis} label="More" onPress={() => setSheet('menu')} />}>
       <VideoGrid
-        name={name}
+        name={{ ownerId: profile.id }}
         query={videos}
         ListHeaderComponent={
           <ProfileHeader user={shown}>
@@ -94,6 +93,8 @@ function Creator() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useOwnUser();
   const { data, error, refetch } = useQuery(profileQuery(id));
+  // Asked for beside the profile and not after it, which saves a round trip.
+  const videos = useInfiniteQuery({ ...gridQuery({ ownerId: id }), enabled: user?.id !== id });
   if (user?.id === id) return <OwnProfile user={user} />;
   if (asCallFailure(error).code === 'not_found') {
     return (
@@ -106,7 +107,7 @@ function Creator() {
       </Page>
     );
   }
-  if (data) return <OtherProfile profile={data} />;
+  if (data) return <OtherProfile profile={data} videos={videos} />;
   return <Page>{error ? <FailedState error={error} onRetry={refetch} /> : <LoadingState />}</Page>;
 }
 
