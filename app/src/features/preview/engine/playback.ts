@@ -54,10 +54,19 @@ export class Playback {
     this.isStale = true;
   }
 
+  /** Sends the players after a frame at once, unless they are after another. It draws nothing. */
+  aim(scene: Scene, timeMs: number, lap: number, options: Pick<Moment, 'now' | 'muted'>): void {
+    if (this.pursued) return;
+    this.rack.grant(
+      wishesFor({ scene, frame: standingFrame(scene, timeMs), lap, moving: false }),
+      options,
+    );
+  }
+
   /** Works towards showing the exact frame, and then towards having every player ready to go. */
   stand(moment: Moment): 'seeking' | 'showing' | 'ready' {
     const { scene, screen } = moment;
-    const frame = Math.min(nearestFrame(moment.playhead.timeMs), Math.max(0, scene.frameCount - 1));
+    const frame = standingFrame(scene, moment.playhead.timeMs);
     const playhead = { ...moment.playhead, timeMs: frameTimeMs(frame) };
     const wanted = { scene, frame, lap: playhead.lap, moving: false };
     const isWanted = (order: FrameOrder | null) =>
@@ -132,6 +141,9 @@ export class Playback {
     this.isStale = false;
   }
 }
+
+const standingFrame = (scene: Scene, timeMs: number) =>
+  Math.min(nearestFrame(timeMs), Math.max(0, scene.frameCount - 1));
 
 const wishesFor = ({ scene, frame, lap }: FrameOrder) =>
   standingWishes(scene, planSources(scene.edit, scene.context, frame), lap);

@@ -109,6 +109,10 @@ export class PreviewEngine {
     this.moveTo(Math.max(0, Math.min(timeMs, this.scene.lengthMs)));
     if (timeMs < this.asked.startMs || timeMs >= this.asked.endMs) this.asked = WHOLE_EDIT;
     this.enter(this.phase === 'paused' ? 'paused' : 'cueing');
+    if (this.phase !== 'paused') return;
+    // The decoder then works while React draws the timeline, and not after.
+    const options = { now: performance.now(), muted: this.muted };
+    this.playback?.aim(this.scene, this.positionMs, this.clock.lap, options);
   };
 
   readonly setMuted = (muted: boolean): void => {
