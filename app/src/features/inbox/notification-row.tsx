@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Tappable } from '@/components/tappable';
 import { RADIUS, SPACE, TOUCH_TARGET_PT } from '@/constants/design-tokens';
-import { Avatar, ServerPicture } from '@/features/social/pictures';
+import { Avatar, SmallCover } from '@/features/social/pictures';
 import { timeAgo } from '@/features/social/wording';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -47,7 +47,7 @@ export function NotificationRow({ item, isNew }: { item: InboxItem; isNew: boole
       </View>
       {item.coverUrl !== null && (
         <View style={[styles.cover, { backgroundColor: palette.raised }]}>
-          <ServerPicture url={item.coverUrl} />
+          <SmallCover url={item.coverUrl} />
         </View>
       )}
     </Tappable>

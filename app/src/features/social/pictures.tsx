@@ -23,6 +23,11 @@ export function ServerPicture({ url, ...image }: ImageProps & { url: string | nu
   );
 }
 
+/** A video's cover for a grid or a list, where the full one would be three times the download. */
+export function SmallCover({ url }: { url: string | null }) {
+  return <ServerPicture url={url && `${url}?size=small`} />;
+}
+
 export function Avatar({ user, size }: { user: UserSummary; size: number }) {
   const palette = usePalette();
   const [initial = ''] = user.displayName;

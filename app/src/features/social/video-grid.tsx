@@ -14,7 +14,7 @@ import { AlwaysDark, usePalette } from '@/hooks/use-palette';
 import { countOf } from '@/utils/readouts';
 
 import { PagedList, type PagedListProps } from './paged-list';
-import { ServerPicture } from './pictures';
+import { SmallCover } from './pictures';
 import type { VideoGridName } from './video-lists';
 import { atHandle, shortCount } from './wording';
 
@@ -65,7 +65,7 @@ function Tile({ video, name, badges }: GridOptions & { video: Video }) {
       style={styles.cell}
       onPress={() => router.push({ pathname: '/watch/[id]', params: { ...name, id: video.id } })}>
       <View style={[styles.tile, { backgroundColor: palette.raised }]}>
-        <ServerPicture url={video.coverUrl} />
+        <SmallCover url={video.coverUrl} />
         <View style={styles.top}>{badges && <StatusBadge status={status} />}</View>
         {video.coverUrl !== null && (
           <LinearGradient colors={['transparent', SCRIM.heavy]} style={styles.bottom}>

@@ -22,12 +22,14 @@ import { deleteVideo } from './delete-video';
 import { MEDIA_FILES, MEDIA_TYPES, mediaFileKey } from './media-files';
 import { postVideo } from './post-video';
 import { presentVideo, presentVideos } from './present-video';
+import { smallCovers } from './small-covers';
 import { videos } from './tables';
 import { findVisibleVideo, publishedTo } from './visibility';
 
 export function videoRoutes(api: Api, services: Services): void {
   const { db } = services;
   const media = rememberSizes(services.storage);
+  const covers = smallCovers(media);
   const response = { 200: videoSchema };
 
   api.post(
@@ -113,13 +115,15 @@ export function videoRoutes(api: Api, services: Services): void {
     schema: {
       summary: `One of ${MEDIA_FILES.join(', ')}, with range requests`,
       params: idParamsSchema.extend({ file: z.string() }),
+      querystring: z.object({ size: z.literal('small').optional().describe('For the cover') }),
     },
-    async handler({ viewer, params }, reply) {
+    async handler({ viewer, params, query }, reply) {
       const { mediaKey } = await findVisibleVideo(db, viewer, params.id);
       const file = MEDIA_FILES.find((name) => name === params.file);
       if (!mediaKey || !file) throw notFound('file');
       const key = mediaFileKey(mediaKey, file);
-      return sendStored(reply, media, { key, type: MEDIA_TYPES[file] });
+      const files = file === 'cover.jpg' && query.size === 'small' ? covers : media;
+      return sendStored(reply, files, { key, type: MEDIA_TYPES[file] });
     },
   });
 }

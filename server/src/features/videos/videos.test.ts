@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { daysAgo } from '../../db/columns';
@@ -165,6 +166,26 @@ describe('who sees a video', () => {
         listed: maySee && (status === 'live' || name === 'owner'),
       });
     }
+  });
+
+  it('its cover comes small on request, for as long as it may be seen', async () => {
+    const { id, mediaKey } = await server.addVideo(people.owner);
+    const create = { width: 720, height: 1280, channels: 3, background: '#d04020' };
+    await server.storage.put(`${mediaKey}/cover.jpg`, await sharp({ create }).jpeg().toBuffer());
+    const url = `/media/videos/${id}/cover.jpg`;
+    const small = (await server.guest.get(`${url}?size=small`)).body;
+    expect(await sharp(small).metadata()).toMatchObject({ width: 360, height: 640 });
+    const { channels } = await sharp(small).stats();
+    expect(channels.map(({ mean }) => Math.round(mean / 16))).toEqual([13, 4, 2]);
+    expect((await sharp((await server.guest.get(url)).body).metadata()).width).toBe(720);
+    const part = await server.api.inject({
+      url: `${url}?size=small`,
+      headers: { range: 'bytes=2-9' },
+    });
+    expect(part.rawPayload).toEqual(small.subarray(2, 10));
+
+    await people.owner.ok('PATCH', `/videos/${id}`, { visibility: 'private' });
+    expect((await server.guest.get(`${url}?size=small`)).status).toBe(404);
   });
 
   it('only its owner changes or deletes it, and its files go with it', async () => {
