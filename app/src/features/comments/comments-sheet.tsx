@@ -17,6 +17,7 @@ import { countOf } from '@/utils/readouts';
 import { CommentComposer } from './comment-composer';
 import { commentsQuery, deleteComment, usePostComment } from './comment-queries';
 import { CommentRow } from './comment-row';
+import { useUnsentComment } from './unsent-comments';
 
 interface CommentsSheetProps {
   video: Video;
@@ -32,13 +33,17 @@ async function askToDelete(comment: VideoComment): Promise<void> {
 export function CommentsSheet({ video, visible, onClose }: CommentsSheetProps) {
   const userId = useOwnUser()?.id;
   const [sort, setSort] = useState<CommentOrder>('newest');
-  const [text, setText] = useState('');
+  const { text, setText, clearSent } = useUnsentComment(video.id, userId);
   const [report, setReport] = useState({ targetId: '', visible: false });
   const query = useInfiniteQuery({ ...commentsQuery(video.id, sort), enabled: visible });
   const post = usePostComment(video.id);
   const send = () => {
     setSort('newest');
-    post.mutate(text, { onSuccess: () => setText((now) => (now === text ? '' : now)) });
+    // A failure shows through `post.error`.
+    post.mutateAsync(text).then(
+      () => clearSent(text),
+      () => {},
+    );
   };
 
   if (!video.commentsEnabled) {

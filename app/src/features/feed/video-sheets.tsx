@@ -18,7 +18,7 @@ interface VideoSheetsProps {
   onClose: () => void;
 }
 
-/** They stay mounted for their video once closed, which keeps a half-written comment. */
+/** They stay mounted for their video once closed, which keeps a half-written report or caption. */
 export function VideoSheets({ open, videos, onClose }: VideoSheetsProps) {
   const [videoId, setVideoId] = useState(open?.videoId);
   if (open && open.videoId !== videoId) setVideoId(open.videoId);

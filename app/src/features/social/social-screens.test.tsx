@@ -188,8 +188,14 @@ describe('the feed', () => {
     await expectPlaying(videos[0].id);
     await press('Send');
     await waitFor(async () => expect((await onServer(0)).commentCount).toBe(1));
+    await waitFor(() => expect(screen.getByLabelText('Add a comment')).toHaveDisplayValue(''));
+    fireEvent.changeText(screen.getByLabelText('Add a comment'), 'And another');
     await press('Close');
     await showPager('Newer');
+
+    await swipeUp();
+    await press('Comments, 1');
+    expect(await screen.findByLabelText('Add a comment')).toHaveDisplayValue('And another');
   });
 
   it('uses 360p with data saver, and stops while another screen is in front', async () => {
