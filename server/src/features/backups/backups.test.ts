@@ -59,9 +59,16 @@ it('writes go on during a dump, which holds none of them', async () => {
   const dumping = dumpTables(source.services.database, tables);
   while (!existsSync(tables) || readdirSync(tables).length === 0) await setImmediate();
   await source.db.insert(users).values({ email: 'latecomer@example.com' });
-  expect(existsSync(`${tables}/users.jsonl`)).toBe(false);
+  // Only the embedded database's one connection makes the order certain.
+  if (source.services.database.embedded) expect(existsSync(`${tables}/users.jsonl`)).toBe(false);
   expect((await dumping).rows.users).toBe(before);
   expect(await queryRows(source.db, sql`select from pg_cursors where is_holdable`)).toEqual([]);
+});
+
+it('a dump needs no room beside the database', async () => {
+  const cramped = { ...source.services.database, hasRoomForCopy: async () => false };
+  const { rows } = await dumpTables(cramped, scratch.path('cramped'));
+  expect(rows.users).toBe(await source.db.$count(users));
 });
 
 it('nothing is overwritten', async () => {
