@@ -1,7 +1,14 @@
 // Runs a task of ./tasks. Plain JavaScript, since on a fresh clone nothing is installed yet.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -13,7 +20,8 @@ if (process.versions.node.localeCompare('20.19', 'en', { numeric: true }) < 0) {
 process.chdir(path.join(import.meta.dirname, '..'));
 
 const STAMP = 'node_modules/.installed-lock';
-const lock = createHash('sha256').update(readFileSync('package-lock.json')).digest('hex');
+const hashOf = (content) => createHash('sha256').update(content).digest('hex');
+const lock = hashOf(readFileSync('package-lock.json'));
 const justInstalled =
   ['install', 'ci'].includes(process.env.npm_command) && existsSync('node_modules/tsx');
 
@@ -32,19 +40,16 @@ writeFileSync(STAMP, lock);
 const COMPILED_TASKS = ['start', 'render'];
 
 async function compiled(task) {
-  const outfile = path.resolve(`.cache/build/${task}.mjs`);
-  const changedMs = (file) => statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
-  const sources = readdirSync('scripts', { recursive: true }).map((name) => `scripts/${name}`);
-  if (changedMs(outfile) <= Math.max(...sources.map(changedMs))) {
+  const changes = readdirSync('scripts', { recursive: true }).map(
+    (name) => `${name} ${statSync(`scripts/${name}`).mtimeMs}`,
+  );
+  const outfile = path.resolve(`.cache/build/${task}-${hashOf(changes.join())}.mjs`);
+  if (!existsSync(outfile)) {
     const { build } = await import('esbuild');
+    const unfinished = `${outfile}.${process.pid}`;
     const bundling = { bundle: true, packages: 'external', format: 'esm', platform: 'node' };
-    const { outputFiles } = await build({
-      entryPoints: [`scripts/tasks/${task}.ts`],
-      write: false,
-      ...bundling,
-    });
-    mkdirSync(path.dirname(outfile), { recursive: true });
-    writeFileSync(outfile, outputFiles[0].contents);
+    await build({ entryPoints: [`scripts/tasks/${task}.ts`], outfile: unfinished, ...bundling });
+    renameSync(unfinished, outfile);
   }
   return pathToFileURL(outfile).href;
 }

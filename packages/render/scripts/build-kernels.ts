@@ -24,7 +24,16 @@ export async function setup(): Promise<void> {
   const unfinished = `${target}.${process.pid}.wasm`;
   const { error, stderr } = await main([
     path.relative('.', path.join(SOURCES, 'index.ts')),
-    ...['--outFile', unfinished, '--runtime', 'stub', '--enable', 'simd,relaxed-simd', '--use', 'abort='],
+    ...[
+      '--outFile',
+      unfinished,
+      '--runtime',
+      'stub',
+      '--enable',
+      'simd,relaxed-simd',
+      '--use',
+      'abort=',
+    ],
     ...['--importMemory', '--noAssert', '-O3'],
   ]);
   if (error) throw new Error(`The kernels did not compile.\n${stderr.toString()}`);
