@@ -32,10 +32,10 @@ function windowFilters({ orientation, colour }: PictureTrack, pass: Pass): strin
   ];
 }
 
-/** Threads cost memory and CPU, and decoding is under half the work unless the picture is huge. */
+/** Threads cost memory and CPU, so a core is left to the encoder unless the picture is huge. */
 function threadsFor({ width, height }: PictureTrack): number {
-  const share = width * height > FULL_HD_PIXELS ? 1 : 0.5;
-  return Math.ceil(share * Math.min(MOST_THREADS, availableParallelism()));
+  const cores = Math.min(MOST_THREADS, availableParallelism());
+  return width * height > FULL_HD_PIXELS ? cores : Math.max(1, cores - 1);
 }
 
 /** Has ffmpeg print a pass's frames, raw. They end early if the footage does. */
